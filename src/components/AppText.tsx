@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { Text, type TextProps } from 'react-native';
+import { useTheme } from '../context/ThemeContext';
+import { getForegroundColor, maxFontScale, type ForegroundColor, type TextVariant } from '../theme';
+
+interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: ForegroundColor;
+  align?: 'left' | 'center' | 'right';
+  /** Limits font scaling, for text inside a shape of fixed size. */
+  compact?: boolean;
+}
+
+export function AppText({
+  variant = 'body',
+  color = 'text',
+  align,
+  compact = false,
+  style,
+  ...textProps
+}: AppTextProps): ReactElement {
+  const theme = useTheme();
+
+  return (
+    <Text
+      maxFontSizeMultiplier={compact ? maxFontScale.compact : maxFontScale.text}
+      style={[
+        theme.typography[variant],
+        { color: getForegroundColor(theme, color), textAlign: align },
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+}

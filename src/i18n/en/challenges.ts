@@ -1,0 +1,3 @@
+import type { challenges as turkish } from '../tr/challenges';
+
+export const challenges: typeof turkish = {};

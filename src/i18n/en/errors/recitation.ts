@@ -1,0 +1,3 @@
+import type { recitationErrors as turkish } from '../../tr/errors/recitation';
+
+export const recitationErrors: typeof turkish = {};

@@ -1,0 +1,3 @@
+import type { journey as turkish } from '../tr/journey';
+
+export const journey: typeof turkish = {};

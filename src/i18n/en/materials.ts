@@ -1,0 +1,3 @@
+import type { materials as turkish } from '../tr/materials';
+
+export const materials: typeof turkish = {};

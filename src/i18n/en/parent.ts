@@ -1,0 +1,3 @@
+import type { parent as turkish } from '../tr/parent';
+
+export const parent: typeof turkish = {};

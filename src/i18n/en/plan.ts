@@ -1,0 +1,3 @@
+import type { plan as turkish } from '../tr/plan';
+
+export const plan: typeof turkish = {};

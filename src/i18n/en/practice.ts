@@ -1,0 +1,3 @@
+import type { practice as turkish } from '../tr/practice';
+
+export const practice: typeof turkish = {};

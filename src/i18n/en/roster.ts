@@ -1,0 +1,3 @@
+import type { roster as turkish } from '../tr/roster';
+
+export const roster: typeof turkish = {};
