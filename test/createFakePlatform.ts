@@ -59,7 +59,6 @@ function createFakeFileStore(storedFiles: StoredFiles) {
     }),
     download: jest.fn(async ({ url, path }: FileTransfer) => void storedFiles.set(path, url)),
     upload: jest.fn().mockResolvedValue({ status: 200, body: '{}' }),
-    createFormPart: jest.fn(async (path: string) => new Blob([readFile(path).slice()])),
   } satisfies FileStore;
 }
 

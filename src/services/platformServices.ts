@@ -64,8 +64,6 @@ export interface FileStore {
   download: (transfer: FileTransfer) => Promise<void>;
   /** Sends a multipart request. Resolves for every HTTP status and rejects on a network error. */
   upload: (upload: FileUpload) => Promise<UploadResponse>;
-  /** Returns a value for `FormData.append(name, value)`. Its file name is the end of `path`. */
-  createFormPart: (path: string) => Promise<Blob>;
 }
 
 export interface Recording {

@@ -1,0 +1,9 @@
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+
+import { App } from './App';
+import { createNativeServices } from './src/services/native/createNativeServices';
+
+const services = createNativeServices(process.env.EXPO_PUBLIC_API_URL);
+
+registerRootComponent(() => createElement(App, { services }));

@@ -1,0 +1,53 @@
+import * as Haptics from 'expo-haptics';
+import { Linking } from 'react-native';
+
+import { TEMPORARY_DIRECTORY } from '../filePaths';
+import type { HapticFeedback, PlatformServices } from '../platformServices';
+import { setAudioMode } from './audioMode';
+import { audioRecorder } from './audioRecorder';
+import { createConnectivity } from './connectivity';
+import { DatePicker } from './DatePicker';
+import { pickDocument, printToPdf, shareFile } from './documents';
+import { fileStore } from './fileStore';
+import { loadAudio } from './loadAudio';
+import { LottieView } from './LottieView';
+import { createNotifications } from './notifications';
+import { PdfView } from './PdfView';
+import { secureStore } from './secureStore';
+
+const HAPTIC_TRIGGERS: Record<HapticFeedback, () => Promise<void>> = {
+  selection: () => Haptics.selectionAsync(),
+  impact: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light),
+  success: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
+  warning: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Warning),
+  error: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error),
+};
+
+/** Call once at launch: it also sets the audio mode and empties the temporary directory. */
+export function createNativeServices(configuredApiUrl: string | undefined): PlatformServices {
+  if (!configuredApiUrl) {
+    throw new Error('EXPO_PUBLIC_API_URL is not set. "npm run dev" sets it for development.');
+  }
+  const apiUrl = configuredApiUrl.replace(/\/$/, '');
+
+  void setAudioMode({ allowsRecording: false });
+  void fileStore.deleteDirectory(TEMPORARY_DIRECTORY);
+
+  return {
+    apiUrl,
+    secureStore,
+    files: fileStore,
+    recorder: audioRecorder,
+    notifications: createNotifications(),
+    connectivity: createConnectivity(apiUrl),
+    loadAudio,
+    pickDocument,
+    printToPdf,
+    shareFile,
+    openSettings: () => Linking.openSettings(),
+    triggerHaptic: (feedback) => void HAPTIC_TRIGGERS[feedback](),
+    DatePicker,
+    LottieView,
+    PdfView,
+  };
+}
