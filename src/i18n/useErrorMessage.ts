@@ -8,7 +8,7 @@ export function useErrorMessage(): (error: unknown) => string {
 
   return useCallback(
     (error) => {
-      const defaultValue = t('unknownError');
+      const defaultValue = t('unknown');
       if (!(error instanceof ApiError)) return defaultValue;
       return t(error.code, { defaultValue, replace: error.details });
     },

@@ -12,5 +12,5 @@ export const commonErrors: typeof turkish = {
   internalError: 'Something went wrong on the server. Try again shortly.',
   serviceUnavailable: 'The server cannot answer right now. Try again shortly.',
   networkUnavailable: 'The server cannot be reached. Check your connection and try again.',
-  unknownError: 'Something unexpected happened. Please try again.',
+  unknown: 'Something unexpected happened. Please try again.',
 };

@@ -10,5 +10,5 @@ export const commonErrors = {
   internalError: 'Sunucuda bir sorun oluştu. Birazdan yeniden denenebilir.',
   serviceUnavailable: 'Sunucu şu an yanıt veremiyor. Birazdan yeniden denenebilir.',
   networkUnavailable: 'Sunucuya ulaşılamıyor. İnternet bağlantısı gelince yeniden denenebilir.',
-  unknownError: 'Beklenmeyen bir sorun oluştu. Yeniden denemek işe yarayabilir.',
+  unknown: 'Beklenmeyen bir sorun oluştu. Yeniden denemek işe yarayabilir.',
 };

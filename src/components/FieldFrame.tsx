@@ -1,0 +1,102 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { makeStyles } from '../context/ThemeContext';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+
+/** The props that all form fields share. */
+export interface FieldProps {
+  label: string;
+  icon?: IconName;
+  error?: string;
+  /** Shown below the field while there is no `error`. */
+  hint?: string;
+  disabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+interface FieldFrameProps extends Omit<FieldProps, 'label'> {
+  isActive: boolean;
+  counter?: string;
+  children: ReactNode;
+}
+
+/** The border of a form field, and the error, hint and counter below it. */
+export function FieldFrame({
+  icon,
+  error,
+  hint,
+  disabled,
+  style,
+  isActive,
+  counter,
+  children,
+}: FieldFrameProps): ReactElement {
+  const styles = useStyles();
+  const message = error || hint;
+
+  return (
+    <View style={style}>
+      <View
+        style={[
+          styles.frame,
+          isActive && styles.active,
+          Boolean(error) && styles.invalid,
+          disabled && styles.disabled,
+        ]}
+      >
+        {icon && (
+          <Icon
+            name={icon}
+            size={20}
+            color={isActive ? 'accent' : 'textMuted'}
+            style={styles.icon}
+          />
+        )}
+        {children}
+      </View>
+      {message || counter ? (
+        <View style={styles.footer}>
+          <AppText
+            role={error ? 'alert' : undefined}
+            aria-live="polite"
+            variant="caption"
+            color={error ? 'red' : 'textSecondary'}
+            style={styles.message}
+          >
+            {message}
+          </AppText>
+          {counter ? (
+            <AppText variant="caption" color="textMuted">
+              {counter}
+            </AppText>
+          ) : null}
+        </View>
+      ) : null}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radii, sizes, spacing, tones }) => ({
+  frame: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: sizes.cardPadding,
+    paddingRight: spacing.xs,
+    borderWidth: 1.5,
+    borderColor: colors.border,
+    borderRadius: radii.lg,
+    backgroundColor: colors.surface,
+  },
+  active: { borderColor: colors.accent },
+  invalid: { borderColor: tones.red.foreground },
+  disabled: { backgroundColor: colors.surfaceMuted },
+  icon: { alignSelf: 'flex-start', marginTop: spacing.lg, marginRight: 10 },
+  footer: {
+    flexDirection: 'row',
+    gap: spacing.sm,
+    paddingTop: spacing.xs,
+    paddingHorizontal: spacing.xs,
+  },
+  message: { flex: 1 },
+}));
