@@ -30,6 +30,9 @@ export const SKIP_REASONS = [
   'multipleClasses',
   'unsupportedGrade',
   'inactive',
+  'aboveHeader',
+  'extraCells',
+  'unreadSheet',
 ] as const;
 
 export interface SkippedRow {

@@ -1,0 +1,20 @@
+import { existsSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
+import type { PlanItemContent } from '../../src/catalog/planItemContent.js';
+
+type ItemSource = Pick<PlanItemContent, 'prayerKey' | 'surahNumber' | 'firstVerse' | 'lastVerse'>;
+
+/** The grades of the demo school, whose default items have synthetic audio. */
+export const SYNTHETIC_AUDIO_GRADES = [2, 5, 6];
+
+export function buildSyntheticAudioPath(item: ItemSource): string {
+  const fileStem =
+    item.prayerKey ?? `surah-${item.surahNumber}-${item.firstVerse}-${item.lastVerse}`;
+  return fileURLToPath(new URL(`files/${fileStem}.mp3`, import.meta.url));
+}
+
+/** Returns the absolute path of the item's mp3 in a synthetic voice, or null if it has none. */
+export function findSyntheticAudioPath(item: ItemSource): string | null {
+  const audioPath = buildSyntheticAudioPath(item);
+  return existsSync(audioPath) ? audioPath : null;
+}

@@ -1,0 +1,8 @@
+export const BYTES_PER_MEGABYTE = 1024 * 1024;
+
+export const MAX_ROSTER_FILE_BYTES = 20 * BYTES_PER_MEGABYTE;
+export const MAX_UNPACKED_BYTES = 200 * BYTES_PER_MEGABYTE;
+export const MAX_STUDENT_COUNT = 20_000;
+
+/** The size of an .xls sheet: room for the largest roster with its titles, headers and footers. */
+export const MAX_SHEET_ROW_COUNT = 65_536;
