@@ -1,1 +1,15 @@
-export const navigation = {};
+export const navigation = {
+  tabs: {
+    Showcase: 'Vitrin',
+    Plan: 'Ezber',
+    DevelopmentRoom: 'Gelişim',
+    TeacherHome: 'Sınıflar',
+    ReviewQueue: 'Okumalar',
+    ParentHome: 'Çocuğum',
+    Institution: 'Okul',
+    Teachers: 'Öğretmenler',
+    Pins: "PIN'ler",
+    Materials: 'Kütüphane',
+    ThreadList: 'Mesajlar',
+  },
+};

@@ -1,0 +1,4 @@
+/** The count on the Messages tab. */
+export function useUnreadMessageCount(): number {
+  return 0;
+}

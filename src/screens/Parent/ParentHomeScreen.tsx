@@ -1,0 +1,14 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { HomeActions } from '../../components/HomeActions';
+import { Screen } from '../../components/Screen';
+
+export function ParentHomeScreen(): ReactElement {
+  const { t } = useTranslation('navigation');
+  return (
+    <Screen title={t('tabs.ParentHome')} actions={<HomeActions />}>
+      {null}
+    </Screen>
+  );
+}

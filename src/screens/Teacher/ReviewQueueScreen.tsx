@@ -1,0 +1,9 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '../../components/Screen';
+
+export function ReviewQueueScreen(): ReactElement {
+  const { t } = useTranslation('navigation');
+  return <Screen title={t('tabs.ReviewQueue')}>{null}</Screen>;
+}
