@@ -2,7 +2,7 @@ import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { createContext, useContext, type ComponentType, type ReactElement, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { makeStyles, useTheme } from '../context/ThemeContext';
-import { fontFamilies, maxFontScale } from '../theme';
+import { maxFontScale, typography } from '../theme';
 
 export const IsInSheetContext = createContext(false);
 
@@ -35,8 +35,7 @@ const useStyles = makeStyles(({ colors }) => ({
   // The surrounding frame shows the focus, so the input has no outline of its own.
   input: {
     padding: 0,
-    fontFamily: fontFamilies.medium,
-    fontSize: 16,
+    ...typography.input,
     color: colors.text,
     outlineStyle: 'solid',
     outlineWidth: 0,

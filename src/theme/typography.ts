@@ -16,6 +16,7 @@ export const typography = {
   title: { fontFamily: fontFamilies.bold, fontSize: 21, lineHeight: 28 },
   heading: { fontFamily: fontFamilies.bold, fontSize: 18, lineHeight: 24 },
   button: { fontFamily: fontFamilies.bold, fontSize: 16, lineHeight: 22 },
+  input: { fontFamily: fontFamilies.medium, fontSize: 16 },
   bodyStrong: { fontFamily: fontFamilies.bold, fontSize: 15, lineHeight: 20 },
   body: { fontFamily: fontFamilies.medium, fontSize: 15, lineHeight: 21 },
   label: { fontFamily: fontFamilies.bold, fontSize: 14, lineHeight: 19 },

@@ -51,7 +51,6 @@ export const common: typeof turkish = {
     increase: 'Increase',
     decrease: 'Decrease',
     selectAll: 'Select all',
-    clearSelection: 'Clear selection',
     selectedCount_one: '{{count}} selected',
     selectedCount_other: '{{count}} selected',
     step: 'Step {{step}} of {{stepCount}}',

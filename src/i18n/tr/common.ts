@@ -50,7 +50,6 @@ export const common = {
     increase: 'Artır',
     decrease: 'Azalt',
     selectAll: 'Tümünü seç',
-    clearSelection: 'Seçimi temizle',
     selectedCount_one: '{{count}} seçildi',
     selectedCount_other: '{{count}} seçildi',
     step: 'Adım {{step}}/{{stepCount}}',

@@ -1,0 +1,211 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import {
+  useCallback,
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { makeStyles } from '../context/ThemeContext';
+import { spacing } from '../theme';
+import { useStableCallback } from '../utils/useStableCallback';
+import { AppText } from './AppText';
+import { IsInSheetContext } from './AppTextInput';
+import { Button } from './Button';
+import { IconButton } from './IconButton';
+import { Row } from './Row';
+import { useConfirmDiscard } from './useDiscardGuard';
+
+const FULL_HEIGHT_SNAP_POINTS = ['100%'];
+
+interface SheetProps {
+  visible: boolean;
+  /** Called when the user closes the sheet. It must set `visible` to false. */
+  onClose: () => void;
+  title: string;
+  subtitle?: string;
+  /** Replaces the close icon with a text button. */
+  closeLabel?: string;
+  /** Asks before closing, so that typed input is not lost. */
+  hasUnsavedChanges?: boolean;
+  /** Keeps the height constant, for content that changes size while the user types. */
+  fullHeight?: boolean;
+  /**
+   * Mounted only while `visible`, in a portal that updates one render late. The state of a text
+   * input therefore lives inside `children` (as with `FormTextField`), or its caret jumps.
+   */
+  children: ReactNode;
+}
+
+/** A bottom sheet as tall as its content, which scrolls once it fills the screen. */
+export function Sheet({ visible, ...sheetProps }: SheetProps): ReactElement | null {
+  return visible ? <PresentedSheet {...sheetProps} /> : null;
+}
+
+function PresentedSheet({
+  onClose,
+  title,
+  subtitle,
+  closeLabel,
+  hasUnsavedChanges = false,
+  fullHeight = false,
+  children,
+}: Omit<SheetProps, 'visible'>): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const confirmDiscard = useConfirmDiscard();
+  const modalRef = useRef<BottomSheetModal>(null);
+  const isMounted = useRef(false);
+
+  const requestClose = useStableCallback(() => {
+    if (!hasUnsavedChanges) return notifyClose();
+    void confirmDiscard().then((isConfirmed) => isConfirmed && notifyClose());
+  });
+
+  // The portal outlives this component during the closing animation and still emits events.
+  function notifyClose(): void {
+    if (isMounted.current) onClose();
+  }
+
+  useLayoutEffect(() => {
+    const modal = modalRef.current;
+    isMounted.current = true;
+    Keyboard.dismiss();
+    modal?.present();
+    return () => {
+      isMounted.current = false;
+      Keyboard.dismiss();
+      modal?.dismiss();
+    };
+  }, []);
+
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      requestClose();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [requestClose]);
+
+  const renderBackdrop = useCallback(
+    (backdropProps: BottomSheetBackdropProps) => (
+      <BottomSheetBackdrop
+        {...backdropProps}
+        appearsOnIndex={0}
+        disappearsOnIndex={-1}
+        pressBehavior="none"
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+      >
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={requestClose}
+          style={StyleSheet.absoluteFill}
+        />
+      </BottomSheetBackdrop>
+    ),
+    [requestClose],
+  );
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      onDismiss={notifyClose}
+      stackBehavior="push"
+      topInset={insets.top + spacing.lg}
+      snapPoints={fullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
+      enableDynamicSizing={!fullHeight}
+      enablePanDownToClose={!hasUnsavedChanges}
+      keyboardBlurBehavior="restore"
+      backdropComponent={renderBackdrop}
+      // The defaults expose the sheet as one slider with an English label, hiding its content.
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+    >
+      <BottomSheetScrollView
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        onAccessibilityEscape={requestClose}
+        stickyHeaderIndices={[0]}
+        keyboardShouldPersistTaps="handled"
+      >
+        <View style={styles.header}>
+          <Row>
+            <View style={styles.titles}>
+              <AppText compact role="heading" variant="title">
+                {title}
+              </AppText>
+              {subtitle ? (
+                <AppText compact variant="caption" color="textSecondary">
+                  {subtitle}
+                </AppText>
+              ) : null}
+            </View>
+            {closeLabel ? (
+              <Button variant="text" label={closeLabel} onPress={requestClose} />
+            ) : (
+              <IconButton
+                icon="close"
+                color="textSecondary"
+                label={t('actions.close')}
+                onPress={requestClose}
+              />
+            )}
+          </Row>
+        </View>
+        <View style={[styles.content, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}>
+          <IsInSheetContext value>{children}</IsInSheetContext>
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
+  return <View style={[style, useStyles().background]} />;
+}
+
+function SheetHandle(): ReactElement {
+  return <View style={useStyles().handle} />;
+}
+
+const useStyles = makeStyles(({ colors, radii }) => ({
+  background: {
+    borderTopLeftRadius: radii.xl,
+    borderTopRightRadius: radii.xl,
+    backgroundColor: colors.surface,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 5,
+    marginVertical: spacing.sm,
+    borderRadius: radii.full,
+    backgroundColor: colors.border,
+  },
+  header: {
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.sm,
+    paddingBottom: spacing.sm,
+    backgroundColor: colors.surface,
+  },
+  titles: { flex: 1 },
+  content: { gap: spacing.md, paddingTop: spacing.xs, paddingHorizontal: spacing.lg },
+}));

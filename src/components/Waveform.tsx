@@ -1,0 +1,104 @@
+import { memo, useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewProps, type ViewStyle } from 'react-native';
+import { useTheme } from '../context/ThemeContext';
+import { sizes } from '../theme';
+import { clampFraction } from '../utils/numbers';
+import { resampleLevels } from '../utils/resampleLevels';
+import { getRangeAccessibilityProps } from './rangeAccessibility';
+
+const BAR_WIDTH = 4;
+const BAR_GAP = 3;
+const ACCESSIBLE_SEEK_STEP = 0.1;
+
+interface SeekAction {
+  /** The accessible name of the slider. */
+  label: string;
+  /** Receives the position from 0 to 1. */
+  onSeek: (progress: number) => void;
+}
+
+interface WaveformProps {
+  /** Any number of levels from 0 to 1. They are resampled to the bars that fit. */
+  levels: readonly number[];
+  /** The highlighted fraction, from 0 to 1. */
+  progress?: number;
+  /** The height of a bar at level 1. */
+  height?: number;
+  /** `recite` uses the colours of the Recite screen. */
+  variant?: 'playback' | 'recite';
+  /** Shows the newest levels, one a bar, filling from the left and then scrolling. */
+  live?: boolean;
+  seek?: SeekAction;
+  style?: StyleProp<ViewStyle>;
+}
+
+function getSliderProps({ label, onSeek }: SeekAction, progress: number, width: number): ViewProps {
+  return {
+    role: 'slider',
+    ...getRangeAccessibilityProps(label, progress),
+    accessibilityActions: [{ name: 'increment' }, { name: 'decrement' }],
+    onAccessibilityAction: ({ nativeEvent }) => {
+      const direction = nativeEvent.actionName === 'increment' ? 1 : -1;
+      onSeek(clampFraction(progress + direction * ACCESSIBLE_SEEK_STEP));
+    },
+    onStartShouldSetResponder: () => true,
+    onResponderRelease: ({ nativeEvent }) => onSeek(clampFraction(nativeEvent.locationX / width)),
+  };
+}
+
+export function Waveform({
+  levels,
+  progress = 1,
+  height = 34,
+  variant = 'playback',
+  live = false,
+  seek,
+  style,
+}: WaveformProps): ReactElement {
+  const { colors, recite } = useTheme();
+  const [width, setWidth] = useState(0);
+  const barCount = Math.floor((width + BAR_GAP) / (BAR_WIDTH + BAR_GAP));
+  const barLevels = useMemo(
+    () => (live ? levels.slice(-barCount) : resampleLevels(levels, barCount)),
+    [levels, live, barCount],
+  );
+  const activeBarCount = live ? barLevels.length : Math.round(clampFraction(progress) * barCount);
+  const activeColor = variant === 'recite' ? recite.waveform : colors.brand;
+  const inactiveColor = variant === 'recite' ? recite.waveformTrack : colors.border;
+
+  return (
+    <View
+      {...(seek ? getSliderProps(seek, progress, width) : { 'aria-hidden': true })}
+      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+      style={[styles.waveform, { height: Math.max(height, sizes.touchTarget) }, style]}
+    >
+      <View style={styles.bars}>
+        {Array.from({ length: barCount }, (_, index) => (
+          <Bar
+            key={index}
+            height={Math.max(BAR_WIDTH, clampFraction(barLevels[index] ?? 0) * height)}
+            color={index < activeBarCount ? activeColor : inactiveColor}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const Bar = memo(function Bar({ height, color }: { height: number; color: string }) {
+  return <View style={[styles.bar, { height, backgroundColor: color }]} />;
+});
+
+const styles = StyleSheet.create({
+  waveform: { width: '100%', flexShrink: 1 },
+  // The bars take no touches, so that `locationX` is relative to the whole waveform.
+  bars: {
+    position: 'absolute',
+    inset: 0,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    pointerEvents: 'none',
+  },
+  bar: { width: BAR_WIDTH, borderRadius: BAR_WIDTH / 2 },
+});
