@@ -18,8 +18,9 @@ function assertHttpsApiUrl(apiUrl = ''): void {
 }
 
 export default function createAppConfig(): ExpoConfig {
+  const { NODE_ENV, EXPO_PUBLIC_API_URL } = process.env;
   // Expo CLI sets NODE_ENV to "production" whenever it bundles for a release.
-  if (process.env.NODE_ENV === 'production') assertHttpsApiUrl(process.env.EXPO_PUBLIC_API_URL);
+  if (NODE_ENV === 'production') assertHttpsApiUrl(EXPO_PUBLIC_API_URL);
 
   return {
     name: 'Rahle',
