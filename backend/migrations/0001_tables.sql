@@ -1,0 +1,384 @@
+CREATE TYPE "public"."mood" AS ENUM('great', 'good', 'okay', 'sad', 'upset');--> statement-breakpoint
+CREATE TYPE "public"."virtue" AS ENUM('honesty', 'kindness', 'respect', 'diligence', 'generosity', 'patience');--> statement-breakpoint
+CREATE TYPE "public"."alignment_status" AS ENUM('pending', 'matched', 'mismatched', 'failed');--> statement-breakpoint
+CREATE TYPE "public"."plan_item_kind" AS ENUM('prayer', 'surah', 'verse');--> statement-breakpoint
+CREATE TYPE "public"."point_source" AS ENUM('itemPassed', 'recitationGraded', 'mood', 'deposit', 'challenge');--> statement-breakpoint
+CREATE TYPE "public"."analysis_failure_reason" AS ENUM('noSpeech', 'unreadableAudio', 'analyzerError', 'timeout');--> statement-breakpoint
+CREATE TYPE "public"."progress_status" AS ENUM('notStarted', 'practicing', 'submitted', 'passed', 'failed');--> statement-breakpoint
+CREATE TYPE "public"."recitation_status" AS ENUM('analyzing', 'awaitingReview', 'graded', 'analysisFailed');--> statement-breakpoint
+CREATE TYPE "public"."file_extension" AS ENUM('m4a', 'mp3', 'wav', 'pdf');--> statement-breakpoint
+CREATE TYPE "public"."user_language" AS ENUM('tr', 'en');--> statement-breakpoint
+CREATE TYPE "public"."notification_category" AS ENUM('message', 'announcement', 'grade', 'deposit', 'radar', 'security');--> statement-breakpoint
+CREATE TYPE "public"."user_role" AS ENUM('student', 'teacher', 'parent', 'admin');--> statement-breakpoint
+CREATE TABLE "class_teachers" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"institution_id" uuid DEFAULT current_institution_id() NOT NULL,
+	"class_id" uuid NOT NULL,
+	"teacher_id" uuid NOT NULL,
+	CONSTRAINT "class_teachers_classId_teacherId_unique" UNIQUE("class_id","teacher_id")
+);
+--> statement-breakpoint
+ALTER TABLE "class_teachers" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "classes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"institution_id" uuid DEFAULT current_institution_id() NOT NULL,
+	"name" text NOT NULL,
+	"grade" integer NOT NULL,
+	"passing_grade" integer DEFAULT 70 NOT NULL,
+	"mood_visible_to_parents" boolean DEFAULT false NOT NULL,
+	"k12_external_id" text,
+	CONSTRAINT "classes_id_institutionId_unique" UNIQUE("id","institution_id"),
+	CONSTRAINT "classes_name_unique" UNIQUE("institution_id","name"),
+	CONSTRAINT "classes_institutionId_k12_external_id_unique" UNIQUE("institution_id","k12_external_id"),
+	CONSTRAINT "classes_grade_range" CHECK ("classes"."grade" between 1 and 12),
+	CONSTRAINT "classes_passing_grade_range" CHECK ("classes"."passing_grade" between 0 and 100)
+);
+--> statement-breakpoint
+ALTER TABLE "classes" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "parent_links" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"institution_id" uuid DEFAULT current_institution_id() NOT NULL,
+	"parent_user_id" uuid NOT NULL,
+	"student_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "parent_links_parentUserId_studentId_unique" UNIQUE("parent_user_id","student_id")
+);
+--> statement-breakpoint
+ALTER TABLE "parent_links" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "students" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"institution_id" uuid DEFAULT current_institution_id() NOT NULL,
+	"user_id" uuid,
+	"class_id" uuid NOT NULL,
+	"display_name" text NOT NULL,
+	"student_number" text,
+	"k12_external_id" text,
+	"is_active" boolean DEFAULT true NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "students_userId_unique" UNIQUE("user_id"),
+	CONSTRAINT "students_id_institutionId_unique" UNIQUE("id","institution_id"),
+	CONSTRAINT "students_institutionId_k12_external_id_unique" UNIQUE("institution_id","k12_external_id")
+);
+--> statement-breakpoint
+ALTER TABLE "students" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "co_studies" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"institution_id" uuid DEFAULT current_institution_id() NOT NULL,
+	"parent_user_id" uuid NOT NULL,
+	"student_id" uuid NOT NULL,
+	"plan_item_id" uuid NOT NULL,
+	"minutes" integer NOT NULL,
+	"date" date NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"voided_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+ALTER TABLE "co_studies" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "institutions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"code" text NOT NULL,
+	"time_zone" text DEFAULT 'Europe/Istanbul' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "institutions_code_unique" UNIQUE("code")
+);
+--> statement-breakpoint
+ALTER TABLE "institutions" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "character_deposits" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"institution_id" uuid DEFAULT current_institution_id() NOT NULL,
+	"student_id" uuid NOT NULL,
+	"teacher_id" uuid NOT NULL,
+	"virtue" "virtue" NOT NULL,
+	"points" integer NOT NULL,
+	"note" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"voided_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+ALTER TABLE "character_deposits" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "goals" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"institution_id" uuid DEFAULT current_institution_id() NOT NULL,
+	"student_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"target_date" date,
+	"completed_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "goals" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "mentorships" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"institution_id" uuid DEFAULT current_institution_id() NOT NULL,
+	"mentee_student_id" uuid NOT NULL,
+	"mentor_student_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "mentorships_menteeStudentId_unique" UNIQUE("mentee_student_id")
+);
+--> statement-breakpoint
+ALTER TABLE "mentorships" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "mood_entries" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"institution_id" uuid DEFAULT current_institution_id() NOT NULL,
+	"student_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"mood" "mood" NOT NULL,
+	"note" text,
+	"is_shared_with_parents" boolean NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "mood_entries_studentId_date_unique" UNIQUE("student_id","date")
+);
+--> statement-breakpoint
+ALTER TABLE "mood_entries" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "notifications" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"institution_id" uuid DEFAULT current_institution_id() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"category" "notification_category" NOT NULL,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"target" jsonb NOT NULL,
+	"subject_user_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"read_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+ALTER TABLE "notifications" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "disabled_plan_items" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"institution_id" uuid DEFAULT current_institution_id() NOT NULL,
+	"class_id" uuid NOT NULL,
+	"plan_item_id" uuid NOT NULL,
+	CONSTRAINT "disabled_plan_items_classId_planItemId_unique" UNIQUE("class_id","plan_item_id")
+);
+--> statement-breakpoint
+ALTER TABLE "disabled_plan_items" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "plan_items" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"institution_id" uuid DEFAULT current_institution_id() NOT NULL,
+	"grade" integer NOT NULL,
+	"sort_order" integer NOT NULL,
+	"kind" "plan_item_kind" NOT NULL,
+	"title" text NOT NULL,
+	"text" text NOT NULL,
+	"transliteration" text,
+	"meaning" jsonb,
+	"surah_number" integer,
+	"first_verse" integer,
+	"last_verse" integer,
+	"prayer_key" text,
+	"archived_at" timestamp (3) with time zone,
+	CONSTRAINT "plan_items_id_institutionId_unique" UNIQUE("id","institution_id")
+);
+--> statement-breakpoint
+ALTER TABLE "plan_items" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "reference_recordings" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"institution_id" uuid DEFAULT current_institution_id() NOT NULL,
+	"plan_item_id" uuid NOT NULL,
+	"file_id" uuid NOT NULL,
+	"duration_ms" integer NOT NULL,
+	"reciter_user_id" uuid,
+	"is_synthetic" boolean DEFAULT false NOT NULL,
+	"alignment_status" "alignment_status" DEFAULT 'pending' NOT NULL,
+	"alignment" jsonb,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "reference_recordings_planItemId_unique" UNIQUE("plan_item_id"),
+	CONSTRAINT "reference_recordings_fileId_unique" UNIQUE("file_id")
+);
+--> statement-breakpoint
+ALTER TABLE "reference_recordings" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "point_entries" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"institution_id" uuid DEFAULT current_institution_id() NOT NULL,
+	"student_id" uuid NOT NULL,
+	"source" "point_source" NOT NULL,
+	"source_id" uuid NOT NULL,
+	"points" integer NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "point_entries" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "plan_progress" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"institution_id" uuid DEFAULT current_institution_id() NOT NULL,
+	"student_id" uuid NOT NULL,
+	"plan_item_id" uuid NOT NULL,
+	"status" "progress_status" NOT NULL,
+	"best_score" integer,
+	"pending_since" timestamp (3) with time zone,
+	"passed_at" timestamp (3) with time zone,
+	"review_due_date" date,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "plan_progress_studentId_planItemId_unique" UNIQUE("student_id","plan_item_id")
+);
+--> statement-breakpoint
+ALTER TABLE "plan_progress" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "practice_sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"institution_id" uuid DEFAULT current_institution_id() NOT NULL,
+	"student_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"started_at" timestamp (3) with time zone NOT NULL,
+	"counted_seconds" integer NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "practice_sessions" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "recitations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"institution_id" uuid DEFAULT current_institution_id() NOT NULL,
+	"student_id" uuid NOT NULL,
+	"plan_item_id" uuid NOT NULL,
+	"attempt_number" integer NOT NULL,
+	"file_id" uuid,
+	"duration_ms" integer,
+	"status" "recitation_status" NOT NULL,
+	"failure_reason" "analysis_failure_reason",
+	"ai_score" integer,
+	"ai_feedback" jsonb,
+	"teacher_grade" integer,
+	"teacher_comment" text,
+	"pass_override" boolean,
+	"applied_passing_grade" integer,
+	"passed" boolean GENERATED ALWAYS AS (coalesce(pass_override, coalesce(teacher_grade, ai_score) >= applied_passing_grade)) STORED,
+	"is_pending_review" boolean DEFAULT false NOT NULL,
+	"graded_by_user_id" uuid,
+	"graded_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "recitations_fileId_unique" UNIQUE("file_id"),
+	CONSTRAINT "recitations_studentId_planItemId_attemptNumber_unique" UNIQUE("student_id","plan_item_id","attempt_number")
+);
+--> statement-breakpoint
+ALTER TABLE "recitations" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "stored_files" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"institution_id" uuid DEFAULT current_institution_id() NOT NULL,
+	"extension" "file_extension" NOT NULL,
+	"byte_count" integer NOT NULL,
+	CONSTRAINT "stored_files_id_institutionId_unique" UNIQUE("id","institution_id")
+);
+--> statement-breakpoint
+ALTER TABLE "stored_files" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"institution_id" uuid DEFAULT current_institution_id() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"refresh_token_hash" text NOT NULL,
+	"previous_refresh_token_hash" text,
+	"device_token" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "sessions" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"institution_id" uuid DEFAULT current_institution_id() NOT NULL,
+	"role" "user_role" NOT NULL,
+	"display_name" text NOT NULL,
+	"username" text,
+	"username_key" text,
+	"password_hash" text,
+	"language" "user_language" DEFAULT 'tr' NOT NULL,
+	"muted_categories" "notification_category"[] DEFAULT '{}' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"registered_at" timestamp (3) with time zone,
+	"deleted_at" timestamp (3) with time zone,
+	CONSTRAINT "users_id_institutionId_unique" UNIQUE("id","institution_id"),
+	CONSTRAINT "users_username_unique" UNIQUE("institution_id","username_key")
+);
+--> statement-breakpoint
+ALTER TABLE "users" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+ALTER TABLE "class_teachers" ADD CONSTRAINT "class_teachers_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "class_teachers" ADD CONSTRAINT "class_teachers_class_id_institution_id_classes_id_institution_id_fk" FOREIGN KEY ("class_id","institution_id") REFERENCES "public"."classes"("id","institution_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "class_teachers" ADD CONSTRAINT "class_teachers_teacher_id_institution_id_users_id_institution_id_fk" FOREIGN KEY ("teacher_id","institution_id") REFERENCES "public"."users"("id","institution_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "classes" ADD CONSTRAINT "classes_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "parent_links" ADD CONSTRAINT "parent_links_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "parent_links" ADD CONSTRAINT "parent_links_parent_user_id_institution_id_users_id_institution_id_fk" FOREIGN KEY ("parent_user_id","institution_id") REFERENCES "public"."users"("id","institution_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "parent_links" ADD CONSTRAINT "parent_links_student_id_institution_id_students_id_institution_id_fk" FOREIGN KEY ("student_id","institution_id") REFERENCES "public"."students"("id","institution_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "students" ADD CONSTRAINT "students_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "students" ADD CONSTRAINT "students_user_id_institution_id_users_id_institution_id_fk" FOREIGN KEY ("user_id","institution_id") REFERENCES "public"."users"("id","institution_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "students" ADD CONSTRAINT "students_class_id_institution_id_classes_id_institution_id_fk" FOREIGN KEY ("class_id","institution_id") REFERENCES "public"."classes"("id","institution_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "co_studies" ADD CONSTRAINT "co_studies_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "co_studies" ADD CONSTRAINT "co_studies_parent_user_id_institution_id_users_id_institution_id_fk" FOREIGN KEY ("parent_user_id","institution_id") REFERENCES "public"."users"("id","institution_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "co_studies" ADD CONSTRAINT "co_studies_student_id_institution_id_students_id_institution_id_fk" FOREIGN KEY ("student_id","institution_id") REFERENCES "public"."students"("id","institution_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "co_studies" ADD CONSTRAINT "co_studies_plan_item_id_institution_id_plan_items_id_institution_id_fk" FOREIGN KEY ("plan_item_id","institution_id") REFERENCES "public"."plan_items"("id","institution_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "character_deposits" ADD CONSTRAINT "character_deposits_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "character_deposits" ADD CONSTRAINT "character_deposits_student_id_institution_id_students_id_institution_id_fk" FOREIGN KEY ("student_id","institution_id") REFERENCES "public"."students"("id","institution_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "character_deposits" ADD CONSTRAINT "character_deposits_teacher_id_institution_id_users_id_institution_id_fk" FOREIGN KEY ("teacher_id","institution_id") REFERENCES "public"."users"("id","institution_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "goals" ADD CONSTRAINT "goals_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "goals" ADD CONSTRAINT "goals_student_id_institution_id_students_id_institution_id_fk" FOREIGN KEY ("student_id","institution_id") REFERENCES "public"."students"("id","institution_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "mentorships" ADD CONSTRAINT "mentorships_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "mentorships" ADD CONSTRAINT "mentorships_mentee_student_id_institution_id_students_id_institution_id_fk" FOREIGN KEY ("mentee_student_id","institution_id") REFERENCES "public"."students"("id","institution_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "mentorships" ADD CONSTRAINT "mentorships_mentor_student_id_institution_id_students_id_institution_id_fk" FOREIGN KEY ("mentor_student_id","institution_id") REFERENCES "public"."students"("id","institution_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "mood_entries" ADD CONSTRAINT "mood_entries_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "mood_entries" ADD CONSTRAINT "mood_entries_student_id_institution_id_students_id_institution_id_fk" FOREIGN KEY ("student_id","institution_id") REFERENCES "public"."students"("id","institution_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_institution_id_users_id_institution_id_fk" FOREIGN KEY ("user_id","institution_id") REFERENCES "public"."users"("id","institution_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_subject_user_id_institution_id_users_id_institution_id_fk" FOREIGN KEY ("subject_user_id","institution_id") REFERENCES "public"."users"("id","institution_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "disabled_plan_items" ADD CONSTRAINT "disabled_plan_items_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "disabled_plan_items" ADD CONSTRAINT "disabled_plan_items_class_id_institution_id_classes_id_institution_id_fk" FOREIGN KEY ("class_id","institution_id") REFERENCES "public"."classes"("id","institution_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "disabled_plan_items" ADD CONSTRAINT "disabled_plan_items_plan_item_id_institution_id_plan_items_id_institution_id_fk" FOREIGN KEY ("plan_item_id","institution_id") REFERENCES "public"."plan_items"("id","institution_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "plan_items" ADD CONSTRAINT "plan_items_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reference_recordings" ADD CONSTRAINT "reference_recordings_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reference_recordings" ADD CONSTRAINT "reference_recordings_plan_item_id_institution_id_plan_items_id_institution_id_fk" FOREIGN KEY ("plan_item_id","institution_id") REFERENCES "public"."plan_items"("id","institution_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reference_recordings" ADD CONSTRAINT "reference_recordings_file_id_institution_id_stored_files_id_institution_id_fk" FOREIGN KEY ("file_id","institution_id") REFERENCES "public"."stored_files"("id","institution_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reference_recordings" ADD CONSTRAINT "reference_recordings_reciter_user_id_institution_id_users_id_institution_id_fk" FOREIGN KEY ("reciter_user_id","institution_id") REFERENCES "public"."users"("id","institution_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "point_entries" ADD CONSTRAINT "point_entries_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "point_entries" ADD CONSTRAINT "point_entries_student_id_institution_id_students_id_institution_id_fk" FOREIGN KEY ("student_id","institution_id") REFERENCES "public"."students"("id","institution_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "plan_progress" ADD CONSTRAINT "plan_progress_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "plan_progress" ADD CONSTRAINT "plan_progress_student_id_institution_id_students_id_institution_id_fk" FOREIGN KEY ("student_id","institution_id") REFERENCES "public"."students"("id","institution_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "plan_progress" ADD CONSTRAINT "plan_progress_plan_item_id_institution_id_plan_items_id_institution_id_fk" FOREIGN KEY ("plan_item_id","institution_id") REFERENCES "public"."plan_items"("id","institution_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "practice_sessions" ADD CONSTRAINT "practice_sessions_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "practice_sessions" ADD CONSTRAINT "practice_sessions_student_id_institution_id_students_id_institution_id_fk" FOREIGN KEY ("student_id","institution_id") REFERENCES "public"."students"("id","institution_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "recitations" ADD CONSTRAINT "recitations_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "recitations" ADD CONSTRAINT "recitations_student_id_institution_id_students_id_institution_id_fk" FOREIGN KEY ("student_id","institution_id") REFERENCES "public"."students"("id","institution_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "recitations" ADD CONSTRAINT "recitations_plan_item_id_institution_id_plan_items_id_institution_id_fk" FOREIGN KEY ("plan_item_id","institution_id") REFERENCES "public"."plan_items"("id","institution_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "recitations" ADD CONSTRAINT "recitations_file_id_institution_id_stored_files_id_institution_id_fk" FOREIGN KEY ("file_id","institution_id") REFERENCES "public"."stored_files"("id","institution_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "recitations" ADD CONSTRAINT "recitations_graded_by_user_id_institution_id_users_id_institution_id_fk" FOREIGN KEY ("graded_by_user_id","institution_id") REFERENCES "public"."users"("id","institution_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stored_files" ADD CONSTRAINT "stored_files_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_institution_id_users_id_institution_id_fk" FOREIGN KEY ("user_id","institution_id") REFERENCES "public"."users"("id","institution_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "users" ADD CONSTRAINT "users_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "class_teachers_teacher_id_index" ON "class_teachers" USING btree ("teacher_id");--> statement-breakpoint
+CREATE INDEX "parent_links_student_id_index" ON "parent_links" USING btree ("student_id");--> statement-breakpoint
+CREATE INDEX "students_class_id_index" ON "students" USING btree ("class_id");--> statement-breakpoint
+CREATE INDEX "co_studies_student_id_date_index" ON "co_studies" USING btree ("student_id","date");--> statement-breakpoint
+CREATE INDEX "character_deposits_student_id_created_at_id_index" ON "character_deposits" USING btree ("student_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "goals_student_id_index" ON "goals" USING btree ("student_id");--> statement-breakpoint
+CREATE INDEX "mentorships_mentor_student_id_index" ON "mentorships" USING btree ("mentor_student_id");--> statement-breakpoint
+CREATE INDEX "notifications_user_id_created_at_id_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "notifications_subject_user_id_index" ON "notifications" USING btree ("subject_user_id");--> statement-breakpoint
+CREATE INDEX "plan_items_institution_id_grade_sort_order_index" ON "plan_items" USING btree ("institution_id","grade","sort_order");--> statement-breakpoint
+CREATE INDEX "point_entries_student_id_source_id_index" ON "point_entries" USING btree ("student_id","source_id");--> statement-breakpoint
+CREATE INDEX "point_entries_student_id_created_at_id_index" ON "point_entries" USING btree ("student_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "plan_progress_pending_index" ON "plan_progress" USING btree ("student_id") WHERE pending_since is not null;--> statement-breakpoint
+CREATE INDEX "practice_sessions_student_id_date_index" ON "practice_sessions" USING btree ("student_id","date");--> statement-breakpoint
+CREATE INDEX "recitations_student_id_created_at_id_index" ON "recitations" USING btree ("student_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "recitations_plan_item_id_index" ON "recitations" USING btree ("plan_item_id");--> statement-breakpoint
+CREATE INDEX "recitations_pending_review_index" ON "recitations" USING btree ("student_id","plan_item_id","attempt_number") WHERE is_pending_review;--> statement-breakpoint
+CREATE INDEX "stored_files_institution_id_index" ON "stored_files" USING btree ("institution_id");--> statement-breakpoint
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "users_institution_id_role_index" ON "users" USING btree ("institution_id","role");--> statement-breakpoint
+CREATE POLICY "tenant_isolation" ON "class_teachers" AS PERMISSIVE FOR ALL TO public USING (institution_id = (select current_institution_id()));--> statement-breakpoint
+CREATE POLICY "tenant_isolation" ON "classes" AS PERMISSIVE FOR ALL TO public USING (institution_id = (select current_institution_id()));--> statement-breakpoint
+CREATE POLICY "tenant_isolation" ON "parent_links" AS PERMISSIVE FOR ALL TO public USING (institution_id = (select current_institution_id()));--> statement-breakpoint
+CREATE POLICY "tenant_isolation" ON "students" AS PERMISSIVE FOR ALL TO public USING (institution_id = (select current_institution_id()));--> statement-breakpoint
+CREATE POLICY "tenant_isolation" ON "co_studies" AS PERMISSIVE FOR ALL TO public USING (institution_id = (select current_institution_id()));--> statement-breakpoint
+CREATE POLICY "tenant_isolation" ON "institutions" AS PERMISSIVE FOR ALL TO public USING (id = current_institution_id());--> statement-breakpoint
+CREATE POLICY "tenant_isolation" ON "character_deposits" AS PERMISSIVE FOR ALL TO public USING (institution_id = (select current_institution_id()));--> statement-breakpoint
+CREATE POLICY "tenant_isolation" ON "goals" AS PERMISSIVE FOR ALL TO public USING (institution_id = (select current_institution_id()));--> statement-breakpoint
+CREATE POLICY "tenant_isolation" ON "mentorships" AS PERMISSIVE FOR ALL TO public USING (institution_id = (select current_institution_id()));--> statement-breakpoint
+CREATE POLICY "tenant_isolation" ON "mood_entries" AS PERMISSIVE FOR ALL TO public USING (institution_id = (select current_institution_id()));--> statement-breakpoint
+CREATE POLICY "tenant_isolation" ON "notifications" AS PERMISSIVE FOR ALL TO public USING (institution_id = (select current_institution_id()));--> statement-breakpoint
+CREATE POLICY "tenant_isolation" ON "disabled_plan_items" AS PERMISSIVE FOR ALL TO public USING (institution_id = (select current_institution_id()));--> statement-breakpoint
+CREATE POLICY "tenant_isolation" ON "plan_items" AS PERMISSIVE FOR ALL TO public USING (institution_id = (select current_institution_id()));--> statement-breakpoint
+CREATE POLICY "tenant_isolation" ON "reference_recordings" AS PERMISSIVE FOR ALL TO public USING (institution_id = (select current_institution_id()));--> statement-breakpoint
+CREATE POLICY "tenant_isolation" ON "point_entries" AS PERMISSIVE FOR ALL TO public USING (institution_id = (select current_institution_id()));--> statement-breakpoint
+CREATE POLICY "tenant_isolation" ON "plan_progress" AS PERMISSIVE FOR ALL TO public USING (institution_id = (select current_institution_id()));--> statement-breakpoint
+CREATE POLICY "tenant_isolation" ON "practice_sessions" AS PERMISSIVE FOR ALL TO public USING (institution_id = (select current_institution_id()));--> statement-breakpoint
+CREATE POLICY "tenant_isolation" ON "recitations" AS PERMISSIVE FOR ALL TO public USING (institution_id = (select current_institution_id()));--> statement-breakpoint
+CREATE POLICY "tenant_isolation" ON "stored_files" AS PERMISSIVE FOR ALL TO public USING (institution_id = (select current_institution_id()));--> statement-breakpoint
+CREATE POLICY "tenant_isolation" ON "sessions" AS PERMISSIVE FOR ALL TO public USING (institution_id = (select current_institution_id()));--> statement-breakpoint
+CREATE POLICY "tenant_isolation" ON "users" AS PERMISSIVE FOR ALL TO public USING (institution_id = (select current_institution_id()));

@@ -1,0 +1,59 @@
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
+import pg from 'pg';
+import type { Logger } from 'pino';
+
+/** A query builder bound to one connection. */
+export type Database = NodePgDatabase;
+
+const CONNECTION_TIMEOUT_MS = 30_000;
+
+function createPool(config: pg.PoolConfig, logger: Logger): pg.Pool {
+  const pool = new pg.Pool({ connectionTimeoutMillis: CONNECTION_TIMEOUT_MS, ...config });
+  const logConnectionError = (error: Error): void =>
+    logger.warn({ err: error }, 'PostgreSQL connection lost');
+  // An `error` event without a listener ends the process, and the pool only covers idle clients.
+  pool.on('error', logConnectionError);
+  pool.on('connect', (client) => client.on('error', logConnectionError));
+  return pool;
+}
+
+/** The pool for services. Its role owns no table, so row-level security always applies. */
+export function createRequestPool(databaseUrl: string, logger: Logger): pg.Pool {
+  return createPool(
+    {
+      connectionString: databaseUrl,
+      // eslint-disable-next-line @typescript-eslint/no-misused-promises -- pg awaits onConnect.
+      onConnect: (client) => client.query('SET ROLE pg_database_owner; SET jit = off'),
+    },
+    logger,
+  );
+}
+
+/** The pool for the job queue, the socket adapter and the rate limiter. Services never see it. */
+export function createSystemPool(databaseUrl: string, logger: Logger): pg.Pool {
+  return createPool({ connectionString: databaseUrl }, logger);
+}
+
+const databaseByClient = new WeakMap<pg.PoolClient, Database>();
+
+export function getDatabase(client: pg.PoolClient): Database {
+  const database = databaseByClient.get(client) ?? drizzle(client, { casing: 'snake_case' });
+  databaseByClient.set(client, database);
+  return database;
+}
+
+/**
+ * Builds and plans a query once per connection instead of once per request. Parameters are
+ * `sql.placeholder`s: `query(context.db).execute({ studentId })`. `name` must be unique.
+ */
+export function prepareQuery<Prepared>(
+  name: string,
+  buildQuery: (db: Database) => { prepare(name: string): Prepared },
+): (db: Database) => Prepared {
+  const preparedByDatabase = new WeakMap<Database, Prepared>();
+  return (db) => {
+    const prepared = preparedByDatabase.get(db) ?? buildQuery(db).prepare(name);
+    preparedByDatabase.set(db, prepared);
+    return prepared;
+  };
+}

@@ -1,0 +1,65 @@
+import { index, pgEnum, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { timestamptz } from '../columns.js';
+import { declareTenantKey, isolateTenant, referenceTenantRow, tenantColumns } from '../tenancy.js';
+
+export const roleEnum = pgEnum('user_role', ['student', 'teacher', 'parent', 'admin']);
+export const languageEnum = pgEnum('user_language', ['tr', 'en']);
+export const notificationCategoryEnum = pgEnum('notification_category', [
+  'message',
+  'announcement',
+  'grade',
+  'deposit',
+  'radar',
+  'security',
+]);
+
+export type Role = (typeof roleEnum.enumValues)[number];
+export type Language = (typeof languageEnum.enumValues)[number];
+export type NotificationCategory = (typeof notificationCategoryEnum.enumValues)[number];
+
+/**
+ * Staff have a row, without credentials, from the moment an admin adds them. A deleted account
+ * keeps a row without name or credentials, which its messages and grades still reference.
+ */
+export const users = pgTable(
+  'users',
+  {
+    ...tenantColumns,
+    role: roleEnum().notNull(),
+    displayName: text().notNull(),
+    username: text(),
+    /** `foldText(username)`. */
+    usernameKey: text(),
+    passwordHash: text(),
+    language: languageEnum().notNull().default('tr'),
+    mutedCategories: notificationCategoryEnum().array().notNull().default([]),
+    createdAt: timestamptz().notNull(),
+    registeredAt: timestamptz(),
+    deletedAt: timestamptz(),
+  },
+  (table) => [
+    isolateTenant(),
+    declareTenantKey(table),
+    unique('users_username_unique').on(table.institutionId, table.usernameKey),
+    index().on(table.institutionId, table.role),
+  ],
+);
+
+export const sessions = pgTable(
+  'sessions',
+  {
+    ...tenantColumns,
+    userId: uuid().notNull(),
+    refreshTokenHash: text().notNull(),
+    previousRefreshTokenHash: text(),
+    /** Identifies the phone to the `PushGateway`. It is deleted with the session. */
+    deviceToken: text(),
+    createdAt: timestamptz().notNull(),
+    expiresAt: timestamptz().notNull(),
+  },
+  (table) => [
+    isolateTenant(),
+    referenceTenantRow(table, table.userId, users),
+    index().on(table.userId),
+  ],
+);

@@ -1,0 +1,101 @@
+import pg from 'pg';
+import type { Caller, CallerContext, Dependencies, TenantContext } from '../context.js';
+import { ApiError, CommittingApiError } from '../errors/apiError.js';
+import { getDatabase } from './database.js';
+
+export interface SessionReference {
+  institutionId: string;
+  sessionId: string;
+}
+
+type Callback = () => void | Promise<void>;
+
+/** Runs `work` in one transaction that sees only the rows of `institutionId`. */
+export function runInInstitution<Result>(
+  dependencies: Dependencies,
+  institutionId: string,
+  work: (context: TenantContext) => Promise<Result>,
+): Promise<Result> {
+  const entryCall = `enter_institution(${pg.escapeLiteral(institutionId)})`;
+  return runTransaction(dependencies, institutionId, entryCall, work);
+}
+
+/** Like `runInInstitution`, after checking that the session has not been revoked. */
+export function runAsCaller<Result>(
+  dependencies: Dependencies,
+  { institutionId, sessionId }: SessionReference,
+  work: (context: CallerContext) => Promise<Result>,
+): Promise<Result> {
+  const entryCall = `enter_session(${pg.escapeLiteral(institutionId)}, ${pg.escapeLiteral(sessionId)})`;
+  return runTransaction(dependencies, institutionId, entryCall, (context, caller) => {
+    if (!caller) throw new ApiError('unauthenticated');
+    return work({ ...context, caller });
+  });
+}
+
+interface EntryRow {
+  time_zone: string;
+  caller?: Caller | null;
+}
+
+/** Sends BEGIN and the entry function in one round trip, which rules out bind parameters. */
+async function beginTransaction(client: pg.PoolClient, entryCall: string): Promise<EntryRow> {
+  const results: unknown = await client.query(`BEGIN; SELECT * FROM ${entryCall}`);
+  const [, entryResult] = results as [unknown, { rows: [EntryRow] }];
+  return entryResult.rows[0];
+}
+
+async function runTransaction<Result>(
+  dependencies: Dependencies,
+  institutionId: string,
+  entryCall: string,
+  work: (context: TenantContext, caller: EntryRow['caller']) => Promise<Result>,
+): Promise<Result> {
+  const commitCallbacks: Callback[] = [];
+  const rollbackCallbacks: Callback[] = [];
+  const client = await dependencies.requestPool.connect();
+
+  async function commit(): Promise<void> {
+    // If COMMIT throws, its outcome is unknown, so neither list of callbacks runs.
+    await client.query('COMMIT').finally(() => client.release());
+    await runCallbacks(dependencies, commitCallbacks);
+  }
+
+  async function rollBack(): Promise<void> {
+    await client.query('ROLLBACK').then(
+      () => client.release(),
+      () => client.release(true),
+    );
+    await runCallbacks(dependencies, rollbackCallbacks);
+  }
+
+  let result: Result;
+  try {
+    const entry = await beginTransaction(client, entryCall);
+    const context: TenantContext = {
+      dependencies,
+      db: getDatabase(client),
+      institutionId,
+      timeZone: entry.time_zone,
+      now: dependencies.clock.now(),
+      afterCommit: (callback) => void commitCallbacks.push(callback),
+      afterRollback: (callback) => void rollbackCallbacks.push(callback),
+    };
+    result = await work(context, entry.caller);
+  } catch (error) {
+    await (error instanceof CommittingApiError ? commit() : rollBack());
+    throw error;
+  }
+  await commit();
+  return result;
+}
+
+async function runCallbacks({ logger }: Dependencies, callbacks: Callback[]): Promise<void> {
+  for (const callback of callbacks) {
+    try {
+      await callback();
+    } catch (error) {
+      logger.error({ err: error }, 'Transaction callback failed');
+    }
+  }
+}
