@@ -1,0 +1,76 @@
+import { expect, type Page } from '@playwright/test';
+import path from 'node:path';
+
+import { findAccessibilityViolations } from './findAccessibilityViolations';
+
+interface Variant {
+  viewport: { width: number; height: number };
+  colorScheme: 'light' | 'dark';
+  language: 'tr' | 'en';
+}
+
+interface CaptureOptions {
+  /** Replaces the phone's height, to show more of a screen that scrolls. */
+  height?: number;
+}
+
+const OUTPUT_DIRECTORY =
+  process.env.SCREENSHOT_DIRECTORY ?? path.resolve(__dirname, '../../screenshots');
+const MAX_SCREENSHOT_ATTEMPTS = 5;
+
+const REGULAR_VIEWPORT = { width: 390, height: 844 };
+const NARROW_VIEWPORT = { width: 320, height: 693 };
+
+const DEFAULT_VARIANT: Variant = {
+  viewport: REGULAR_VIEWPORT,
+  colorScheme: 'light',
+  language: 'tr',
+};
+const INVERSE_VARIANT: Variant = { viewport: NARROW_VIEWPORT, colorScheme: 'dark', language: 'en' };
+const ALL_VARIANTS: Variant[] = [REGULAR_VIEWPORT, NARROW_VIEWPORT].flatMap((viewport) =>
+  (['light', 'dark'] as const).flatMap((colorScheme) =>
+    (['tr', 'en'] as const).map((language) => ({ viewport, colorScheme, language })),
+  ),
+);
+const VARIANTS =
+  process.env.SCREENSHOT_VARIANTS === 'all' ? ALL_VARIANTS : [DEFAULT_VARIANT, INVERSE_VARIANT];
+
+async function applyVariant(page: Page, variant: Variant, height = variant.viewport.height) {
+  await page.setViewportSize({ width: variant.viewport.width, height });
+  await page.emulateMedia({ colorScheme: variant.colorScheme });
+  await page.evaluate(`setPreviewLanguage('${variant.language}')`);
+}
+
+// A spinner or a level meter never stops changing, so the number of attempts is limited.
+async function saveStableScreenshot(page: Page, outputPath: string): Promise<void> {
+  let previousImage: Buffer | undefined;
+  for (let attempt = 0; attempt < MAX_SCREENSHOT_ATTEMPTS; attempt += 1) {
+    const image = await page.screenshot({
+      path: outputPath,
+      animations: 'disabled',
+      style: '#system-banner { display: none }',
+    });
+    if (previousImage?.equals(image)) return;
+    previousImage = image;
+  }
+}
+
+/**
+ * Saves the current screen as `NAME.WIDTH-SCHEME-LANGUAGE.png` in each variant. An unlabelled
+ * control or low contrast fails the test once all of its screens have been captured.
+ */
+export async function captureScreen(
+  page: Page,
+  name: string,
+  { height }: CaptureOptions = {},
+): Promise<void> {
+  for (const variant of VARIANTS) {
+    const fileName = `${name}.${variant.viewport.width}-${variant.colorScheme}-${variant.language}.png`;
+    await applyVariant(page, variant, height);
+    await saveStableScreenshot(page, path.join(OUTPUT_DIRECTORY, fileName));
+    expect
+      .soft(await findAccessibilityViolations(page), `accessibility of ${fileName}`)
+      .toEqual([]);
+  }
+  await applyVariant(page, DEFAULT_VARIANT);
+}

@@ -1,0 +1,10 @@
+import { defineConfig } from '@playwright/test';
+
+import baseConfig from '../../playwright.config';
+
+export default defineConfig({
+  ...baseConfig,
+  testDir: '.',
+  testMatch: '*.screenshots.ts',
+  timeout: 600_000,
+});
