@@ -1,0 +1,3 @@
+import type { ErrorDefinitions } from './errorDefinitions.js';
+
+export const materialErrors = {} satisfies ErrorDefinitions;

@@ -1,0 +1,19 @@
+import { createAnalyzer } from './analysis/createAnalyzer.js';
+import type { Config } from './config.js';
+import type { Adapters } from './context.js';
+import { createOneRosterClient } from './k12/oneRosterClient.js';
+import { createLogger } from './logger.js';
+import { socketPushGateway } from './push/socketPushGateway.js';
+import { createDiskStorage } from './storage/diskStorage.js';
+
+export function createProductionAdapters(config: Config): Adapters {
+  return {
+    config,
+    logger: createLogger(config.logLevel),
+    clock: { now: () => new Date() },
+    analyzer: createAnalyzer(),
+    storage: createDiskStorage(config.storageDirectory),
+    pushGateway: socketPushGateway,
+    k12Client: createOneRosterClient({ allowedHosts: config.k12AllowedHosts }),
+  };
+}

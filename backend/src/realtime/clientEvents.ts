@@ -1,0 +1,3 @@
+import type { ClientEvent } from './clientEvent.js';
+
+export const clientEvents: ClientEvent[] = [];

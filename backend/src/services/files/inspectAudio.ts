@@ -1,0 +1,80 @@
+import { createReadStream } from 'node:fs';
+import { stat } from 'node:fs/promises';
+import { buffer } from 'node:stream/consumers';
+import { fileTypeFromFile } from 'file-type';
+import { parseFile } from 'music-metadata';
+import { ApiError } from '../../errors/apiError.js';
+
+export const MAX_AUDIO_MEGABYTES = 60;
+const MIN_RECORDING_SECONDS = 3;
+const MAX_RECORDING_SECONDS = 300;
+const HEADER_BYTE_COUNT = 4096;
+
+export interface AudioProperties {
+  extension: 'm4a' | 'mp3' | 'wav';
+  durationMs: number;
+}
+
+/** The formats that both phones play, by detected file type. Android labels its m4a as mp4. */
+const SUPPORTED_FORMATS: Record<
+  string,
+  { extension: AudioProperties['extension']; codec: RegExp }
+> = {
+  m4a: { extension: 'm4a', codec: /AAC/ },
+  mp4: { extension: 'm4a', codec: /AAC/ },
+  '3gp': { extension: 'm4a', codec: /AAC/ },
+  mp3: { extension: 'mp3', codec: /Layer 3/ },
+  // 65534 is WAVE_FORMAT_EXTENSIBLE, which 24-bit PCM uses.
+  wav: { extension: 'wav', codec: /^PCM$|^IEEE_FLOAT$|65534/ },
+};
+
+/** The size that a WAV's RIFF header or an mp3's Xing header declares, or 0 without one. */
+function readDeclaredByteCount(header: Buffer, extension: AudioProperties['extension']): number {
+  if (extension === 'wav') {
+    const riffByteCount = header.readUInt32LE(4);
+    // Streaming writers cannot seek back and leave a placeholder near 2^31 or 2^32.
+    return riffByteCount < 2 ** 30 ? riffByteCount : 0;
+  }
+  // eslint-disable-next-line no-control-regex -- 0x0F is the header's flag byte.
+  const xingMatch = /(?:Xing|Info)\0\0\0\x0F.{8}/s.exec(header.toString('latin1'));
+  return extension === 'mp3' && xingMatch ? header.readUInt32BE(xingMatch.index + 12) : 0;
+}
+
+/** Judges a file by its content. Throws unless it is complete audio in a supported format. */
+export async function inspectAudio(filePath: string): Promise<AudioProperties> {
+  const { size: byteCount } = await stat(filePath);
+  if (byteCount === 0) throw new ApiError('audioEmpty');
+
+  const supportedFormat = SUPPORTED_FORMATS[(await fileTypeFromFile(filePath))?.ext ?? ''];
+  if (!supportedFormat) throw new ApiError('audioFormatUnsupported');
+  const { extension, codec } = supportedFormat;
+
+  // The parser itself rejects a truncated m4a.
+  const { format } = await parseFile(filePath, { duration: true, skipCovers: true }).catch(() => {
+    throw new ApiError('audioCorrupt');
+  });
+  if (format.duration === undefined || !Number.isFinite(format.duration)) {
+    throw new ApiError('audioCorrupt');
+  }
+  if (format.hasVideo || !codec.test(format.codec ?? '')) {
+    throw new ApiError('audioFormatUnsupported');
+  }
+
+  const header = await buffer(createReadStream(filePath, { end: HEADER_BYTE_COUNT }));
+  if (readDeclaredByteCount(header, extension) > byteCount) throw new ApiError('audioCorrupt');
+
+  return { extension, durationMs: Math.round(format.duration * 1000) };
+}
+
+/** `inspectAudio`, with the length limits of a recitation or a reference recording. */
+export async function inspectRecording(filePath: string): Promise<AudioProperties> {
+  const audio = await inspectAudio(filePath);
+  if (audio.durationMs < MIN_RECORDING_SECONDS * 1000) {
+    throw new ApiError('audioTooShort', { minSeconds: MIN_RECORDING_SECONDS });
+  }
+  // Whole seconds, because an encoder pads 300 s of audio by a frame or two.
+  if (Math.round(audio.durationMs / 1000) > MAX_RECORDING_SECONDS) {
+    throw new ApiError('audioTooLong', { maxSeconds: MAX_RECORDING_SECONDS });
+  }
+  return audio;
+}

@@ -1,0 +1,16 @@
+import type { TenantContext } from '../../context.js';
+import { emitToUsers } from '../../realtime/emit.js';
+import { collectUserIds, listAudiences, type StudentAudience } from '../access/audiences.js';
+
+/**
+ * The last step of every change to a student's progress or points: refreshes the screens of
+ * everyone who follows the students. The caller holds `lockStudents`.
+ */
+export async function publishActivity(
+  context: TenantContext,
+  studentIds: readonly string[],
+): Promise<StudentAudience[]> {
+  const audiences = await listAudiences(context, { studentIds });
+  emitToUsers(context, collectUserIds(audiences), 'data:changed', {});
+  return audiences;
+}
