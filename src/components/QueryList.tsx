@@ -1,12 +1,14 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../theme';
 import { ErrorState } from './ErrorState';
 import { QueryState, type QueryResult } from './QueryState';
 import { SkeletonList } from './SkeletonList';
 import { useBottomInset } from './useBottomInset';
 import { useRefreshControl } from './useRefreshControl';
+
+const EMPTY_STATE_HEIGHT_RATIO = 0.68;
 
 /** The paging members exist on the result of an infinite query only. */
 interface ListQueryResult<Data> extends QueryResult<Data> {
@@ -40,6 +42,8 @@ export function QueryList<Data, Item>({
 }: QueryListProps<Data, Item>): ReactElement {
   const refreshControl = useRefreshControl(query.refetch);
   const bottomInset = useBottomInset();
+  // FlashList does not stretch its empty component, so a minimum height centres it.
+  const emptyStateHeight = useWindowDimensions().height * EMPTY_STATE_HEIGHT_RATIO;
 
   function loadNextPage(): void {
     if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage?.();
@@ -47,9 +51,8 @@ export function QueryList<Data, Item>({
 
   function renderFooter(): ReactElement | null {
     if (query.isFetchingNextPage) return <SkeletonList rowCount={1} />;
-    if (query.isFetchNextPageError)
-      return <ErrorState compact error={query.error} onRetry={loadNextPage} />;
-    return null;
+    if (!query.isFetchNextPageError) return null;
+    return <ErrorState compact error={query.error} onRetry={loadNextPage} />;
   }
 
   return (
@@ -59,7 +62,7 @@ export function QueryList<Data, Item>({
       renderItem={({ item, index }) => <View style={styles.item}>{renderItem(item, index)}</View>}
       ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
       ListEmptyComponent={
-        <View style={styles.item}>
+        <View style={[styles.item, !header && { minHeight: emptyStateHeight }]}>
           <QueryState query={query} skeleton={skeleton}>
             {() => empty}
           </QueryState>

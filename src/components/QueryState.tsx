@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { Card } from './Card';
 import { ErrorState } from './ErrorState';
 import { SkeletonList } from './SkeletonList';
 
@@ -14,6 +15,8 @@ interface QueryStateProps<Data> {
   skeleton?: ReactNode;
   /** Uses the smaller states, for a section or a sheet. */
   compact?: boolean;
+  /** Starts each state with a feature card, which overlaps the header of a `HomeScreenLayout`. */
+  home?: boolean;
   children: (data: Data) => ReactNode;
 }
 
@@ -22,10 +25,14 @@ export function QueryState<Data>({
   query,
   skeleton,
   compact = false,
+  home = false,
   children,
 }: QueryStateProps<Data>): ReactNode {
   if (query.data !== undefined) return children(query.data);
-  if (query.error)
-    return <ErrorState compact={compact} error={query.error} onRetry={query.refetch} />;
-  return skeleton ?? <SkeletonList rowCount={compact ? 2 : undefined} />;
+  if (!query.error) {
+    return skeleton ?? <SkeletonList featureCard={home} rowCount={compact ? 2 : undefined} />;
+  }
+
+  const errorState = <ErrorState compact={compact} error={query.error} onRetry={query.refetch} />;
+  return home ? <Card variant="feature">{errorState}</Card> : errorState;
 }

@@ -10,6 +10,7 @@ import {
   useEffect,
   useLayoutEffect,
   useRef,
+  useState,
   type ReactElement,
   type ReactNode,
 } from 'react';
@@ -17,6 +18,8 @@ import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles } from '../context/ThemeContext';
+import { useStore } from '../hooks/useStore';
+import { createStore, type ReadonlyStore } from '../services/store';
 import { spacing } from '../theme';
 import { useStableCallback } from '../utils/useStableCallback';
 import { AppText } from './AppText';
@@ -40,10 +43,7 @@ interface SheetProps {
   hasUnsavedChanges?: boolean;
   /** Keeps the height constant, for content that changes size while the user types. */
   fullHeight?: boolean;
-  /**
-   * Mounted only while `visible`, in a portal that updates one render late. The state of a text
-   * input therefore lives inside `children` (as with `FormTextField`), or its caret jumps.
-   */
+  /** Mounted only while `visible`, at `BottomSheetModalProvider` and so outside the screen. */
   children: ReactNode;
 }
 
@@ -67,6 +67,11 @@ function PresentedSheet({
   const confirmDiscard = useConfirmDiscard();
   const modalRef = useRef<BottomSheetModal>(null);
   const isMounted = useRef(false);
+
+  // The library's portal delivers new children one render late, so a controlled input would drop
+  // characters. The store delivers them synchronously.
+  const [contentStore] = useState(() => createStore(children));
+  useLayoutEffect(() => contentStore.setState(children), [contentStore, children]);
 
   const requestClose = useStableCallback(() => {
     if (!hasUnsavedChanges) return notifyClose();
@@ -171,11 +176,15 @@ function PresentedSheet({
           </Row>
         </View>
         <View style={[styles.content, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}>
-          <IsInSheetContext value>{children}</IsInSheetContext>
+          <SheetContent store={contentStore} />
         </View>
       </BottomSheetScrollView>
     </BottomSheetModal>
   );
+}
+
+function SheetContent({ store }: { store: ReadonlyStore<ReactNode> }): ReactElement {
+  return <IsInSheetContext value>{useStore(store)}</IsInSheetContext>;
 }
 
 function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {

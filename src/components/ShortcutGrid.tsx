@@ -55,6 +55,7 @@ const styles = StyleSheet.create({
   grid: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    justifyContent: 'center',
     columnGap: 0,
     rowGap: spacing.md,
     paddingHorizontal: spacing.sm,

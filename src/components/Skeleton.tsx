@@ -23,7 +23,7 @@ export function Skeleton({
   height = 14,
   radius = 'sm',
 }: SkeletonProps): ReactElement {
-  const backgroundColor = useTheme().colors.disabled;
+  const backgroundColor = useTheme().colors.border;
   const opacity = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.value }));
 

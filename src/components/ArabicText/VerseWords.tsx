@@ -6,7 +6,7 @@ import { AppText } from '../AppText';
 import { AddedWordMarker } from './AddedWordMarker';
 import { ArabicWord } from './ArabicWord';
 import type { WordMarkIndex } from './indexWordMarks';
-import type { ArabicVerse, TextVisibility } from './types';
+import type { ArabicToken, ArabicVerse, TextVisibility } from './types';
 
 export interface VerseWordsProps {
   verse: ArabicVerse;
@@ -18,6 +18,17 @@ export interface VerseWordsProps {
   /** Set only for the verse that contains the word, so that the other verses skip rendering. */
   activeWordIndex: number | undefined;
   onPressWord: ((wordIndex: number) => void) | undefined;
+}
+
+/** Groups each word with the pause marks after it, so that a mark never starts a line. */
+function groupTokens(tokens: readonly ArabicToken[]): [ArabicToken, ...ArabicToken[]][] {
+  const groups: [ArabicToken, ...ArabicToken[]][] = [];
+  for (const token of tokens) {
+    const lastGroup = groups.at(-1);
+    if (lastGroup && token.wordIndex === null) lastGroup.push(token);
+    else groups.push([token]);
+  }
+  return groups;
 }
 
 /** Renders the words of a verse as siblings, for a wrapping right-to-left row. */
@@ -35,27 +46,30 @@ export const VerseWords = memo(function VerseWords({
   const wordIndexes = tokens.flatMap((token) => token.wordIndex ?? []);
   const endsWithAddedWord = isLastVerse && addedWordIndexes.has(Math.max(...wordIndexes) + 1);
 
-  return tokens.map((token, tokenIndex) => {
-    const { wordIndex } = token;
-    const isLastToken = tokenIndex === tokens.length - 1;
+  return groupTokens(tokens).map((group, groupIndex, groups) => {
+    const { wordIndex } = group[0];
+    const isLastGroup = groupIndex === groups.length - 1;
     const isVisible =
       visibility === 'all' || (visibility === 'firstWords' && wordIndex === wordIndexes[0]);
 
     // The verse number shares a group with the last word, so it never wraps to a line alone.
     return (
-      <View key={tokenIndex} style={styles.group}>
+      <View key={groupIndex} style={styles.group}>
         {wordIndex !== null && addedWordIndexes.has(wordIndex) && <AddedWordMarker />}
-        <ArabicWord
-          token={token}
-          size={size}
-          underline={wordIndex === null ? undefined : underlines.get(wordIndex)}
-          isActive={wordIndex === activeWordIndex}
-          isInActiveVerse={isActive}
-          isHidden={!isVisible}
-          onPress={onPressWord}
-        />
-        {isLastToken && endsWithAddedWord && <AddedWordMarker />}
-        {isLastToken && number !== null && (
+        {group.map((token, tokenIndex) => (
+          <ArabicWord
+            key={tokenIndex}
+            token={token}
+            size={size}
+            underline={token.wordIndex === null ? undefined : underlines.get(token.wordIndex)}
+            isActive={token.wordIndex === activeWordIndex}
+            isInActiveVerse={isActive}
+            isHidden={!isVisible}
+            onPress={onPressWord}
+          />
+        ))}
+        {isLastGroup && endsWithAddedWord && <AddedWordMarker />}
+        {isLastGroup && number !== null && (
           <View style={styles.numberRing}>
             <AppText compact variant="smallStrong" color="brand">
               {number}

@@ -1,1 +1,1 @@
-export const accountErrors = {};
+export const accountErrors = { invalidCredentials: 'Okul kodu, kullanıcı adı ya da şifre hatalı.' };
