@@ -3,12 +3,14 @@ import { createTokenManager } from '../../test/createTokenManager';
 import { DownloadStatusError } from '../services/platformServices';
 import { FileTransfers } from './FileTransfers';
 
-const remoteFile = { urlPath: '/recitations/1/audio', fileName: 'recitation-1.m4a' };
+const remoteFile = {
+  urlPath: '/recitations/1/audio',
+  file: { id: 'recitation-1', extension: 'm4a' },
+} as const;
 const upload = {
   urlPath: '/recitations',
   method: 'POST',
   path: 'a.m4a',
-  fieldName: 'audio',
 } as const;
 
 function createTransfers() {
@@ -45,6 +47,15 @@ describe('downloadFile', () => {
       Authorization: 'Bearer access-new',
     });
   });
+});
+
+it('downloads an export again on each request', async () => {
+  const { transfers, files } = createTransfers();
+
+  await transfers.downloadExport('/report', 'report.xlsx');
+  await transfers.downloadExport('/report', 'report.xlsx');
+
+  expect(files.download).toHaveBeenCalledTimes(2);
 });
 
 describe('uploadFile', () => {

@@ -1,3 +1,4 @@
+import { createTemporaryPath, TEMPORARY_DIRECTORY } from '../services/filePaths';
 import {
   DownloadStatusError,
   type FileUpload,
@@ -7,15 +8,17 @@ import {
 import { ApiError, createResponseError } from './ApiError';
 import { runNetworkCall } from './runNetworkCall';
 import type { TokenManager } from './TokenManager';
+import type { Schemas } from './types';
 
 export interface RemoteFile {
   /** Path on the server, for example `/recitations/42/audio`. */
   urlPath: string;
-  /** Local name with the format's extension. It must change whenever the content changes. */
-  fileName: string;
+  file: Pick<Schemas['StoredFile'], 'id' | 'extension'>;
+  /** Keeps the download only until the next launch, so that reviewed recordings do not accumulate. */
+  isTemporary?: boolean;
 }
 
-export interface UploadRequest extends Omit<FileUpload, 'url' | 'headers'> {
+export interface UploadRequest extends Omit<FileUpload, 'url' | 'headers' | 'fieldName'> {
   urlPath: string;
 }
 
@@ -56,14 +59,20 @@ export class FileTransfers {
       throw new ApiError('fileMissing', `No file exists at path "${request.path}"`);
     }
     return this.runTransfer(request.signal, async (options) => {
-      const response = await files.upload({ ...request, ...options, url: apiUrl + urlPath });
+      const response = await files.upload({
+        ...request,
+        ...options,
+        url: apiUrl + urlPath,
+        fieldName: 'file',
+      });
       return parseUploadResponse<Result>(response);
     });
   }
 
   /** Resolves to the local path. A file that was downloaded before needs no connection. */
-  async downloadFile({ urlPath, fileName }: RemoteFile): Promise<string> {
-    const path = `${this.downloadDirectory}/${fileName.replace(/[^\w.-]/g, '-')}`;
+  async downloadFile({ urlPath, file, isTemporary }: RemoteFile): Promise<string> {
+    const permanentPath = `${this.downloadDirectory}/${file.id}.${file.extension}`;
+    const path = isTemporary ? `${TEMPORARY_DIRECTORY}/${permanentPath}` : permanentPath;
     let download = this.pendingDownloads.get(path);
     if (!download) {
       download = this.downloadIfMissing(urlPath, path).finally(() => {
@@ -72,6 +81,13 @@ export class FileTransfers {
       this.pendingDownloads.set(path, download);
     }
     await download;
+    return path;
+  }
+
+  /** Downloads a generated document, such as a report, to a new temporary path. */
+  async downloadExport(urlPath: string, fileName: string): Promise<string> {
+    const path = createTemporaryPath(fileName);
+    await this.downloadIfMissing(urlPath, path);
     return path;
   }
 

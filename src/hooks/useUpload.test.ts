@@ -16,7 +16,6 @@ it("exposes the platform's progress and the server's response", async () => {
       method: 'POST',
       urlPath: '/materials',
       path: 'notes.pdf',
-      fieldName: 'file',
     }),
   );
 

@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, useWindowDimensions, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
@@ -41,6 +41,7 @@ export function AuthLayout({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const [isScrolled, setIsScrolled] = useState(false);
 
   useFocusEffect(
     useCallback(() => {
@@ -54,53 +55,57 @@ export function AuthLayout({
   );
 
   return (
-    <KeyboardAwareScrollView
-      bottomOffset={sizes.button + spacing.xxl}
-      keyboardShouldPersistTaps="handled"
-      bounces={false}
-      style={styles.screen}
-      contentContainerStyle={styles.content}
-    >
+    <View style={styles.screen}>
       <LightStatusBar />
-      <BrandGradient style={[styles.header, { paddingTop: insets.top }]}>
-        <View style={[styles.brand, isCompact && styles.compactBrand]}>
-          <Logo size={isCompact ? 44 : 80} />
-          <AppText compact variant="display" color="onPrimary">
-            {t('appName')}
-          </AppText>
-          {!isCompact && (
-            <AppText compact color="onPrimary" align="center">
-              {t('tagline')}
+      <KeyboardAwareScrollView
+        bottomOffset={sizes.button + spacing.xxl}
+        keyboardShouldPersistTaps="handled"
+        bounces={false}
+        onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > 0)}
+        contentContainerStyle={styles.content}
+      >
+        <BrandGradient style={[styles.header, { paddingTop: insets.top }]}>
+          <View style={[styles.brand, isCompact && styles.compactBrand]}>
+            <Logo size={isCompact ? 44 : 80} />
+            <AppText compact variant="display" color="onPrimary">
+              {t('appName')}
             </AppText>
+            {!isCompact && (
+              <AppText compact color="onPrimary" align="center">
+                {t('tagline')}
+              </AppText>
+            )}
+          </View>
+          {onBack && (
+            <IconButton
+              icon="chevron-back"
+              label={t('actions.back')}
+              onPress={onBack}
+              style={[styles.backButton, { top: insets.top + spacing.sm }]}
+            />
           )}
+        </BrandGradient>
+        <View style={[styles.sheet, { paddingBottom: insets.bottom + spacing.lg }]}>
+          {steps && <StepDots {...steps} />}
+          <View style={styles.titles}>
+            <AppText role="heading" variant="headline">
+              {title}
+            </AppText>
+            {subtitle ? <AppText color="textSecondary">{subtitle}</AppText> : null}
+          </View>
+          {children}
+          <View style={styles.footer}>{footer}</View>
         </View>
-        {onBack && (
-          <IconButton
-            icon="chevron-back"
-            label={t('actions.back')}
-            onPress={onBack}
-            style={[styles.backButton, { top: insets.top + spacing.sm }]}
-          />
-        )}
-      </BrandGradient>
-      <View style={[styles.sheet, { paddingBottom: insets.bottom + spacing.lg }]}>
-        {steps && <StepDots {...steps} />}
-        <View style={styles.titles}>
-          <AppText role="heading" variant="headline">
-            {title}
-          </AppText>
-          {subtitle ? <AppText color="textSecondary">{subtitle}</AppText> : null}
-        </View>
-        {children}
-        <View style={styles.footer}>{footer}</View>
-      </View>
-    </KeyboardAwareScrollView>
+      </KeyboardAwareScrollView>
+      {isScrolled && <View style={[styles.statusBarBackground, { height: insets.top }]} />}
+    </View>
   );
 }
 
 const useStyles = makeStyles(({ colors, radii }) => ({
   screen: { flex: 1, backgroundColor: colors.surface },
   content: { flexGrow: 1 },
+  statusBarBackground: { position: 'absolute', left: 0, right: 0, backgroundColor: colors.primary },
   // The header takes the spare height first, up to its maximum.
   header: { flexGrow: 100, maxHeight: 336, justifyContent: 'center', paddingBottom: radii.xl },
   brand: { alignItems: 'center', justifyContent: 'center', gap: spacing.sm, padding: spacing.sm },

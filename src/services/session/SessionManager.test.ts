@@ -141,7 +141,9 @@ describe('sign-out', () => {
 
   it("removes the user's tokens, cache and downloads, also offline", async () => {
     const { sessionManager, platform, getServices } = await launchSignedIn();
-    await getServices().transfers.downloadFile({ urlPath: '/audio', fileName: 'audio.m4a' });
+    const audio = { urlPath: '/audio', file: { id: 'audio', extension: 'm4a' } } as const;
+    await getServices().transfers.downloadFile(audio);
+    await getServices().transfers.downloadFile({ ...audio, isTemporary: true });
     getServices().queryClient.setQueryData(['plan'], 'İhlâs');
     platform.device.setOnline(false);
 

@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 
 import type { Tokens } from '../../api/TokenManager';
 import type { Schemas } from '../../api/types';
-import { getUserDirectory } from '../filePaths';
+import { getUserDirectory, TEMPORARY_DIRECTORY } from '../filePaths';
 import type { PlatformServices, SecureStore } from '../platformServices';
 import { createStoredValue, listStorageKeys, type StoredValue } from '../storedValue';
 
@@ -54,5 +54,6 @@ export async function removeUserData(platform: PlatformServices, userId: string)
     getStoredTokens(platform.secureStore, userId).remove(),
     listStorageKeys(getUserStorageKey(userId, '')).then((keys) => AsyncStorage.multiRemove(keys)),
     platform.files.deleteDirectory(getDownloadDirectory(userId)),
+    platform.files.deleteDirectory(`${TEMPORARY_DIRECTORY}/${getDownloadDirectory(userId)}`),
   ]);
 }
