@@ -123,6 +123,6 @@ export const STARTER_MATERIALS: StarterMaterial[] = [
   createMaterial('biography', "Hicret: Mekke'den Medine'ye", [
     "Mekke'de baskılar artınca Müslümanlar 622 yılında Medine'ye göç etti. Bu göçe hicret denir.",
     "Peygamberimiz, kendisindeki emanetleri sahiplerine vermesi için Hz. Ali'yi Mekke'de bıraktı. Yakın dostu Hz. Ebû Bekir ile yola çıktı ve üç gün Sevr mağarasında kaldı.",
-    'Göç edenlere muhacir, onlara evlerini açan Medineli Müslümanlara ensar denir. Peygamberimiz onları birbirine kardeş yaptı ve hep birlikte Mescid-i Nebevî’yi inşa ettiler.',
+    "Göç edenlere muhacir, onlara evlerini açan Medineli Müslümanlara ensar denir. Peygamberimiz onları birbirine kardeş yaptı ve hep birlikte Mescid-i Nebevî'yi inşa ettiler.",
   ]),
 ];

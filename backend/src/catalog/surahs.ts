@@ -40,7 +40,7 @@ export function getSurah(surahNumber: number): Surah {
   return {
     number: surahNumber,
     name,
-    arabicName: file.name.replace(MARK_OR_TATWEEL, '').replace(ALIF_WASLA, ALIF),
+    arabicName: file.name.normalize('NFC').replace(MARK_OR_TATWEEL, '').replace(ALIF_WASLA, ALIF),
     verseCount: file.verses.length,
   };
 }
