@@ -3,6 +3,8 @@ import { parseClassTitle } from '../className.js';
 import type { Table, TableRow } from '../table.js';
 import { foldLabel, parseHeader, type Header } from './header.js';
 import {
+  getDisplayName,
+  getNumberText,
   hasNumberAndName,
   hasNumberOrName,
   readFields,
@@ -21,11 +23,16 @@ export type ClassifiedRow = TableRow & RowContent;
 
 const MAX_TITLE_LENGTH = 500;
 const FOOTER_COUNT = /toplamogrencisayisi:?(\d+)/;
-const TOTAL_LABEL = /^(?:genel|ara)?(?:toplam|total)|ogrencisayisi|mevcu[dt]/;
+const TOTAL_LABEL =
+  /^(?:genel|ara)?(?:toplam|total)(?:ogrenci)?\d*$|ogrencisayisi|^(?:sinif)?mevcu(?:t|du)\d*$/;
+
+function isTotalLabel(cell: string): boolean {
+  return TOTAL_LABEL.test(foldLabel(cell));
+}
 
 function classifyRow(row: TableRow, header: Header, sheet: string | null): RowContent {
   const fields = readFields(row, header);
-  if (hasNumberAndName(fields) && !TOTAL_LABEL.test(foldLabel(row.cells[0] ?? ''))) {
+  if (hasNumberAndName(fields) && !isTotalLabel(getDisplayName(fields))) {
     return { kind: 'student', header, fields };
   }
 
@@ -36,12 +43,21 @@ function classifyRow(row: TableRow, header: Header, sheet: string | null): RowCo
   const text = filledCells.join(' ').slice(0, MAX_TITLE_LENGTH);
   const footerMatch = FOOTER_COUNT.exec(foldText(text));
   if (footerMatch) return { kind: 'footer', studentCount: Number(footerMatch[1]) };
-  if (TOTAL_LABEL.test(foldLabel(text))) return { kind: 'text' };
+  if (filledCells.some(isTotalLabel)) return { kind: 'text' };
 
   const isIncompleteStudent = row.rowNumber > header.row.rowNumber && hasNumberOrName(fields);
-  const parts = isIncompleteStudent && filledCells.length > 1 ? null : parseClassTitle(text);
+  // The class cell of an incomplete student is no title, but a class in its number cell is.
+  const titleText = isIncompleteStudent && filledCells.length > 1 ? getNumberText(fields) : text;
+  const parts = parseClassTitle(titleText);
   if (parts) return { kind: 'title', title: { text, parts } };
   return isIncompleteStudent ? { kind: 'student', header, fields } : { kind: 'text' };
+}
+
+/** False for a row with only a name, which may also be a signature or an unrecognized title. */
+export function isNumberedStudent(row: ClassifiedRow): boolean {
+  return (
+    row.kind === 'student' && /\d/.test(getNumberText(row.fields) + (row.fields.rowIndex ?? ''))
+  );
 }
 
 function findFirstHeader(table: Table): Header | null {

@@ -3,7 +3,7 @@ import { parseClassTitle } from '../className.js';
 import type { SkippedRow } from '../roster.js';
 import { RosterFileError } from '../rosterFileError.js';
 import type { Table, TableRow } from '../table.js';
-import { classifyRows, type ClassifiedRow } from './classifyRows.js';
+import { classifyRows, isNumberedStudent, type ClassifiedRow } from './classifyRows.js';
 import { createMissingHeaderError } from './header.js';
 import {
   assertFooterCounts,
@@ -29,6 +29,7 @@ function findLayoutProblem(
   return isCsv && row.cells.slice(headerRow.cells.length).some(Boolean) ? 'extraCells' : null;
 }
 
+/** A title's class ends at any row that may be an unrecognized title. */
 function readSheet(table: Table, rows: ClassifiedRow[]): RosterEntry[] {
   const sheetTitle = parseSheetTitle(table);
   assertFooterCounts(rows, table.name);
@@ -38,7 +39,7 @@ function readSheet(table: Table, rows: ClassifiedRow[]): RosterEntry[] {
   const entries: RosterEntry[] = [];
   let title = sheetTitle;
   let hasStudentsUnderTitle = false;
-  for (const row of rows) {
+  for (const [index, row] of rows.entries()) {
     if (row.kind === 'student') {
       const location = { sheet: table.name, row: row.rowNumber };
       const reason = findLayoutProblem(table, row, row.header.row);
@@ -48,13 +49,13 @@ function readSheet(table: Table, rows: ClassifiedRow[]): RosterEntry[] {
           : readStudentRow(row.fields, title, location),
       );
       hasStudentsUnderTitle = true;
+      if (!isNumberedStudent(row) && rows[index + 1]?.kind === 'header') title = null;
     } else if (row.kind === 'title') {
       // "5. Sınıf" right after "5/A" adds nothing to it.
       const { grade, section } = row.title.parts;
       if (hasStudentsUnderTitle || section || grade !== title?.parts.grade) title = row.title;
       hasStudentsUnderTitle = false;
     } else if (row.kind !== 'header' && hasStudentsUnderTitle) {
-      // This row may be an unrecognized title, so the previous class must not extend past it.
       title = null;
     }
   }

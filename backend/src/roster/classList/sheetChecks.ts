@@ -1,5 +1,5 @@
 import { RosterFileError } from '../rosterFileError.js';
-import type { ClassifiedRow } from './classifyRows.js';
+import { isNumberedStudent, type ClassifiedRow } from './classifyRows.js';
 import { getNumberText, type ClassTitle } from './studentRow.js';
 
 /** A footer counts its own block or the whole sheet. Once a block has one, the last needs one. */
@@ -7,12 +7,13 @@ export function assertFooterCounts(rows: ClassifiedRow[], sheet: string | null):
   let blockCount = 0;
   let sheetCount = 0;
   for (const row of rows) {
-    if (row.kind === 'student') {
+    if (isNumberedStudent(row)) {
       blockCount++;
       sheetCount++;
     } else if (row.kind === 'footer' && sheetCount > 0) {
       const expected = row.studentCount;
-      if (expected !== blockCount && expected !== sheetCount) {
+      const isGrandTotal = blockCount === 0 && expected === sheetCount;
+      if (expected !== blockCount && !isGrandTotal) {
         throw new RosterFileError('rosterCountMismatch', {
           sheet,
           row: row.rowNumber,
@@ -25,9 +26,7 @@ export function assertFooterCounts(rows: ClassifiedRow[], sheet: string | null):
   }
 
   const lastFooterIndex = rows.findLastIndex((row) => row.kind === 'footer');
-  const uncountedRow = rows
-    .slice(lastFooterIndex + 1)
-    .findLast((row) => row.kind === 'student' && /\d/.test(getNumberText(row.fields)));
+  const uncountedRow = rows.slice(lastFooterIndex + 1).findLast(isNumberedStudent);
   if (uncountedRow && blockCount < sheetCount) {
     throw new RosterFileError('rosterFooterMissing', { sheet, row: uncountedRow.rowNumber });
   }

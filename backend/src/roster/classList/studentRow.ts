@@ -20,8 +20,9 @@ export interface ClassTitle {
   parts: ClassParts;
 }
 
-/** "103", "0103", "2026/103", "A-103" */
-const STUDENT_NUMBER = /^(?=.{1,32}$)(?=.*\d)[\p{L}\d]+(?:[-/_][\p{L}\d]+)*$/u;
+/** "103", "0103", "2026/103", "A-103", but not a class such as "5/A" */
+const STUDENT_NUMBER =
+  /^(?!\d{1,2}[-/]?\p{L}$)(?=.{1,32}$)(?=.*\d)[\p{L}\d]+(?:[-/_][\p{L}\d]+)*$/u;
 /** '103 and ="103", which keep a number as text in Excel */
 const TEXT_GUARD = /^(?:'|=")([^"]*)"?$/;
 const GROUPED_THOUSANDS = /^[1-9]\d{0,2}(?:[., ']\d{3})+$/;
@@ -41,7 +42,7 @@ export function getNumberText(fields: RowFields): string {
   return GROUPED_THOUSANDS.test(text) ? text.replace(/\D/g, '') : text;
 }
 
-function getDisplayName({ fullName, givenName, middleName, familyName }: RowFields): string {
+export function getDisplayName({ fullName, givenName, middleName, familyName }: RowFields): string {
   return fullName || [givenName, middleName, familyName].filter(Boolean).join(' ');
 }
 

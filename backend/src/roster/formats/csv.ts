@@ -1,4 +1,5 @@
-import { detect } from 'jschardet';
+import iconv from 'iconv-lite';
+import { chardet } from 'jschardet';
 import Papa from 'papaparse';
 import { RosterFileError } from '../rosterFileError.js';
 import { hasContent, normalizeCell, type TableRow } from '../table.js';
@@ -8,12 +9,14 @@ const DELIMITER_SAMPLE_LENGTH = 16_384;
 
 /** Decodes the encodings that Turkish Excel writes. */
 export function decodeText(bytes: Uint8Array): string {
-  const { encoding } = detect(bytes, {
-    detectEncodings: ['utf-8', 'utf-8-sig', 'utf-16', 'windows-1254'],
+  const { encoding } = chardet.detect(bytes, {
+    includeEncodings: ['utf-8', 'utf-8-sig', 'utf-16', 'windows-1254'],
+    noMatchEncoding: 'windows-1254',
+    maxBytes: bytes.length,
   });
   if (!encoding) throw new RosterFileError('rosterFormatUnsupported');
-  // TextDecoder removes a byte-order mark by itself and has no label for it.
-  return new TextDecoder(encoding.replace(/-sig$/i, '')).decode(bytes);
+  // iconv-lite removes a byte-order mark by itself and has no label for it.
+  return iconv.decode(Buffer.from(bytes), encoding.replace(/-sig$/i, ''));
 }
 
 /**

@@ -38,6 +38,7 @@ interface OneRosterData {
 }
 
 const MAX_CLASS_NAME_LENGTH = 60;
+const MAX_ID_LENGTH = 255;
 const OPEN_END_DATE = '9999-12-31';
 
 export function isActiveRecord({ status }: { status: string }): boolean {
@@ -83,6 +84,7 @@ function parseSingleGrade(grades: string): number | undefined {
 function toCandidateClass(homeroom: ClassRecord, student: UserRecord): CandidateClass | null {
   const { title, sourcedId } = homeroom;
   if (title === '' || title.length > MAX_CLASS_NAME_LENGTH) return null;
+  if (sourcedId.length > MAX_ID_LENGTH) return null;
   const titleParts = parseClassCell(title);
   const grade =
     parseSingleGrade(homeroom.grades) ?? titleParts?.grade ?? parseSingleGrade(student.grades);
@@ -114,6 +116,8 @@ export function mapOneRoster(data: OneRosterData): RosterEntry[] {
     if (!isActiveRecord(student) || /^(?:false|0)$/i.test(student.enabledUser))
       return skipRow('inactive');
     if (sourcedId === '') return skipRow('missingStudentNumber');
+    const overlongId = [sourcedId, student.identifier].find((id) => id.length > MAX_ID_LENGTH);
+    if (overlongId) return skipRow('invalidStudentNumber', overlongId);
     if (seenUserIds.has(sourcedId)) return skipRow('duplicateRow', sourcedId);
     seenUserIds.add(sourcedId);
 

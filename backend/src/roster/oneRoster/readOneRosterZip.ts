@@ -56,10 +56,16 @@ function readRecords<const Fields extends readonly string[]>(
 
   const records: OneRosterRecord<Fields>[] = [];
   let columnIndexes: [field: string, index: number][] | undefined;
+  let columnCount = 0;
   forEachCsvRow(decodeText(content), fileName, ({ rowNumber, cells }) => {
     if (!columnIndexes) {
       columnIndexes = findColumnIndexes(cells, fields, fileName);
+      columnCount = cells.length;
       return;
+    }
+    // An unquoted comma within a value shifts every later cell.
+    if (cells.length > columnCount) {
+      throw new RosterFileError('rosterQuoteMalformed', { sheet: fileName, row: rowNumber });
     }
     const values = Object.fromEntries(
       columnIndexes.map(([field, index]) => [field, cells[index] ?? '']),
