@@ -25,7 +25,7 @@ const EMPTY_RESULT: AnalysisResult = {
 export function createStandInAnalyzer(defaultBehavior: AnalyzerBehavior): StandInAnalyzer {
   const behaviorByInstitutionId = new Map<string, AnalyzerBehavior>();
   const stallRelease = new AbortController();
-  let realAnalyzer = defaultBehavior === 'real' ? createAnalyzer() : undefined;
+  let realAnalyzer: Analyzer | undefined;
 
   return {
     setBehavior: (institutionId, behavior) =>
