@@ -31,3 +31,4 @@ jest.mock('expo-crypto', () => {
       nodeCrypto.createHash(algorithm).update(text).digest('hex'),
   };
 });
+jest.mock('expo-localization', () => ({ getLocales: jest.fn(() => [{ languageCode: 'tr' }]) }));

@@ -83,6 +83,8 @@ function handleMessage(event: MessageEvent<string>): void {
     transport?.onDataRange(message.begin, toByteArray(message.base64));
     return;
   }
+  // Android's WebView can report the same page load more than once.
+  if (transport !== undefined) return;
   transport = new HostRangeTransport(message.fileSize, null);
   displayDocument(transport).catch((error: Error) => {
     sendMessage({ type: 'failed', reason: error.message });
