@@ -46,11 +46,13 @@ export const VerseWords = memo(function VerseWords({
   const wordIndexes = tokens.flatMap((token) => token.wordIndex ?? []);
   const endsWithAddedWord = isLastVerse && addedWordIndexes.has(Math.max(...wordIndexes) + 1);
 
+  function isTokenVisible({ wordIndex }: ArabicToken): boolean {
+    return visibility === 'all' || (visibility === 'firstWords' && wordIndex === wordIndexes[0]);
+  }
+
   return groupTokens(tokens).map((group, groupIndex, groups) => {
     const { wordIndex } = group[0];
     const isLastGroup = groupIndex === groups.length - 1;
-    const isVisible =
-      visibility === 'all' || (visibility === 'firstWords' && wordIndex === wordIndexes[0]);
 
     // The verse number shares a group with the last word, so it never wraps to a line alone.
     return (
@@ -64,7 +66,7 @@ export const VerseWords = memo(function VerseWords({
             underline={token.wordIndex === null ? undefined : underlines.get(token.wordIndex)}
             isActive={token.wordIndex === activeWordIndex}
             isInActiveVerse={isActive}
-            isHidden={!isVisible}
+            isHidden={!isTokenVisible(token)}
             onPress={onPressWord}
           />
         ))}

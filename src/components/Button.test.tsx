@@ -1,0 +1,15 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { renderWithProviders } from '../../test/renderWithProviders';
+import { Button } from './Button';
+
+it.each([
+  [false, 1],
+  [true, 0],
+])('with busy=%s calls onPress %d times for a press', async (busy, callCount) => {
+  const onPress = jest.fn();
+  await renderWithProviders(<Button label="Kaydet" busy={busy} onPress={onPress} />);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Kaydet' }));
+
+  expect(onPress).toHaveBeenCalledTimes(callCount);
+});
