@@ -1,23 +1,15 @@
 import { memo, useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
 import { sizes } from '../theme';
 import { clampFraction } from '../utils/numbers';
 import { resampleLevels } from '../utils/resampleLevels';
-import { getRangeAccessibilityProps } from './rangeAccessibility';
+import { getSliderProps, type SeekAction } from './rangeAccessibility';
 
 const BAR_WIDTH = 4;
 const BAR_GAP = 3;
-const ACCESSIBLE_SEEK_STEP = 0.1;
 
-interface SeekAction {
-  /** The accessible name of the slider. */
-  label: string;
-  /** Receives the position from 0 to 1. */
-  onSeek: (progress: number) => void;
-}
-
-interface WaveformProps {
+export interface WaveformProps {
   /** Any number of levels from 0 to 1. They are resampled to the bars that fit. */
   levels: readonly number[];
   /** The highlighted fraction, from 0 to 1. */
@@ -30,20 +22,6 @@ interface WaveformProps {
   live?: boolean;
   seek?: SeekAction;
   style?: StyleProp<ViewStyle>;
-}
-
-function getSliderProps({ label, onSeek }: SeekAction, progress: number, width: number): ViewProps {
-  return {
-    role: 'slider',
-    ...getRangeAccessibilityProps(label, progress),
-    accessibilityActions: [{ name: 'increment' }, { name: 'decrement' }],
-    onAccessibilityAction: ({ nativeEvent }) => {
-      const direction = nativeEvent.actionName === 'increment' ? 1 : -1;
-      onSeek(clampFraction(progress + direction * ACCESSIBLE_SEEK_STEP));
-    },
-    onStartShouldSetResponder: () => true,
-    onResponderRelease: ({ nativeEvent }) => onSeek(clampFraction(nativeEvent.locationX / width)),
-  };
 }
 
 export function Waveform({

@@ -23,16 +23,19 @@ export function useConfirmDiscard(): () => Promise<boolean> {
 
 /**
  * Asks before the screen is left while `hasUnsavedChanges` is true. After a successful save, call
- * the returned `allowLeave` and then navigate.
+ * the returned `allowLeave` and then navigate. `confirmLeave` replaces the default question.
  */
-export function useDiscardGuard(hasUnsavedChanges: boolean): { allowLeave: () => void } {
+export function useDiscardGuard(
+  hasUnsavedChanges: boolean,
+  confirmLeave?: () => Promise<boolean>,
+): { allowLeave: () => void } {
   const navigation = useNavigation();
   const confirmDiscard = useConfirmDiscard();
   const isLeaveAllowed = useRef(false);
 
   usePreventRemove(hasUnsavedChanges, ({ data }) => {
     if (isLeaveAllowed.current) return navigation.dispatch(data.action);
-    void confirmDiscard().then((isConfirmed) => {
+    void (confirmLeave ?? confirmDiscard)().then((isConfirmed) => {
       if (isConfirmed) navigation.dispatch(data.action);
     });
   });
