@@ -1,6 +1,11 @@
-import { createStackNavigator } from '@react-navigation/stack';
+import {
+  createNavigatorFactory,
+  StackRouter,
+  useNavigationBuilder,
+} from '@react-navigation/native';
 import { act, render, renderHook } from '@testing-library/react-native';
 import type { PropsWithChildren, ReactElement } from 'react';
+import { View } from 'react-native';
 
 import type { Schemas } from '../src/api/types';
 import { ConfirmProvider } from '../src/context/ConfirmContext';
@@ -11,8 +16,6 @@ import type { FakePlatform } from './createFakePlatform';
 import { createFakeServer, type Routes } from './createFakeServer';
 import { createAuthSession, createUser, launchSession } from './sessionFixtures';
 
-jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'tr' }] }));
-
 export interface RenderOptions {
   /** Overrides for the signed-in student, or null to render signed out. */
   user?: Partial<Schemas['CurrentUser']> | null;
@@ -20,7 +23,17 @@ export interface RenderOptions {
   platform?: FakePlatform;
 }
 
-const Stack = createStackNavigator();
+/** Provides a screen's navigation context without the stack's animations and their timers. */
+function TestNavigator({ children }: PropsWithChildren) {
+  const { state, descriptors, NavigationContent } = useNavigationBuilder(StackRouter, { children });
+  return (
+    <NavigationContent>
+      <View>{descriptors[state.routes[0]!.key]!.render()}</View>
+    </NavigationContent>
+  );
+}
+
+const Stack = createNavigatorFactory(TestNavigator)();
 
 async function createTestApp({ user, routes, platform }: RenderOptions) {
   const server = createFakeServer(routes);
@@ -33,7 +46,7 @@ async function createTestApp({ user, routes, platform }: RenderOptions) {
         <SessionProvider sessionManager={session.sessionManager}>
           <ConfirmProvider>
             <NavigationProvider>
-              <Stack.Navigator screenOptions={{ headerShown: false }}>
+              <Stack.Navigator>
                 <Stack.Screen name="Test">{() => children}</Stack.Screen>
               </Stack.Navigator>
             </NavigationProvider>

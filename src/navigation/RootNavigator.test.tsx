@@ -3,6 +3,9 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderWithProviders } from '../../test/renderWithProviders';
 import { RootNavigator } from './RootNavigator';
 
+// The navigators update their state from animation timers.
+jest.useFakeTimers();
+
 it('shows the sign-in screen while signed out', async () => {
   await renderWithProviders(<RootNavigator />, { user: null });
 
