@@ -63,6 +63,12 @@ async function readJson<Output>(response: APIResponse): Promise<Output> {
   return JSON.parse(body || 'null') as Output;
 }
 
+async function closeContext(context: BrowserContext): Promise<void> {
+  // A route handler that is still running would otherwise fail a finished test.
+  await Promise.all(context.pages().map((page) => page.unrouteAll({ behavior: 'ignoreErrors' })));
+  await context.close();
+}
+
 export const test = base.extend<Fixtures>({
   runDevAction: async ({ request }, use) => {
     await use(async (name, input = {}) =>
@@ -109,7 +115,7 @@ export const test = base.extend<Fixtures>({
       return page;
     });
 
-    await Promise.all(contexts.map((context) => context.close()));
+    await Promise.all(contexts.map(closeContext));
     await Promise.all(microphoneBrowsers.map((launched) => launched.close()));
     if (consoleErrors.length > 0) {
       await testInfo.attach('console errors', { body: consoleErrors.join('\n') });

@@ -45,6 +45,10 @@ async function serveWhileOffline(route: Route): Promise<void> {
 
 /** The app's own files stay available as on a phone, so `page.reload()` is an offline launch. */
 export async function setOffline(page: Page, isOffline: boolean): Promise<void> {
-  if (isOffline) await page.route(`${PREVIEW_URL}/**`, serveWhileOffline);
+  if (isOffline) {
+    await page.route(`${PREVIEW_URL}/**`, serveWhileOffline);
+    // Chromium treats a page served by a route as public and would block its requests to localhost.
+    await page.context().grantPermissions(['local-network-access']);
+  }
   await page.context().setOffline(isOffline);
 }
