@@ -3,6 +3,10 @@ import { useTranslation } from 'react-i18next';
 import type { AudioPlayback } from '../hooks/useAudioPlayback';
 import { useFormatters } from '../utils/useFormatters';
 import { Chip } from './Chip';
+import { Row } from './Row';
+
+/** Fixed, so that a change of rate does not move the neighbouring controls. */
+export const RATE_CHIP_WIDTH = 64;
 
 interface RateChipProps {
   playback: Pick<AudioPlayback, 'rate' | 'setRate'>;
@@ -16,10 +20,13 @@ export function RateChip({ playback: { rate, setRate }, rates }: RateChipProps):
   const nextRate = rates[(rates.indexOf(rate) + 1) % rates.length] ?? rate;
 
   return (
-    <Chip
-      label={speed}
-      accessibilityLabel={t('player.speed', { speed })}
-      onPress={() => setRate(nextRate)}
-    />
+    <Row style={{ width: RATE_CHIP_WIDTH }}>
+      <Chip
+        fill
+        label={speed}
+        accessibilityLabel={t('player.speed', { speed })}
+        onPress={() => setRate(nextRate)}
+      />
+    </Row>
   );
 }

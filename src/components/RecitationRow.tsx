@@ -8,7 +8,7 @@ import { useFormatters } from '../utils/useFormatters';
 import { IconTile } from './IconTile';
 import { ListRow } from './ListRow';
 import { Pill } from './Pill';
-import { STATUS_APPEARANCE, type DisplayStatus } from './statusAppearance';
+import { getRecitationStatus, STATUS_APPEARANCE } from './statusAppearance';
 
 interface RecitationRowProps {
   recitation: Schemas['RecitationSummary'];
@@ -16,13 +16,6 @@ interface RecitationRowProps {
   title?: string;
   /** False inside a `ListGroup`. */
   card?: boolean;
-}
-
-function getDisplayStatus(recitation: Schemas['RecitationSummary']): DisplayStatus {
-  if (recitation.status === 'analyzing') return 'analyzing';
-  if (recitation.status === 'graded') return recitation.passed ? 'passed' : 'tryAgain';
-  if (recitation.failureReason === 'noSpeech') return 'noSpeech';
-  return recitation.isPendingReview ? 'withTeacher' : 'superseded';
 }
 
 /** An attempt with its score. It opens Review for a teacher and Feedback for anyone else. */
@@ -36,7 +29,7 @@ export function RecitationRow({
   const navigation = useNavigation();
   const screenName = useCurrentUser().role === 'teacher' ? 'Review' : 'Feedback';
   const time = useFormatters().formatDateTime(recitation.createdAt);
-  const status = getDisplayStatus(recitation);
+  const status = getRecitationStatus(recitation);
   const { icon, tone } = STATUS_APPEARANCE[status];
   const score = recitation.teacherGrade ?? recitation.aiScore;
 

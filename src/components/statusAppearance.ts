@@ -1,3 +1,5 @@
+import type { Schemas } from '../api/types';
+import { useQueuedRecordings } from '../hooks/useQueuedRecordings';
 import type { Tone } from '../theme';
 import type { IconName } from './Icon';
 
@@ -17,3 +19,20 @@ export const STATUS_APPEARANCE = {
 } as const satisfies Record<string, { icon: IconName; tone: Tone }>;
 
 export type DisplayStatus = keyof typeof STATUS_APPEARANCE;
+
+export function getRecitationStatus(recitation: Schemas['RecitationSummary']): DisplayStatus {
+  if (recitation.status === 'analyzing') return 'analyzing';
+  if (recitation.status === 'graded') return recitation.passed ? 'passed' : 'tryAgain';
+  if (recitation.failureReason === 'noSpeech') return 'noSpeech';
+  return recitation.isPendingReview ? 'withTeacher' : 'superseded';
+}
+
+/** The status of a plan item, including its recordings that are still on this phone. */
+export function usePlanEntryStatus(entry: Schemas['PlanEntry']): DisplayStatus {
+  const recordings = useQueuedRecordings(entry.planItemId);
+  if (recordings.some(({ status }) => status !== 'failed')) return 'uploading';
+  if (recordings.length > 0) return 'refused';
+  if (entry.isReviewDue) return 'reviewDue';
+  if (entry.status === 'submitted') return entry.isAwaitingTeacher ? 'withTeacher' : 'analyzing';
+  return entry.status === 'failed' ? 'tryAgain' : entry.status;
+}

@@ -1,4 +1,5 @@
-import { useEffect, useState } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect, useState } from 'react';
 
 import { usePlatform } from '../context/PlatformContext';
 import { subscribeToResume } from '../services/appLifecycle';
@@ -10,6 +11,7 @@ export type Recorder = RecorderState & Pick<RecordingController, 'start' | 'stop
 /** Records one file at a time. Unmounting cancels a running recording and keeps a finished one. */
 export function useRecorder(): Recorder {
   const platform = usePlatform();
+  const navigation = useContext(NavigationContext);
   const [controller] = useState(() => new RecordingController(platform));
 
   useEffect(() => {
@@ -19,6 +21,12 @@ export function useRecorder(): Recorder {
       controller.cancel();
     };
   }, [controller]);
+
+  // The microphone must not stay open behind another screen.
+  useEffect(
+    () => navigation?.addListener('blur', () => void controller.stop()),
+    [navigation, controller],
+  );
 
   const { start, stop, discard } = controller;
   return { ...useStore(controller.state), start, stop, discard };

@@ -57,7 +57,7 @@ export const feedback: typeof turkish = {
     },
   },
   comparison: {
-    hint: 'Tap a word to hear yourself, then the example',
+    hint: 'Tap a word to compare it with the example',
     hint_adult: 'Tap a word to compare it with the example',
     hintWithoutReference: 'Tap a word to hear it',
     hintWithoutReference_adult: 'Tap a word to hear it',

@@ -98,7 +98,6 @@ export const practice: typeof turkish = {
   },
   loop: {
     title: 'Loop',
-    activeLabel: 'Loop is on',
     subtitle: 'Listen, then repeat in the pause.',
     wholeRecording: 'The whole recording repeats from start to end.',
     first: 'From',
@@ -156,6 +155,7 @@ export const practice: typeof turkish = {
     reviewTitle: 'Time to review!',
     reviewMessage: 'You have passed this one. Recite it once more so that it stays with you.',
     passingGrade: 'Passing grade {{grade}}',
+    attempts: 'Your attempts',
     open: 'Start reciting',
     ready: 'Start when you are ready',
     listening: 'I’m listening',

@@ -56,8 +56,8 @@ export const feedback = {
     },
   },
   comparison: {
-    hint: 'Bir kelimeye dokun: önce kendini, sonra örneği dinle',
-    hint_adult: 'Örnekle karşılaştırmak için bir kelimeye dokunun',
+    hint: 'Örnekle karşılaştırmak için kelimeye dokun',
+    hint_adult: 'Örnekle karşılaştırmak için kelimeye dokunun',
     hintWithoutReference: 'Dinlemek için bir kelimeye dokun',
     hintWithoutReference_adult: 'Dinlemek için bir kelimeye dokunun',
     student: 'Senin okuyuşun',

@@ -97,7 +97,6 @@ export const practice = {
   },
   loop: {
     title: 'Döngü',
-    activeLabel: 'Döngü açık',
     subtitle: 'Dinle, arada sen tekrar et.',
     wholeRecording: 'Kaydın tamamı baştan sona tekrarlanır.',
     first: 'Başlangıç',
@@ -156,6 +155,7 @@ export const practice = {
     reviewTitle: 'Tekrar zamanı!',
     reviewMessage: 'Bu ezberi geçmiştin. Unutmamak için bir kez daha oku.',
     passingGrade: 'Geçme notu {{grade}}',
+    attempts: 'Denemelerin',
     open: 'Okumaya başla',
     ready: 'Hazır olunca başla',
     listening: 'Seni dinliyorum',

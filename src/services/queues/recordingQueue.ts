@@ -9,7 +9,7 @@ import type { UserServices } from '../session/userServices';
 import type { QueueEntry } from './PersistentQueue';
 import type { QueueDefinition } from './QueueRegistry';
 
-interface RecordingPayload extends Recording {
+export interface RecordingPayload extends Recording {
   planItemId: string;
   planItemTitle: string;
 }

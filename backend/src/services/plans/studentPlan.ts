@@ -32,7 +32,12 @@ export const planEntrySchema = z
   .meta({ id: 'PlanEntry' });
 
 export const studentPlanSchema = z
-  .object({ grade: z.int(), passingGrade: z.int(), entries: z.array(planEntrySchema) })
+  .object({
+    studentName: z.string(),
+    grade: z.int(),
+    passingGrade: z.int(),
+    entries: z.array(planEntrySchema),
+  })
   .meta({ id: 'StudentPlan' });
 
 export type PlanEntry = z.infer<typeof planEntrySchema>;
@@ -87,5 +92,6 @@ export async function getStudentPlan(
 ): Promise<z.infer<typeof studentPlanSchema>> {
   const student = await requireStudentAccess(context, studentId);
   const entries = await listPlanEntries(context, student);
-  return { grade: student.grade, passingGrade: student.passingGrade, entries };
+  const { displayName: studentName, grade, passingGrade } = student;
+  return { studentName, grade, passingGrade, entries };
 }

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ErrorState } from '../../components/ErrorState';
+import { Screen } from '../../components/Screen';
+import { Skeleton } from '../../components/Skeleton';
+import { usePlanItem } from '../../hooks/usePlan';
+import type { ScreenProps } from '../../navigation/types';
+import { sizes } from '../../theme';
+import { PracticeSteps } from './practice/PracticeSteps';
+
+export function PracticeScreen(screenProps: ScreenProps<'Practice'>): ReactElement {
+  const { t } = useTranslation('practice');
+  const { data: item, error, refetch } = usePlanItem(screenProps.route.params.planItemId);
+  if (item) return <PracticeSteps key={item.id} item={item} {...screenProps} />;
+
+  return (
+    <Screen title={t('title')}>
+      {error ? (
+        <ErrorState error={error} onRetry={refetch} />
+      ) : (
+        <>
+          <Skeleton height={sizes.touchTarget} radius="md" />
+          <Skeleton height={420} radius="xl" />
+        </>
+      )}
+    </Screen>
+  );
+}

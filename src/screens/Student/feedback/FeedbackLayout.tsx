@@ -1,0 +1,24 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Screen } from '../../../components/Screen';
+import { useReaderContext } from '../../../i18n/useReaderContext';
+import { useFormatters } from '../../../utils/useFormatters';
+
+interface FeedbackLayoutProps extends Pick<
+  ComponentProps<typeof Screen>,
+  'footer' | 'onRefresh' | 'children'
+> {
+  /** Undefined while the recitation is loading. */
+  attempt: { planItemTitle: string; createdAt: string } | undefined;
+}
+
+export function FeedbackLayout({ attempt, ...screenProps }: FeedbackLayoutProps): ReactElement {
+  const { t } = useTranslation('feedback');
+  const context = useReaderContext();
+  const { formatDateTime } = useFormatters();
+  const subtitle =
+    attempt &&
+    `${attempt.planItemTitle} · ${formatDateTime(attempt.createdAt, { midSentence: true })}`;
+
+  return <Screen title={t('title', { context })} subtitle={subtitle} {...screenProps} />;
+}
