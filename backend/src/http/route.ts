@@ -96,13 +96,16 @@ export function defineUploadRoute<
   Params extends OptionalObject = undefined,
   Body extends OptionalObject = undefined,
   Result extends OptionalSchema = undefined,
+  ParsedFile = undefined,
 >(
   route: Operation<Params, undefined, Body, Result> & {
     roles: readonly Role[];
     maxFileMegabytes: number;
+    /** Slow work on the file, which runs before the transaction opens. */
+    parseFile?(file: UploadedFile): Promise<ParsedFile>;
     handle(
       context: CallerContext,
-      input: Input<Params, undefined, Body> & { file: UploadedFile },
+      input: Input<Params, undefined, Body> & { file: UploadedFile; parsedFile: ParsedFile },
     ): NoInfer<Returned<Result>>;
   },
 ): Route {
@@ -112,8 +115,13 @@ export function defineUploadRoute<
       const claims = await authorizeRequest(dependencies, request, route.roles);
       const upload = { request, response, maxMegabytes: route.maxFileMegabytes };
       // The transaction opens after the transfer, so a slow phone holds no database connection.
-      const result = await withUploadedFile(dependencies.storage, upload, (file) => {
-        const input = { ...parseRequest(route, request), file };
+      const result = await withUploadedFile(dependencies.storage, upload, async (file) => {
+        const fields = parseRequest(route, request);
+        const input = {
+          ...fields,
+          file,
+          parsedFile: (await route.parseFile?.(file)) as ParsedFile,
+        };
         return runAsCaller(dependencies, claims, (context) => route.handle(context, input));
       });
       sendResult(response, route.response, result);

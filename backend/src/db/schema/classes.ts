@@ -44,6 +44,7 @@ export const students = pgTable(
     userId: uuid().unique(),
     classId: uuid().notNull(),
     displayName: text().notNull(),
+    searchName: text().generatedAlwaysAs(sql`fold_text(display_name)`),
     /** Not unique: a campus's middle and high schools number separately. */
     studentNumber: text(),
     k12ExternalId: text('k12_external_id'),
@@ -58,6 +59,11 @@ export const students = pgTable(
     referenceTenantRow(table, table.classId, classes),
     unique().on(table.institutionId, table.k12ExternalId),
     index().on(table.classId),
+    index('students_name_order_index').on(
+      table.institutionId,
+      sql`display_name collate "tr-x-icu"`,
+      table.id,
+    ),
   ],
 );
 

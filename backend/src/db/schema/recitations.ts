@@ -80,6 +80,12 @@ export const recitations = pgTable(
     unique().on(table.studentId, table.planItemId, table.attemptNumber),
     index().on(table.studentId, table.createdAt, table.id),
     index().on(table.planItemId),
+    index('recitations_timeline_index').on(
+      table.studentId,
+      sql`coalesce(graded_at, created_at)`,
+      table.id,
+    ),
+    index().on(table.gradedByUserId, table.gradedAt, table.id),
     index('recitations_pending_review_index')
       .on(table.studentId, table.planItemId, table.attemptNumber)
       .where(sql`is_pending_review`),
