@@ -95,3 +95,30 @@ export const mentorships = pgTable(
     index().on(table.mentorStudentId),
   ],
 );
+
+export const studentBadges = pgTable(
+  'student_badges',
+  {
+    ...tenantColumns,
+    studentId: uuid().notNull(),
+    /** The key of an entry in `BADGES`. */
+    badgeKey: text().notNull(),
+    awardedAt: timestamptz().notNull(),
+  },
+  (table) => [
+    isolateTenant(),
+    referenceTenantRow(table, table.studentId, students),
+    unique().on(table.studentId, table.badgeKey),
+  ],
+);
+
+/** The badges, medals and ranks whose celebration the student has seen. */
+export const celebratedRewards = pgTable(
+  'celebrated_rewards',
+  { ...tenantColumns, studentId: uuid().notNull(), rewardKey: text().notNull() },
+  (table) => [
+    isolateTenant(),
+    referenceTenantRow(table, table.studentId, students),
+    unique().on(table.studentId, table.rewardKey),
+  ],
+);

@@ -1,0 +1,74 @@
+import { and, desc, eq, sql } from 'drizzle-orm';
+import { z } from 'zod';
+import type { CallerContext, TenantContext } from '../../context.js';
+import { prepareQuery } from '../../db/database.js';
+import { coStudies } from '../../db/schema/coStudies.js';
+import { planItems } from '../../db/schema/plans.js';
+import { users } from '../../db/schema/users.js';
+import {
+  isBeforeCursor,
+  toTimePage,
+  toTimePageParameters,
+  type Page,
+  type TimePageQuery,
+} from '../../utils/paging.js';
+import { requireStudentAccess } from '../access/studentAccess.js';
+
+export const coStudySchema = z
+  .object({
+    id: z.uuid(),
+    parentUserId: z.uuid(),
+    /** Null after the parent's account is deleted. */
+    parentName: z.string().nullable(),
+    planItemTitle: z.string(),
+    minutes: z.int(),
+    createdAt: z.date(),
+  })
+  .meta({ id: 'CoStudy' });
+
+type CoStudy = z.infer<typeof coStudySchema>;
+
+/** Needs `planItems` and the parent's row of `users` joined. */
+export const coStudyColumns = {
+  id: coStudies.id,
+  parentUserId: coStudies.parentUserId,
+  parentName: sql<string | null>`nullif(${users.displayName}, '')`,
+  planItemTitle: planItems.title,
+  minutes: coStudies.minutes,
+  createdAt: coStudies.createdAt,
+};
+
+/** A condition on `coStudies`: the entry counts for the placeholder `studentId`. */
+export const isCountedCoStudy = sql`(
+  ${coStudies.studentId} = ${sql.placeholder('studentId')} and ${coStudies.voidedAt} is null
+)`;
+
+const coStudyPageQuery = prepareQuery('coStudyPage', (db) =>
+  db
+    .select(coStudyColumns)
+    .from(coStudies)
+    .innerJoin(users, eq(users.id, coStudies.parentUserId))
+    .innerJoin(planItems, eq(planItems.id, coStudies.planItemId))
+    .where(and(isCountedCoStudy, isBeforeCursor(coStudies)))
+    .orderBy(desc(coStudies.createdAt), desc(coStudies.id))
+    .limit(sql.placeholder('rowLimit')),
+);
+
+/** It checks no access. */
+export async function loadCoStudyPage(
+  { db }: TenantContext,
+  studentId: string,
+  query: TimePageQuery,
+): Promise<Page<CoStudy>> {
+  const rows = await coStudyPageQuery(db).execute({ studentId, ...toTimePageParameters(query) });
+  return toTimePage(rows, query);
+}
+
+export async function listCoStudies(
+  context: CallerContext,
+  studentId: string,
+  query: TimePageQuery,
+): Promise<Page<CoStudy>> {
+  await requireStudentAccess(context, studentId);
+  return loadCoStudyPage(context, studentId, query);
+}
