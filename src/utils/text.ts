@@ -25,3 +25,8 @@ export function matchesSearch(text: string, query: string): boolean {
   const foldedText = foldSearchText(text);
   return splitWords(foldSearchText(query)).every((word) => foldedText.includes(word));
 }
+
+/** Returns `name` without its last word, since a Turkish name often has two given names. */
+export function getGivenName(name: string): string {
+  return splitWords(name).slice(0, -1).join(' ') || name;
+}
