@@ -1,5 +1,10 @@
 import type { FeatureScreens } from '../screenConfig';
 
-export type ReviewParamList = Record<never, never>;
+export type ReviewParamList = {
+  Review: { recitationId: string };
+  ProgressGrid: { classId: string };
+  MissedWords: { classId: string };
+  TermReport: { classId: string; studentId?: string };
+};
 
-export const reviewScreens: FeatureScreens<ReviewParamList> = {};
+export const reviewScreens = {} as FeatureScreens<ReviewParamList>;
