@@ -41,6 +41,8 @@ interface SheetProps {
   closeLabel?: string;
   /** Asks before closing, so that typed input is not lost. */
   hasUnsavedChanges?: boolean;
+  /** Replaces the question that `hasUnsavedChanges` asks. */
+  confirmClose?: () => Promise<boolean>;
   /** Keeps the height constant, for content that changes size while the user types. */
   fullHeight?: boolean;
   /** Mounted only while `visible`, at `BottomSheetModalProvider` and so outside the screen. */
@@ -58,6 +60,7 @@ function PresentedSheet({
   subtitle,
   closeLabel,
   hasUnsavedChanges = false,
+  confirmClose,
   fullHeight = false,
   children,
 }: Omit<SheetProps, 'visible'>): ReactElement {
@@ -75,7 +78,7 @@ function PresentedSheet({
 
   const requestClose = useStableCallback(() => {
     if (!hasUnsavedChanges) return notifyClose();
-    void confirmDiscard().then((isConfirmed) => isConfirmed && notifyClose());
+    void (confirmClose ?? confirmDiscard)().then((isConfirmed) => isConfirmed && notifyClose());
   });
 
   // The portal outlives this component during the closing animation and still emits events.

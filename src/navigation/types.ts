@@ -14,7 +14,7 @@ export type TabParamList = {
   ParentHome: { studentId: string } | undefined;
   Institution: undefined;
   Teachers: undefined;
-  Pins: { classId: string } | undefined;
+  Pins: undefined;
   Materials: undefined;
   ThreadList: undefined;
 };

@@ -11,6 +11,7 @@ import { messages } from './messages';
 import { navigation } from './navigation';
 import { notifications } from './notifications';
 import { parent } from './parent';
+import { pins } from './pins';
 import { plan } from './plan';
 import { practice } from './practice';
 import { radar } from './radar';
@@ -32,6 +33,7 @@ export const en = {
   navigation,
   notifications,
   parent,
+  pins,
   plan,
   practice,
   radar,

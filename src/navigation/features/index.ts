@@ -7,6 +7,7 @@ import { materialsScreens, type MaterialsParamList } from './materials';
 import { messagesScreens, type MessagesParamList } from './messages';
 import { notificationsScreens, type NotificationsParamList } from './notifications';
 import { parentScreens, type ParentParamList } from './parent';
+import { pinsScreens, type PinsParamList } from './pins';
 import { planScreens, type PlanParamList } from './plan';
 import { practiceScreens, type PracticeParamList } from './practice';
 import { radarScreens, type RadarParamList } from './radar';
@@ -22,6 +23,7 @@ export type FeatureParamList = AdminParamList &
   MessagesParamList &
   NotificationsParamList &
   ParentParamList &
+  PinsParamList &
   PlanParamList &
   PracticeParamList &
   RadarParamList &
@@ -38,6 +40,7 @@ export const featureScreens: FeatureScreens<FeatureParamList> = {
   ...messagesScreens,
   ...notificationsScreens,
   ...parentScreens,
+  ...pinsScreens,
   ...planScreens,
   ...practiceScreens,
   ...radarScreens,

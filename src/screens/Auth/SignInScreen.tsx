@@ -1,22 +1,27 @@
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { hasErrorCode } from '../../api/ApiError';
 import { Button } from '../../components/Button';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { FormTextField } from '../../components/FormTextField';
 import { Notice } from '../../components/Notice';
+import { Row } from '../../components/Row';
 import { useSession } from '../../context/SessionContext';
 import { useSignIn } from '../../hooks/useSignIn';
+import type { ScreenProps } from '../../navigation/types';
+import { spacing } from '../../theme';
 import { AuthLayout } from './AuthLayout';
 import { InstitutionCodeField } from './InstitutionCodeField';
+import { SubmitButton } from './SubmitButton';
+import { UsernameField } from './UsernameField';
 
-export function SignInScreen(): ReactElement {
+export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
   const { t } = useTranslation('auth');
   const { sessionManager, lastInstitutionCode, expiredUser, isAddingAccount } = useSession();
   const signIn = useSignIn();
-  const { control, handleSubmit, setFocus } = useForm({
+  const { control, getValues, handleSubmit, setFocus } = useForm({
     defaultValues: {
       institutionCode: expiredUser?.institution.code ?? lastInstitutionCode ?? '',
       username: expiredUser?.username ?? '',
@@ -27,7 +32,15 @@ export function SignInScreen(): ReactElement {
   const submitForm = handleSubmit((body) => {
     if (!signIn.isPending) signIn.mutate({ body });
   });
-  const isUnreachable = hasErrorCode(signIn.error, 'networkUnavailable');
+
+  function openRegistration(): void {
+    navigation.navigate('Register', { institutionCode: getValues('institutionCode') });
+  }
+
+  function openPasswordReset(): void {
+    const { institutionCode, username } = getValues();
+    navigation.navigate('ForgotPassword', { institutionCode, username });
+  }
 
   return (
     <AuthLayout
@@ -35,11 +48,34 @@ export function SignInScreen(): ReactElement {
       subtitle={t('signIn.subtitle')}
       onBack={isAddingAccount ? () => sessionManager.setAddingAccount(false) : undefined}
       footer={
-        <Button
-          label={isUnreachable ? t('actions.retry') : t('signIn.submit')}
-          busy={signIn.isPending}
-          onPress={submitForm}
-        />
+        <>
+          <SubmitButton
+            label={t('signIn.submit')}
+            error={signIn.error}
+            busy={signIn.isPending}
+            onPress={submitForm}
+          />
+          <Button
+            variant="outline"
+            label={t('signIn.register')}
+            onPress={openRegistration}
+            style={styles.registerButton}
+          />
+          <Row wrap gap="xxs" justify="space-around">
+            <Button
+              variant="text"
+              size="small"
+              label={t('signIn.forgotPassword')}
+              onPress={openPasswordReset}
+            />
+            <Button
+              variant="text"
+              size="small"
+              label={t('signIn.createInstitution')}
+              onPress={() => navigation.navigate('CreateInstitution')}
+            />
+          </Row>
+        </>
       }
     >
       {expiredUser && (
@@ -55,17 +91,9 @@ export function SignInScreen(): ReactElement {
         name="institutionCode"
         onSubmitEditing={() => setFocus('username')}
       />
-      <FormTextField
-        required
+      <UsernameField
         control={control}
         name="username"
-        label={t('fields.username')}
-        icon="person-outline"
-        autoCapitalize="none"
-        autoComplete="username"
-        autoCorrect={false}
-        returnKeyType="next"
-        submitBehavior="submit"
         onSubmitEditing={() => setFocus('password')}
       />
       <FormTextField
@@ -83,3 +111,7 @@ export function SignInScreen(): ReactElement {
     </AuthLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  registerButton: { marginTop: spacing.sm },
+});

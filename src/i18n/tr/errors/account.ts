@@ -1,1 +1,21 @@
-export const accountErrors = { invalidCredentials: 'Okul kodu, kullanıcı adı ya da şifre hatalı.' };
+export const accountErrors = {
+  invalidCredentials: 'Okul kodu, kullanıcı adı ya da şifre hatalı.',
+  institutionNotFound: 'Bu kodla bir okul bulunamadı.',
+  usernameTaken: 'Bu kullanıcı adı alınmış. Sonuna bir rakam eklenebilir.',
+  displayNameRequired: 'Veli hesabı için ad soyad gerekiyor.',
+  wrongPin: 'PIN hatalı',
+  pinExpired: "PIN'in süresi dolmuş",
+  pinUsed: 'PIN kullanılmış',
+  deviceLocked:
+    'Beş kez hatalı PIN girildi. Bu telefonda {{retryAfterMinutes}} dakika sonra yeniden denenebilir.',
+  slipNameRequired: 'PIN ile birlikte kâğıtta yazan ad da gerekiyor.',
+  parentPinRequired: 'Bu bir veli PIN\'i değil. Üzerinde "Veli" yazan kâğıttaki PIN\'i girin.',
+  childAlreadyLinked: "Bu çocuk zaten hesabınızda. PIN'i diğer velisi kullanabilir.",
+  noPinsToIssue: "Yeni PIN gereken kimse yok: herkes kayıt olmuş ya da geçerli bir PIN'i var.",
+  tooManyParentPins: "Bir öğrencinin en fazla {{maxPinCount}} kullanılmamış veli PIN'i olabilir.",
+  tooManyPins: 'Bir okulda en fazla {{maxPinCount}} PIN bulunabilir.',
+  wrongResetPin: "Kullanıcı adı ya da sıfırlama PIN'i hatalı.",
+  resetPinVoid: 'Bu PIN artık geçerli değil. Yenisini istemek gerekiyor.',
+  invalidSetupCode: 'Kurulum kodu hatalı ya da süresi dolmuş.',
+  setupCodeUsed: 'Bu kurulum koduyla daha önce bir okul kurulmuş.',
+};
