@@ -12,7 +12,7 @@ export interface StandInAnalyzer extends Analyzer {
   releaseStalls(): void;
 }
 
-const EMPTY_RESULT: AnalysisResult = {
+export const EMPTY_RESULT: AnalysisResult = {
   score: null,
   failureReason: null,
   errors: [],

@@ -1,5 +1,14 @@
-type MaterialCategory =
-  'surah' | 'recitation' | 'tajweed' | 'hadith' | 'prayer' | 'ethics' | 'biography';
+export const MATERIAL_CATEGORIES = [
+  'surah',
+  'recitation',
+  'tajweed',
+  'hadith',
+  'prayer',
+  'ethics',
+  'biography',
+] as const;
+
+type MaterialCategory = (typeof MATERIAL_CATEGORIES)[number];
 
 interface StarterMaterial {
   category: MaterialCategory;

@@ -2,7 +2,8 @@ import { sql } from 'drizzle-orm';
 import type { Dependencies, TenantContext } from '../context.js';
 
 /** Each runner has workers of its own, so slow jobs on one cannot delay those on another. */
-export type RunnerName = 'analysis' | 'deadline' | 'background' | 'languageModel';
+export type RunnerName =
+  'analysis' | 'referenceAlignment' | 'deadline' | 'background' | 'languageModel';
 
 /** A job runs for one institution and opens its own transactions. It must be idempotent. */
 export interface Job<Payload = unknown> {

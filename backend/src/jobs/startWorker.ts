@@ -8,6 +8,7 @@ import type { Job, JobEnvelope, RunnerName } from './job.js';
 
 const CONCURRENCY_BY_RUNNER: Record<RunnerName, number> = {
   analysis: availableParallelism(),
+  referenceAlignment: 1,
   deadline: 1,
   background: 3,
   languageModel: 1,

@@ -72,6 +72,10 @@ export const referenceRecordings = pgTable(
     reciterUserId: uuid(),
     /** Set for computer-generated speech, which Practice labels as such. */
     isSynthetic: boolean().notNull().default(false),
+    /** Set by the operator's import, which a later import may replace. */
+    isImported: boolean().notNull().default(false),
+    /** Changes with the file and the text, so that an earlier job's result is ignored. */
+    alignmentRequestId: uuid().notNull().unique().defaultRandom(),
     alignmentStatus: alignmentStatusEnum().notNull().default('pending'),
     alignment: jsonb().$type<AnalysisResult>(),
     createdAt: timestamptz().notNull(),
