@@ -1,30 +1,22 @@
-import { createRequire } from 'node:module';
 import { availableParallelism } from 'node:os';
-import path from 'node:path';
-import { pathToFileURL } from 'node:url';
 import workerpool from 'workerpool';
+import { resolveWorkerScript } from '../utils/workerScript.js';
 import type { AnalysisRequest, AnalysisResult, Analyzer } from './analyzer.js';
 
 /** Each worker holds its own copy of the runtime and the model, so memory limits the count. */
 const MAX_DEFAULT_CONCURRENCY = 4;
-
-const moduleExtension = path.extname(import.meta.filename);
-const workerPath = path.join(import.meta.dirname, `analysisWorker${moduleExtension}`);
-const workerExecArgv =
-  moduleExtension === '.ts'
-    ? ['--import', pathToFileURL(createRequire(import.meta.url).resolve('tsx')).href]
-    : [];
 
 /**
  * Runs analyses in a pool of warm, low-priority child processes. A worker that crashes or whose
  * analysis is aborted is replaced, and only its own analysis rejects.
  */
 export function createAnalyzer(options: { concurrency?: number } = {}): Analyzer {
-  const pool = workerpool.pool(workerPath, {
+  const { scriptPath, execArgv } = resolveWorkerScript(import.meta.dirname, 'analysisWorker');
+  const pool = workerpool.pool(scriptPath, {
     workerType: 'process',
     minWorkers: 'max',
     maxWorkers: options.concurrency ?? Math.min(availableParallelism(), MAX_DEFAULT_CONCURRENCY),
-    forkOpts: { execArgv: workerExecArgv },
+    forkOpts: { execArgv },
   });
 
   return {
