@@ -1,0 +1,12 @@
+name: rahle-training
+channels:
+  - conda-forge
+dependencies:
+  - python>=3.12
+  - pytorch-cpu=2.10
+  - numba
+  - numpy
+  - onnx
+  - pysoundfile
+  - ruff
+  - scipy
