@@ -5,6 +5,7 @@ import path from 'node:path';
 import { readConfig, type Config } from '../src/config.js';
 import type { Adapters, Dependencies } from '../src/context.js';
 import { createLogger } from '../src/logger.js';
+import { createReasonGenerator } from '../src/radar/createReasonGenerator.js';
 import { startServer, type RunningServer } from '../src/server.js';
 import { createDiskStorage } from '../src/storage/diskStorage.js';
 import { createTemporaryDatabase, dropDatabase } from './databases.js';
@@ -57,12 +58,15 @@ export async function startTemporaryServer(
     analyzer: createStandInAnalyzer(options.analyzerBehavior ?? { score: 85 }),
     pushGateway: createRecordingPushGateway(),
   };
+  const logger = createLogger(config.logLevel);
   const adapters: Adapters = {
     ...standIns,
     config,
-    logger: createLogger(config.logLevel),
+    logger,
     storage: createDiskStorage(storageDirectory),
     k12Client: createFakeK12Client(),
+    // LLM_BASE_URL in the environment is ignored, so only a test's own server is ever called.
+    radarReasonGenerator: createReasonGenerator(options.config ?? {}, logger),
     ...options.adapters,
   };
   const server = await startServer(adapters, options.createListener);

@@ -8,6 +8,7 @@ import type { Database } from './db/database.js';
 import type { Language, Role } from './db/schema/users.js';
 import type { K12Client } from './k12/k12Client.js';
 import type { PushGateway } from './push/pushGateway.js';
+import type { RadarReasonGenerator } from './radar/reasonGenerator.js';
 import type { FileStorage } from './storage/fileStorage.js';
 
 export interface Clock {
@@ -23,6 +24,7 @@ export interface Adapters {
   storage: FileStorage;
   pushGateway: PushGateway;
   k12Client: K12Client;
+  radarReasonGenerator: RadarReasonGenerator;
 }
 
 /** The adapters, and what is built on the database connection. */
