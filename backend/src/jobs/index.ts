@@ -3,12 +3,11 @@ import { cleanupJobs } from './cleanupJobs.js';
 import type { Job } from './job.js';
 import { k12Jobs } from './k12Jobs.js';
 import { radarJobs } from './radarJobs.js';
-import { analyzeRecitationJob, expireAnalysisJob } from './recitationJobs.js';
+import { recitationJobs } from './recitationJobs.js';
 import { referenceAudioJobs } from './referenceAudioJobs.js';
 
 export const jobs: Job[] = [
-  analyzeRecitationJob,
-  expireAnalysisJob,
+  ...recitationJobs,
   ...referenceAudioJobs,
   ...k12Jobs,
   ...challengeJobs,

@@ -1,4 +1,8 @@
-import { analyzeRecitation, expireAnalysis } from '../services/recitations/analyzeRecitation.js';
+import {
+  analyzeRecitation,
+  expireAnalysis,
+  expireOverdueAnalyses,
+} from '../services/recitations/analyzeRecitation.js';
 import type { Job } from './job.js';
 
 export const analyzeRecitationJob: Job<{ recitationId: string }> = {
@@ -13,3 +17,14 @@ export const expireAnalysisJob: Job<{ recitationId: string }> = {
   runner: 'deadline',
   run: expireAnalysis,
 };
+
+export const recitationJobs: Job[] = [
+  analyzeRecitationJob,
+  expireAnalysisJob,
+  {
+    name: 'expireOverdueAnalyses',
+    runner: 'deadline',
+    schedule: '* * * * *',
+    run: expireOverdueAnalyses,
+  },
+];

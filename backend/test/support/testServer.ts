@@ -30,26 +30,14 @@ export function collectEvents(socket: Socket, eventName: string) {
   return payloads;
 }
 
-/** Starts the API and worker on a database of their own. Await it at the top of a test file. */
-export async function startTestServer(options?: TemporaryServerOptions) {
-  const server = await startTemporaryServer(options);
-  const { dependencies } = server;
-  afterEach(() => server.clock.reset());
-  afterAll(() => server.stop());
-
-  /** A token that is valid at the test clock's current time. */
-  const createToken = (person: Person) => signAccessToken(dependencies, person);
-
+/** Sends requests as a given person to the server at `url`. */
+export function createApiClient(url: string, createToken: (person: Person) => Promise<string>) {
   async function sendJson(method: string, person: Person | null, path: string, body?: object) {
     const headers = person ? { Authorization: `Bearer ${await createToken(person)}` } : {};
-    return supertest(server.url)[method](path).set(headers).send(body);
+    return supertest(url)[method](path).set(headers).send(body);
   }
 
   return {
-    ...server,
-    createToken,
-    createSchool: (schoolOptions?: SchoolOptions) => createSchool(dependencies, schoolOptions),
-
     get: (person: Person | null, path: string) => sendJson('get', person, path),
     post: (person: Person | null, path: string, body?: object) =>
       sendJson('post', person, path, body),
@@ -63,18 +51,36 @@ export async function startTestServer(options?: TemporaryServerOptions) {
       { file, fileName = 'upload', fields = {}, method = 'post' },
     ) {
       const token = await createToken(person);
-      const request = supertest(server.url)[method](path).auth(token, { type: 'bearer' });
+      const request = supertest(url)[method](path).auth(token, { type: 'bearer' });
       return request.field(fields).attach('file', file, fileName);
     },
 
     /** The response's `body` is a Buffer. */
     async download(person: Person, path: string, headers = {}) {
       const token = await createToken(person);
-      const request = supertest(server.url).get(path).auth(token, { type: 'bearer' });
+      const request = supertest(url).get(path).auth(token, { type: 'bearer' });
       return request.set(headers).responseType('blob');
     },
 
-    connectSocket: async (person: Person) => connectSocket(server.url, await createToken(person)),
+    connectSocket: async (person: Person) => connectSocket(url, await createToken(person)),
+  };
+}
+
+/** Starts the API and worker on a database of their own. Await it at the top of a test file. */
+export async function startTestServer(options?: TemporaryServerOptions) {
+  const server = await startTemporaryServer(options);
+  const { dependencies } = server;
+  afterEach(() => server.clock.reset());
+  afterAll(() => server.stop());
+
+  /** A token that is valid at the test clock's current time. */
+  const createToken = (person: Person) => signAccessToken(dependencies, person);
+
+  return {
+    ...server,
+    ...createApiClient(server.url, createToken),
+    createToken,
+    createSchool: (schoolOptions?: SchoolOptions) => createSchool(dependencies, schoolOptions),
 
     runAs: <Result>(person: Person, work: (context: CallerContext) => Promise<Result>) =>
       runAsCaller(dependencies, person, work),

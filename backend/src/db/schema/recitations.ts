@@ -80,6 +80,9 @@ export const recitations = pgTable(
     unique().on(table.studentId, table.planItemId, table.attemptNumber),
     index().on(table.studentId, table.createdAt, table.id),
     index().on(table.planItemId),
+    index('recitations_analyzing_index')
+      .on(table.institutionId)
+      .where(sql`status = 'analyzing'`),
     index('recitations_timeline_index').on(
       table.studentId,
       sql`coalesce(graded_at, created_at)`,

@@ -1,4 +1,4 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, lt } from 'drizzle-orm';
 import type { AnalysisRequest } from '../../analysis/analyzer.js';
 import type { Dependencies, TenantContext } from '../../context.js';
 import { classes, students } from '../../db/schema/classes.js';
@@ -116,4 +116,21 @@ export function expireAnalysis(
   return runInInstitution(dependencies, institutionId, (context) =>
     storeOutcome(context, recitationId, { status: 'analysisFailed', failureReason: 'timeout' }),
   );
+}
+
+/** Covers a worker that died while it held the job of `expireAnalysis`. */
+export async function expireOverdueAnalyses(
+  dependencies: Dependencies,
+  institutionId: string,
+): Promise<void> {
+  const overdueRecitations = await runInInstitution(dependencies, institutionId, ({ db, now }) => {
+    const cutoffTime = new Date(now.getTime() - dependencies.config.analysisTimeoutMs);
+    return db
+      .select({ recitationId: recitations.id })
+      .from(recitations)
+      .where(and(isAnalyzing, lt(recitations.createdAt, cutoffTime)));
+  });
+  for (const recitation of overdueRecitations) {
+    await expireAnalysis(dependencies, institutionId, recitation);
+  }
 }
