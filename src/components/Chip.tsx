@@ -15,6 +15,8 @@ interface ChipProps {
   selected?: boolean;
   /** The chip switches on and off by itself, instead of being one choice among several. */
   toggle?: boolean;
+  /** Announces a `selected` chip as a button, for one that opens a picker. */
+  role?: 'button';
   icon?: IconName;
   trailingIcon?: IconName;
   /** Shows only `icon`; `label` remains the accessible name. */
@@ -62,6 +64,7 @@ export function Chip({
   onPress,
   selected,
   toggle = false,
+  role,
   icon,
   trailingIcon,
   iconOnly = false,
@@ -74,12 +77,13 @@ export function Chip({
   const isOnGradient = useIsOnGradient();
   const { color, ...surface } = getChipColors(useTheme(), { isOnGradient, selected, toggle });
   const choiceRole = toggle ? 'checkbox' : 'radio';
+  const isButton = role === 'button' || selected === undefined;
 
   return (
     <AppPressable
-      role={selected === undefined ? 'button' : choiceRole}
+      role={isButton ? 'button' : choiceRole}
       aria-label={accessibilityLabel}
-      aria-checked={selected}
+      aria-checked={isButton ? undefined : selected}
       disabled={disabled}
       onPress={() => onPress()}
       style={[styles.target, fill && styles.fillTarget, disabled && styles.disabled, style]}
