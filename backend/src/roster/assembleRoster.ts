@@ -1,9 +1,6 @@
+import { MAX_NAME_LENGTH } from './limits.js';
 import type { Roster, RosterClass, SkippedRow } from './roster.js';
-
-const FIRST_GRADE = 1;
-const LAST_GRADE = 12;
-const GRADES_PER_SCHOOL_LEVEL = 4;
-const MAX_NAME_LENGTH = 100;
+import { FIRST_GRADE, getSchoolLevel, LAST_GRADE } from './schoolLevel.js';
 
 /** What a wrong encoding leaves of Turkish letters ("?EYMA", "ÞEYMA", "Ã‡ELIK"), or "#YOK". */
 const CORRUPTED_NAME = /[\uFFFD?ÞþÐð]|[ÃÄÅ][^a-zA-Z ]|#\p{Lu}/u;
@@ -54,7 +51,7 @@ function getClassKey({ name, qualifier }: CandidateClass): string {
 }
 
 function getNumberKey({ rosterClass, studentNumber }: StudentCandidate): string {
-  return `${Math.ceil(rosterClass.grade / GRADES_PER_SCHOOL_LEVEL)}:${studentNumber}`;
+  return `${getSchoolLevel(rosterClass.grade)}:${studentNumber}`;
 }
 
 function isSameStudent(first: StudentCandidate, second: StudentCandidate): boolean {

@@ -49,7 +49,7 @@ const DATE = compilePattern(
 );
 
 /** Turkish casing keeps sections I and İ apart. */
-function toUpperCase(text: string): string {
+export function toTurkishUpperCase(text: string): string {
   return text.replaceAll('i', 'İ').toUpperCase();
 }
 
@@ -65,7 +65,7 @@ function toClassParts(match: RegExpMatchArray | null | undefined): ClassParts | 
 
 /** Parses a cell that holds a grade, with or without a section. */
 export function parseClassCell(text: string): ClassParts | null {
-  const upperText = toUpperCase(text);
+  const upperText = toTurkishUpperCase(text);
   for (const pattern of [
     BARE_GRADE,
     GRADE_WITH_WORD,
@@ -82,12 +82,12 @@ export function parseClassCell(text: string): ClassParts | null {
 
 /** Parses a cell that holds a section, with or without a grade. */
 export function parseSectionCell(text: string): ClassParts | null {
-  return toClassParts(toUpperCase(text).match(BARE_SECTION)) ?? parseClassCell(text);
+  return toClassParts(toTurkishUpperCase(text).match(BARE_SECTION)) ?? parseClassCell(text);
 }
 
 /** Finds the one class that a title or a sheet name mentions. */
 export function parseClassTitle(text: string): ClassParts | null {
-  const upperText = toUpperCase(text);
+  const upperText = toTurkishUpperCase(text);
   const parts = toClassParts(upperText.match(LONG_FORM) ?? upperText.match(GRADE_WITH_WORD));
   if (parts) return parts;
 
@@ -102,7 +102,7 @@ export function parseClassTitle(text: string): ClassParts | null {
 
 /** Whether a class cell holds what Excel makes of a typed "5-1". */
 export function isDateText(text: string): boolean {
-  return DATE.test(toUpperCase(text));
+  return DATE.test(toTurkishUpperCase(text));
 }
 
 export function formatClassName(grade: number, section: string | undefined): string {

@@ -6,3 +6,8 @@ export const MAX_STUDENT_COUNT = 20_000;
 
 /** The size of an .xls sheet: room for the largest roster with its titles, headers and footers. */
 export const MAX_SHEET_ROW_COUNT = 65_536;
+
+export const MAX_NAME_LENGTH = 100;
+export const MAX_CLASS_NAME_LENGTH = 60;
+/** For a student number and for OneRoster's `sourcedId`. */
+export const MAX_ID_LENGTH = 255;

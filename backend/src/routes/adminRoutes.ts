@@ -1,3 +1,212 @@
-import type { Route } from '../http/route.js';
+import { z } from 'zod';
+import { defineRoute } from '../http/route.js';
+import {
+  classChangesSchema,
+  createClass,
+  deleteClass,
+  newClassSchema,
+  updateClass,
+} from '../services/admin/editClasses.js';
+import {
+  createStaffMember,
+  newStaffMemberSchema,
+  removeStaffMember,
+  staffChangesSchema,
+  updateStaffMember,
+} from '../services/admin/editStaff.js';
+import {
+  createStudent,
+  newStudentSchema,
+  studentChangesSchema,
+  unlinkParent,
+  updateStudent,
+} from '../services/admin/editStudents.js';
+import {
+  getInstitutionOverview,
+  institutionOverviewSchema,
+} from '../services/admin/institutionOverview.js';
+import {
+  adminClassSchema,
+  getAdminClass,
+  listAdminClasses,
+} from '../services/admin/readClasses.js';
+import {
+  getStaffMember,
+  listStaff,
+  staffMemberSchema,
+  staffQuerySchema,
+} from '../services/admin/readStaff.js';
+import {
+  adminStudentDetailSchema,
+  adminStudentQuerySchema,
+  adminStudentSchema,
+  getAdminStudent,
+  listAdminStudents,
+} from '../services/admin/readStudents.js';
+import { createPageSchema, offsetPageQuerySchema } from '../utils/paging.js';
 
-export const adminRoutes: Route[] = [];
+const classParams = z.object({ classId: z.uuid() });
+const staffParams = z.object({ userId: z.uuid() });
+const studentParams = z.object({ studentId: z.uuid() });
+
+export const adminRoutes = [
+  defineRoute({
+    method: 'get',
+    path: '/admin/institution',
+    operationId: 'getInstitutionOverview',
+    summary: "Get the admin's home: totals, classes, teachers and K12 sync status",
+    roles: ['admin'],
+    response: institutionOverviewSchema,
+    handle: getInstitutionOverview,
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/admin/classes',
+    operationId: 'listAdminClasses',
+    summary: 'List classes by grade and name',
+    roles: ['admin'],
+    query: offsetPageQuerySchema,
+    response: createPageSchema(adminClassSchema),
+    handle: (context, { query }) => listAdminClasses(context, query),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/admin/classes',
+    operationId: 'createClass',
+    summary: 'Create a class',
+    roles: ['admin'],
+    body: newClassSchema,
+    response: adminClassSchema,
+    handle: (context, { body }) => createClass(context, body),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/admin/classes/{classId}',
+    operationId: 'getAdminClass',
+    summary: 'Get a class with its teachers and student counts',
+    roles: ['admin'],
+    params: classParams,
+    response: adminClassSchema,
+    handle: (context, { params }) => getAdminClass(context, params.classId),
+  }),
+  defineRoute({
+    method: 'patch',
+    path: '/admin/classes/{classId}',
+    operationId: 'updateClass',
+    summary: "Change a class's name, grade or teachers",
+    roles: ['admin'],
+    params: classParams,
+    body: classChangesSchema,
+    response: adminClassSchema,
+    handle: (context, { params, body }) => updateClass(context, params.classId, body),
+  }),
+  defineRoute({
+    method: 'delete',
+    path: '/admin/classes/{classId}',
+    operationId: 'deleteClass',
+    summary: 'Delete a class that has no students',
+    roles: ['admin'],
+    params: classParams,
+    handle: (context, { params }) => deleteClass(context, params.classId),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/admin/staff',
+    operationId: 'listStaff',
+    summary: 'List or search teachers or admins',
+    roles: ['admin'],
+    query: staffQuerySchema,
+    response: createPageSchema(staffMemberSchema),
+    handle: (context, { query }) => listStaff(context, query),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/admin/staff',
+    operationId: 'createStaffMember',
+    summary: 'Add a teacher or an admin, who then registers with a PIN',
+    roles: ['admin'],
+    body: newStaffMemberSchema,
+    response: staffMemberSchema,
+    handle: (context, { body }) => createStaffMember(context, body),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/admin/staff/{userId}',
+    operationId: 'getStaffMember',
+    summary: 'Get a teacher or an admin',
+    roles: ['admin'],
+    params: staffParams,
+    response: staffMemberSchema,
+    handle: (context, { params }) => getStaffMember(context, params.userId),
+  }),
+  defineRoute({
+    method: 'patch',
+    path: '/admin/staff/{userId}',
+    operationId: 'updateStaffMember',
+    summary: "Change a staff member's name or classes",
+    roles: ['admin'],
+    params: staffParams,
+    body: staffChangesSchema,
+    response: staffMemberSchema,
+    handle: (context, { params, body }) => updateStaffMember(context, params.userId, body),
+  }),
+  defineRoute({
+    method: 'delete',
+    path: '/admin/staff/{userId}',
+    operationId: 'removeStaffMember',
+    summary: "Close a staff member's account at once; their grades stay",
+    roles: ['admin'],
+    params: staffParams,
+    handle: (context, { params }) => removeStaffMember(context, params.userId),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/admin/students',
+    operationId: 'listAdminStudents',
+    summary: 'List or search students in Turkish order',
+    roles: ['admin'],
+    query: adminStudentQuerySchema,
+    response: createPageSchema(adminStudentSchema),
+    handle: (context, { query }) => listAdminStudents(context, query),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/admin/students',
+    operationId: 'createStudent',
+    summary: 'Add a student to a class',
+    roles: ['admin'],
+    body: newStudentSchema,
+    response: adminStudentDetailSchema,
+    handle: (context, { body }) => createStudent(context, body),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/admin/students/{studentId}',
+    operationId: 'getAdminStudent',
+    summary: "Get a student's roster data and parents",
+    roles: ['admin'],
+    params: studentParams,
+    response: adminStudentDetailSchema,
+    handle: (context, { params }) => getAdminStudent(context, params.studentId),
+  }),
+  defineRoute({
+    method: 'patch',
+    path: '/admin/students/{studentId}',
+    operationId: 'updateStudent',
+    summary: 'Rename, renumber, move, deactivate or reactivate a student',
+    roles: ['admin'],
+    params: studentParams,
+    body: studentChangesSchema,
+    response: adminStudentDetailSchema,
+    handle: (context, { params, body }) => updateStudent(context, params.studentId, body),
+  }),
+  defineRoute({
+    method: 'delete',
+    path: '/admin/students/{studentId}/parents/{parentUserId}',
+    operationId: 'unlinkParent',
+    summary: 'Unlink a parent from a student',
+    roles: ['admin'],
+    params: studentParams.extend({ parentUserId: z.uuid() }),
+    handle: (context, { params }) => unlinkParent(context, params),
+  }),
+];

@@ -1,5 +1,6 @@
 import type { CandidateClass, RosterEntry } from '../assembleRoster.js';
 import { formatClassName, parseClassCell } from '../className.js';
+import { MAX_CLASS_NAME_LENGTH, MAX_ID_LENGTH } from '../limits.js';
 import type { SkippedRow } from '../roster.js';
 
 // The only fields that are read. Passwords, contact details and demographics are never copied.
@@ -37,8 +38,6 @@ interface OneRosterData {
   enrollments: EnrollmentRecord[];
 }
 
-const MAX_CLASS_NAME_LENGTH = 60;
-const MAX_ID_LENGTH = 255;
 const OPEN_END_DATE = '9999-12-31';
 
 export function isActiveRecord({ status }: { status: string }): boolean {

@@ -1,0 +1,82 @@
+import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
+import { z } from 'zod';
+import type { TenantContext } from '../../context.js';
+import { prepareQuery } from '../../db/database.js';
+import { users } from '../../db/schema/users.js';
+import { collateTurkish, containsText, requireRow } from '../../db/sqlHelpers.js';
+import { offsetPageQuerySchema, toOffsetPage, type Page } from '../../utils/paging.js';
+import { searchTextSchema } from './inputSchemas.js';
+
+export const staffRoleSchema = z.enum(['teacher', 'admin']).meta({ id: 'StaffRole' });
+
+export const staffMemberSchema = z
+  .object({
+    id: z.uuid(),
+    role: staffRoleSchema,
+    displayName: z.string(),
+    username: z.string().nullable().describe('Null until the person has registered'),
+    classes: z.array(z.object({ id: z.uuid(), name: z.string() })),
+  })
+  .meta({ id: 'StaffMember' });
+
+export const staffQuerySchema = offsetPageQuerySchema.extend({
+  role: staffRoleSchema,
+  search: searchTextSchema,
+});
+
+export type StaffMember = z.infer<typeof staffMemberSchema>;
+
+/** The `StaffMember` of the current row of `users`. */
+export const staffMemberJson = sql<StaffMember>`json_build_object(
+  'id', users.id, 'role', users.role, 'displayName', users.display_name, 'username', users.username,
+  'classes', array(
+    select json_build_object('id', classes.id, 'name', classes.name)
+    from class_teachers join classes on classes.id = class_teachers.class_id
+    where class_teachers.teacher_id = users.id
+    order by classes.grade, classes.name collate "tr-x-icu"
+  )
+)`;
+
+const staffMemberQuery = prepareQuery('adminStaffMember', (db) =>
+  db
+    .select({ member: staffMemberJson })
+    .from(users)
+    .where(
+      and(
+        eq(users.id, sql.placeholder('userId')),
+        inArray(users.role, staffRoleSchema.options),
+        isNull(users.deletedAt),
+      ),
+    ),
+);
+
+const staffPageQuery = prepareQuery('adminStaffPage', (db) =>
+  db
+    .select({ member: staffMemberJson })
+    .from(users)
+    .where(
+      and(
+        eq(users.role, sql.placeholder('role')),
+        isNull(users.deletedAt),
+        containsText(users.displayName, sql.placeholder('search')),
+      ),
+    )
+    .orderBy(collateTurkish(users.displayName), users.id)
+    .limit(sql.placeholder('rowLimit'))
+    .offset(sql.placeholder('cursor')),
+);
+
+export async function getStaffMember({ db }: TenantContext, userId: string): Promise<StaffMember> {
+  return requireRow(await staffMemberQuery(db).execute({ userId })).member;
+}
+
+export async function listStaff(
+  { db }: TenantContext,
+  query: z.infer<typeof staffQuerySchema>,
+): Promise<Page<StaffMember>> {
+  const rows = await staffPageQuery(db).execute({ ...query, rowLimit: query.limit + 1 });
+  return toOffsetPage(
+    rows.map(({ member }) => member),
+    query,
+  );
+}

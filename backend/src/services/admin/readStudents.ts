@@ -1,0 +1,125 @@
+import { and, eq, or, sql, type SQL } from 'drizzle-orm';
+import { z } from 'zod';
+import type { TenantContext } from '../../context.js';
+import { prepareQuery } from '../../db/database.js';
+import { classes, students } from '../../db/schema/classes.js';
+import { users } from '../../db/schema/users.js';
+import { collateTurkish, containsText, requireRow } from '../../db/sqlHelpers.js';
+import { offsetPageQuerySchema, toOffsetPage, type Page } from '../../utils/paging.js';
+import { searchTextSchema } from './inputSchemas.js';
+
+/** Roster data only: admins see no points, moods, recordings, grades or messages. */
+export const adminStudentSchema = z
+  .object({
+    id: z.uuid(),
+    displayName: z.string(),
+    studentNumber: z.string().nullable(),
+    classId: z.uuid(),
+    className: z.string(),
+    isActive: z.boolean(),
+    userId: z.uuid().nullable().describe('Null until the student has registered'),
+  })
+  .meta({ id: 'AdminStudent' });
+
+export const adminStudentDetailSchema = z
+  .object({
+    ...adminStudentSchema.shape,
+    username: z.string().nullable(),
+    k12ExternalId: z.string().nullable(),
+    parents: z.array(
+      z.object({ id: z.uuid(), displayName: z.string(), username: z.string().nullable() }),
+    ),
+  })
+  .meta({ id: 'AdminStudentDetail' });
+
+export const adminStudentQuerySchema = offsetPageQuerySchema.extend({
+  classId: z.uuid().optional(),
+  status: z.enum(['active', 'inactive']).default('active'),
+  search: searchTextSchema.describe('A part of the name, or the start of the student number'),
+});
+
+type AdminStudent = z.infer<typeof adminStudentSchema>;
+export type AdminStudentDetail = z.infer<typeof adminStudentDetailSchema>;
+
+const studentColumns = {
+  id: students.id,
+  displayName: students.displayName,
+  studentNumber: students.studentNumber,
+  classId: students.classId,
+  className: classes.name,
+  isActive: students.isActive,
+  userId: students.userId,
+};
+
+const studentQuery = prepareQuery('adminStudent', (db) =>
+  db
+    .select({
+      ...studentColumns,
+      username: users.username,
+      k12ExternalId: students.k12ExternalId,
+      parents: sql<AdminStudentDetail['parents']>`array(
+        select json_build_object(
+          'id', parents.id, 'displayName', parents.display_name, 'username', parents.username
+        )
+        from parent_links join users as parents on parents.id = parent_links.parent_user_id
+        where parent_links.student_id = students.id
+        order by parent_links.created_at, parents.id
+      )`,
+    })
+    .from(students)
+    .innerJoin(classes, eq(classes.id, students.classId))
+    .leftJoin(users, eq(users.id, students.userId))
+    .where(eq(students.id, sql.placeholder('studentId'))),
+);
+
+function prepareStudentPageQuery(name: string, scope?: SQL) {
+  const search = sql.placeholder('search');
+  const matchesSearch = or(
+    containsText(students.displayName, search),
+    sql`starts_with(${students.studentNumber}, ${search})`,
+  );
+  return prepareQuery(name, (db) =>
+    db
+      .select(studentColumns)
+      .from(students)
+      .innerJoin(classes, eq(classes.id, students.classId))
+      .where(and(scope, eq(students.isActive, sql.placeholder('isActive')), matchesSearch))
+      .orderBy(collateTurkish(students.displayName), students.id)
+      .limit(sql.placeholder('rowLimit'))
+      .offset(sql.placeholder('cursor')),
+  );
+}
+
+const schoolPageQuery = prepareStudentPageQuery('adminSchoolStudentPage');
+const classPageQuery = prepareStudentPageQuery(
+  'adminClassStudentPage',
+  eq(students.classId, sql.placeholder('classId')),
+);
+
+const classIdQuery = prepareQuery('adminClassId', (db) =>
+  db
+    .select({ id: classes.id })
+    .from(classes)
+    .where(eq(classes.id, sql.placeholder('classId'))),
+);
+
+export async function getAdminStudent(
+  { db }: TenantContext,
+  studentId: string,
+): Promise<AdminStudentDetail> {
+  return requireRow(await studentQuery(db).execute({ studentId }));
+}
+
+export async function listAdminStudents(
+  { db }: TenantContext,
+  query: z.infer<typeof adminStudentQuerySchema>,
+): Promise<Page<AdminStudent>> {
+  if (query.classId) requireRow(await classIdQuery(db).execute(query));
+  const pageQuery = query.classId ? classPageQuery : schoolPageQuery;
+  const rows = await pageQuery(db).execute({
+    ...query,
+    isActive: query.status === 'active',
+    rowLimit: query.limit + 1,
+  });
+  return toOffsetPage(rows, query);
+}
