@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { check, index, integer, pgEnum, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { index, integer, pgEnum, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { MATERIAL_CATEGORIES } from '../../catalog/starterMaterials.js';
 import { timestamptz } from '../columns.js';
 import { declareTenantKey, isolateTenant, referenceTenantRow, tenantColumns } from '../tenancy.js';
@@ -33,7 +33,6 @@ export const materials = pgTable(
     referenceTenantRow(table, table.fileId, storedFiles),
     referenceTenantRow(table, table.createdByUserId, users),
     index().on(table.institutionId, table.createdAt, table.id),
-    check('materials_have_content', sql`${table.body} is not null or ${table.fileId} is not null`),
   ],
 );
 

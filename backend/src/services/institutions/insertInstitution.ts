@@ -1,7 +1,9 @@
 import { randomInt } from 'node:crypto';
 import { buildDefaultPlan } from '../../catalog/defaultPlan.js';
+import { STARTER_MATERIALS } from '../../catalog/starterMaterials.js';
 import type { TenantContext } from '../../context.js';
 import { institutions } from '../../db/schema/institutions.js';
+import { materials } from '../../db/schema/materials.js';
 import { planItems } from '../../db/schema/plans.js';
 
 /** Omits characters that are confused in print: 0, O, 1, I and L. */
@@ -25,5 +27,12 @@ export async function insertInstitution(
         items.map((item, sortOrder) => ({ ...item, grade, sortOrder })),
       ),
     );
+  // The library lists the newest first, so descending times keep the catalog's order.
+  await db.insert(materials).values(
+    STARTER_MATERIALS.map((material, index) => ({
+      ...material,
+      createdAt: new Date(now.getTime() - index),
+    })),
+  );
   return { code };
 }

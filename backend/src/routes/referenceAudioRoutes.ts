@@ -1,0 +1,45 @@
+import { z } from 'zod';
+import { defineRoute, defineUploadRoute } from '../http/route.js';
+import { inspectRecording, MAX_AUDIO_MEGABYTES } from '../services/files/inspectAudio.js';
+import {
+  realignReferenceAudio,
+  referenceUploadSchema,
+  removeReferenceAudio,
+  saveReferenceAudio,
+} from '../services/referenceAudio/editRecording.js';
+
+const planItemParams = z.object({ planItemId: z.uuid() });
+
+export const referenceAudioRoutes = [
+  defineUploadRoute({
+    method: 'put',
+    path: '/plan-items/{planItemId}/reference-audio',
+    operationId: 'saveReferenceAudio',
+    summary: "Replace an item's reference audio with 3 to 300 seconds, and queue its alignment",
+    roles: ['teacher'],
+    maxFileMegabytes: MAX_AUDIO_MEGABYTES,
+    params: planItemParams,
+    body: referenceUploadSchema,
+    parseFile: async ({ path }) => ({ ...(await inspectRecording(path)), temporaryPath: path }),
+    handle: (context, { params, body, parsedFile }) =>
+      saveReferenceAudio(context, params.planItemId, parsedFile, body),
+  }),
+  defineRoute({
+    method: 'delete',
+    path: '/plan-items/{planItemId}/reference-audio',
+    operationId: 'removeReferenceAudio',
+    summary: "Delete an item's reference audio",
+    roles: ['teacher'],
+    params: planItemParams,
+    handle: (context, { params }) => removeReferenceAudio(context, params.planItemId),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/plan-items/{planItemId}/reference-audio/alignment',
+    operationId: 'realignReferenceAudio',
+    summary: "Compare an item's reference audio with its text again",
+    roles: ['teacher'],
+    params: planItemParams,
+    handle: (context, { params }) => realignReferenceAudio(context, params.planItemId),
+  }),
+];
