@@ -9,6 +9,7 @@ import {
   type Page,
 } from '@playwright/test';
 
+import { dismissCelebrations } from './celebrations';
 import { createLaunchOptions } from './chromium';
 import { API_URL, PREVIEW_URL } from './environment';
 import { signIn, type Credentials } from './signIn';
@@ -35,6 +36,8 @@ export interface School {
 interface OpenAppOptions extends BrowserContextOptions {
   /** A WAV file that the microphone plays from its start in each recording. */
   microphonePath?: string;
+  /** Leaves celebrations open. By default each one is closed before the test's next step. */
+  keepCelebrations?: boolean;
 }
 
 type RequestOptions = Parameters<APIRequestContext['fetch']>[1];
@@ -100,7 +103,7 @@ export const test = base.extend<Fixtures>({
       return launched;
     }
 
-    await use(async (credentials, { microphonePath, ...contextOptions } = {}) => {
+    await use(async (credentials, { microphonePath, keepCelebrations, ...contextOptions } = {}) => {
       const appBrowser = microphonePath ? await launchBrowser(microphonePath) : browser;
       const context = await appBrowser.newContext(contextOptions);
       contexts.push(context);
@@ -110,6 +113,7 @@ export const test = base.extend<Fixtures>({
       page.on('console', (message) => {
         if (message.type() === 'error') consoleErrors.push(message.text());
       });
+      if (!keepCelebrations) await dismissCelebrations(page);
       await page.goto(`${PREVIEW_URL}/?apiUrl=${API_URL}`);
       if (credentials) await signIn(page, credentials);
       return page;

@@ -48,7 +48,7 @@ export function Celebration({
         )
       }
     >
-      <View aria-hidden style={styles.picture}>
+      <View aria-hidden testID="celebration" style={styles.picture}>
         {isAnimated && <LottieView source={raysAnimation} loop style={styles.animation} />}
         <IconTile round illustration={illustration} tone="amber" size={128} />
       </View>

@@ -16,6 +16,7 @@ interface ConfirmRequest {
 }
 
 const ConfirmContext = createContext<Confirm | null>(null);
+const IsConfirmOpenContext = createContext(false);
 
 export function ConfirmProvider({ children }: PropsWithChildren): ReactElement {
   const [request, setRequest] = useState<ConfirmRequest | null>(null);
@@ -39,7 +40,7 @@ export function ConfirmProvider({ children }: PropsWithChildren): ReactElement {
 
   return (
     <ConfirmContext value={confirm}>
-      {children}
+      <IsConfirmOpenContext value={request !== null}>{children}</IsConfirmOpenContext>
       {request && <ConfirmDialog {...request.options} onResult={resolveRequest} />}
     </ConfirmContext>
   );
@@ -50,4 +51,9 @@ export function useConfirm(): Confirm {
   const confirm = useContext(ConfirmContext);
   if (!confirm) throw new Error('useConfirm requires a ConfirmProvider ancestor');
   return confirm;
+}
+
+/** For a dialog that opens by itself and must wait, because iOS presents one modal at a time. */
+export function useIsConfirmOpen(): boolean {
+  return useContext(IsConfirmOpenContext);
 }

@@ -2,7 +2,7 @@ import type { Schemas } from '../api/types';
 import { useApi, type ApiQuery } from './useApi';
 import { usePagedQuery, type PagedQuery } from './usePagedQuery';
 
-export function useRankProgress(studentId: string): ApiQuery<Schemas['RankProgress']> {
+export function useStudentRank(studentId: string): ApiQuery<Schemas['StudentRank']> {
   const params = { path: { studentId } };
   return useApi().useQuery('get', '/students/{studentId}/rank', { params });
 }

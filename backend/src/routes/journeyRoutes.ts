@@ -24,8 +24,8 @@ import {
   getStudentRank,
   listPointEntries,
   pointEntrySchema,
+  studentRankSchema,
 } from '../services/points/pointHistory.js';
-import { rankProgressSchema } from '../services/points/ranks.js';
 import { developmentRoomSchema, getDevelopmentRoom } from '../services/showcase/developmentRoom.js';
 import { getShowcase, showcaseSchema } from '../services/showcase/showcase.js';
 import { createPageSchema, timePageQuerySchema } from '../utils/paging.js';
@@ -105,10 +105,10 @@ export const journeyRoutes = [
     method: 'get',
     path: '/students/{studentId}/rank',
     operationId: 'getStudentRank',
-    summary: "Get a student's point total and rank",
+    summary: "Get a student's point total and rank, with the threshold of every rank",
     roles: JOURNEY_ROLES,
     params: studentParams,
-    response: rankProgressSchema,
+    response: studentRankSchema,
     handle: (context, { params }) => getStudentRank(context, params.studentId),
   }),
   defineRoute({

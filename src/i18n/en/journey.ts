@@ -80,14 +80,14 @@ export const journey: typeof turkish = {
     emptyMessage: 'When your teacher pairs you with a friend, you will see them here.',
   },
   kumbara: {
-    title: 'My good deeds jar',
-    title_adult: 'Good deeds jar',
+    title: 'My piggy bank',
+    title_adult: 'Piggy bank',
     total: 'Good deeds saved',
     topVirtue: 'Most of all: {{virtue}}',
     latestDeposit: '{{day}} +{{points}} · {{virtue}}',
     waiting: 'Good deeds add up here',
     deposits: "Teachers' notes",
-    emptyTitle: 'The jar is still empty',
+    emptyTitle: 'The piggy bank is still empty',
     emptyVirtueTitle: 'No points for {{virtue}} yet',
     emptyMessage: 'Your teacher adds points here on seeing you do something good.',
     emptyMessage_adult: 'A teacher adds points here on seeing a good deed.',
@@ -97,7 +97,7 @@ export const journey: typeof turkish = {
     title_adult: 'Points',
     history: 'Point history',
     correction: 'Correction',
-    emptyTitle: 'No points yet',
+    emptyTitle: 'No entries to show',
     emptyMessage: 'Each item passed earns 20 points, and each recitation a teacher grades earns 5.',
     sources: {
       itemPassed: 'Item passed',
@@ -109,7 +109,6 @@ export const journey: typeof turkish = {
   },
   awards: {
     title: 'Badges and medals',
-    seeAll: 'All badges and medals',
     notEarned: '{{name}}, not earned yet',
     earnedBadges: 'Badges earned',
     summary_one: 'You earned {{count}} badge',
@@ -182,13 +181,13 @@ export const journey: typeof turkish = {
     },
     firstDeposit: {
       name: 'First deed',
-      rule: 'Earn the first points for the jar',
+      rule: 'Earn the first points for the piggy bank',
       message: 'Your teacher noticed your good deed.',
     },
     fiftyDepositPoints: {
       name: 'Gem',
-      rule: 'Save 50 points in the jar',
-      message: 'Your jar holds 50 points of good deeds.',
+      rule: 'Save 50 points in the piggy bank',
+      message: 'Your piggy bank holds 50 points of good deeds.',
     },
     allVirtues: {
       name: 'Virtue crown',

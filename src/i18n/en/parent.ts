@@ -7,7 +7,7 @@ export const parent: typeof turkish = {
     noChildTitle: 'No child is linked to your account',
     noChildMessage: "Enter the parent PIN from the school to follow your child's progress here.",
     rankAndPoints: '{{rank}} · {{points}}',
-    kumbaraTotal: 'Jar {{total}}',
+    kumbaraTotal: 'Piggy bank {{total}}',
     activeItems: 'Working on',
     moodTitle: 'Mood',
     moodEmptyMessage: 'You will see it here as your child logs how they feel.',
@@ -16,7 +16,7 @@ export const parent: typeof turkish = {
   shortcuts: {
     plan: 'Plan',
     recitations: 'Recitations',
-    kumbara: 'Jar',
+    kumbara: 'Piggy bank',
     awards: 'Badges',
     points: 'Points',
   },

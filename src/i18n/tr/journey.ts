@@ -94,7 +94,7 @@ export const journey = {
     title_adult: 'Puanlar',
     history: 'Puan geçmişi',
     correction: 'Düzeltme',
-    emptyTitle: 'Henüz puan yok',
+    emptyTitle: 'Gösterilecek kayıt yok',
     emptyMessage: 'Geçilen her ezber 20, öğretmenin notladığı her okuma 5 puan kazandırır.',
     sources: {
       itemPassed: 'Ezber geçildi',
@@ -106,7 +106,6 @@ export const journey = {
   },
   awards: {
     title: 'Rozetler ve madalyalar',
-    seeAll: 'Bütün rozetler ve madalyalar',
     notEarned: '{{name}}, henüz kazanılmadı',
     earnedBadges: 'Kazanılan rozetler',
     summary_one: '{{count}} rozet kazandın',

@@ -1,9 +1,35 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
+import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
+import { SkeletonList } from '../../components/SkeletonList';
+import { StudentChallenges } from '../../components/StudentChallenges';
+import { useDevelopmentRoom } from '../../hooks/useDevelopmentRoom';
+import { useRefetchActiveQueries } from '../../hooks/useRefetchActiveQueries';
+import { GoalsSection } from './developmentRoom/GoalsSection';
+import { MentorshipSection } from './developmentRoom/MentorshipSection';
+import { MoodSection } from './developmentRoom/MoodSection';
 
 export function DevelopmentRoomScreen(): ReactElement {
-  const { t } = useTranslation('navigation');
-  return <Screen title={t('tabs.DevelopmentRoom')}>{null}</Screen>;
+  const { t } = useTranslation('journey');
+  const query = useDevelopmentRoom();
+  const refetchActiveQueries = useRefetchActiveQueries();
+  const subtitle =
+    query.data &&
+    t(query.data.moodVisibleToParents ? 'room.sharedWithParents' : 'room.teacherOnly');
+
+  return (
+    <Screen title={t('room.title')} subtitle={subtitle} onRefresh={refetchActiveQueries}>
+      <QueryState query={query} skeleton={<SkeletonList featureCard />}>
+        {(room) => (
+          <>
+            <MoodSection room={room} />
+            <GoalsSection goals={room.goals} />
+            <StudentChallenges />
+            <MentorshipSection {...room.mentorship} />
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
 }

@@ -23,6 +23,7 @@ export const coStudies = pgTable(
     referenceTenantRow(table, table.studentId, students),
     referenceTenantRow(table, table.planItemId, planItems),
     index().on(table.studentId, table.date),
+    index().on(table.planItemId),
     index().on(table.studentId, table.createdAt, table.id),
   ],
 );

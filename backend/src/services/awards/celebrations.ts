@@ -7,10 +7,10 @@ import { celebratedRewards } from '../../db/schema/journey.js';
 import { requireRow } from '../../db/sqlHelpers.js';
 import { emitToUsers } from '../../realtime/emit.js';
 import { getOwnStudentId, lockAccessibleStudent } from '../access/studentAccess.js';
-import { getRankProgress, rankProgressSchema } from '../points/ranks.js';
+import { getRankProgress, rankSchema } from '../points/ranks.js';
 import { badgeAwardSchema, medalAwardSchema, selectAwards, type Award } from './readAwards.js';
 
-const rankRewardSchema = z.object({ type: z.literal('rank'), rank: rankProgressSchema.shape.rank });
+const rankRewardSchema = z.object({ type: z.literal('rank'), rank: rankSchema });
 
 const rewardSchema = z
   .union([badgeAwardSchema, medalAwardSchema, rankRewardSchema])

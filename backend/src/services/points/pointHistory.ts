@@ -14,7 +14,7 @@ import {
 import { requireStudentAccess } from '../access/studentAccess.js';
 import { virtueSchema } from '../kumbara/readDeposits.js';
 import { isMoodVisibleToParents } from '../moods/moodHistory.js';
-import { getRankProgress, type rankProgressSchema } from './ranks.js';
+import { getRankProgress, rankProgressSchema, RANKS, rankSchema } from './ranks.js';
 
 export const pointEntrySchema = z
   .object({
@@ -29,6 +29,10 @@ export const pointEntrySchema = z
     createdAt: z.date(),
   })
   .meta({ id: 'PointEntry' });
+
+export const studentRankSchema = z
+  .object({ progress: rankProgressSchema, ranks: z.array(rankSchema) })
+  .meta({ id: 'StudentRank' });
 
 type PointEntry = z.infer<typeof pointEntrySchema>;
 
@@ -89,7 +93,7 @@ export async function listPointEntries(
 export async function getStudentRank(
   context: CallerContext,
   studentId: string,
-): Promise<z.infer<typeof rankProgressSchema>> {
+): Promise<z.infer<typeof studentRankSchema>> {
   const { points } = await requireStudentAccess(context, studentId);
-  return getRankProgress(points);
+  return { progress: getRankProgress(points), ranks: [...RANKS] };
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-const RANKS = [
+export const RANKS = [
   { key: 'seed', minPoints: 0 },
   { key: 'sprout', minPoints: 100 },
   { key: 'sapling', minPoints: 300 },
@@ -8,7 +8,7 @@ const RANKS = [
   { key: 'planeTree', minPoints: 1000 },
 ] as const;
 
-const rankSchema = z
+export const rankSchema = z
   .object({
     key: z.enum(RANKS.map((rank) => rank.key)).meta({ id: 'RankKey' }),
     minPoints: z.int(),
