@@ -30,8 +30,8 @@ export const rosterRoutes = [
     roles: ['admin'],
     maxFileMegabytes: MAX_ROSTER_FILE_BYTES / BYTES_PER_MEGABYTE,
     response: rosterImportSchema,
-    handle: async (context, { file }) =>
-      previewRosterFile(context, await parseUploadedRoster(file)),
+    parseFile: parseUploadedRoster,
+    handle: (context, { parsedFile }) => previewRosterFile(context, parsedFile),
   }),
   defineRoute({
     method: 'get',

@@ -26,14 +26,12 @@ function listClasses(students) {
 /** Each student is a line, or the result of `createStudent`. */
 function diffStudents(storedEntries, incomingEntries) {
   const toStudent = (entry) => (typeof entry === 'string' ? createStudent(entry) : entry);
-  const stored = storedEntries
-    .map(toStudent)
-    .map((student, index) => ({
-      id: `id${index}`,
-      classId: student.className,
-      isActive: true,
-      ...student,
-    }));
+  const stored = storedEntries.map(toStudent).map((student, index) => ({
+    id: `id${index}`,
+    classId: student.className,
+    isActive: true,
+    ...student,
+  }));
   const incoming = incomingEntries.map(toStudent);
   return diffRoster(
     { classes: listClasses(stored), students: stored },

@@ -1,6 +1,7 @@
-import { and, eq, ne } from 'drizzle-orm';
+import { and, eq, isNotNull, ne, or } from 'drizzle-orm';
 import { z } from 'zod';
 import type { TenantContext } from '../../context.js';
+import { challengeEntries, challenges } from '../../db/schema/challenges.js';
 import { classes } from '../../db/schema/classes.js';
 import { ApiError } from '../../errors/apiError.js';
 import { formatClassName, parseClassCell } from '../../roster/className.js';
@@ -75,11 +76,24 @@ export async function createClass(
   return updateClass(context, id, { ...fields, name });
 }
 
+/** Challenges are deleted with their class, which would cost its former students their rewards. */
+async function requireNoChallengeRewards({ db }: TenantContext, classId: string): Promise<void> {
+  const isRewarded = or(isNotNull(challengeEntries.medal), isNotNull(challengeEntries.completedAt));
+  const [entry] = await db
+    .select({ id: challengeEntries.id })
+    .from(challengeEntries)
+    .innerJoin(challenges, eq(challenges.id, challengeEntries.challengeId))
+    .where(and(eq(challenges.classId, classId), isRewarded))
+    .limit(1);
+  if (entry) throw new ApiError('classHasRewards');
+}
+
 /** Inactive students count too: their progress is kept, and they need a class to return to. */
 export async function deleteClass(context: TenantContext, classId: string): Promise<void> {
   await lockRoster(context);
   const { studentCount, inactiveStudentCount, teachers } = await getAdminClass(context, classId);
   if (studentCount + inactiveStudentCount > 0) throw new ApiError('classNotEmpty');
+  await requireNoChallengeRewards(context, classId);
 
   await context.db.delete(classes).where(eq(classes.id, classId));
   await publishRosterChange(

@@ -4,7 +4,7 @@ import type { TenantContext } from '../../context.js';
 import { prepareQuery } from '../../db/database.js';
 import { classes, students } from '../../db/schema/classes.js';
 import { users } from '../../db/schema/users.js';
-import { collateTurkish, containsText, requireRow } from '../../db/sqlHelpers.js';
+import { collateTurkish, requireRow } from '../../db/sqlHelpers.js';
 import { offsetPageQuerySchema, toOffsetPage, type Page } from '../../utils/paging.js';
 import { searchTextSchema } from './inputSchemas.js';
 
@@ -75,7 +75,7 @@ const studentQuery = prepareQuery('adminStudent', (db) =>
 function prepareStudentPageQuery(name: string, scope?: SQL) {
   const search = sql.placeholder('search');
   const matchesSearch = or(
-    containsText(students.displayName, search),
+    sql`strpos(${students.searchName}, (select fold_text(${search}))) > 0`,
     sql`starts_with(${students.studentNumber}, ${search})`,
   );
   return prepareQuery(name, (db) =>

@@ -1,0 +1,28 @@
+import { useConfirm } from '../../context/ConfirmContext';
+import { useToast } from '../../context/ToastContext';
+
+interface ConfirmedAction {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  successMessage: string;
+  execute: () => Promise<unknown>;
+}
+
+/** Returns a function that confirms a destructive action, runs it and resolves to its success. */
+export function useConfirmedAction(): (action: ConfirmedAction) => Promise<boolean> {
+  const confirm = useConfirm();
+  const toast = useToast();
+
+  return async ({ execute, successMessage, ...question }) => {
+    if (!(await confirm({ ...question, destructive: true }))) return false;
+    try {
+      await execute();
+      toast.showSuccess(successMessage);
+      return true;
+    } catch (error) {
+      toast.showError(error);
+      return false;
+    }
+  };
+}
