@@ -28,7 +28,7 @@ export function PlanEntryRow({ entry, onPress, card = true }: PlanEntryRowProps)
     const length = verseCount
       ? t('units.verses', { count: verseCount })
       : t(`planItemKinds.${kind}`);
-    return bestScore === null ? length : `${length} · ${t('plan.bestScore', { score: bestScore })}`;
+    return bestScore === null ? length : `${length} · ${bestScore}`;
   }
 
   return (

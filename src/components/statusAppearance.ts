@@ -1,4 +1,5 @@
 import type { Schemas } from '../api/types';
+import { isEntryAnalyzing } from '../hooks/usePlan';
 import { useQueuedRecordings } from '../hooks/useQueuedRecordings';
 import type { Tone } from '../theme';
 import type { IconName } from './Icon';
@@ -33,6 +34,6 @@ export function usePlanEntryStatus(entry: Schemas['PlanEntry']): DisplayStatus {
   if (recordings.some(({ status }) => status !== 'failed')) return 'uploading';
   if (recordings.length > 0) return 'refused';
   if (entry.isReviewDue) return 'reviewDue';
-  if (entry.status === 'submitted') return entry.isAwaitingTeacher ? 'withTeacher' : 'analyzing';
+  if (entry.status === 'submitted') return isEntryAnalyzing(entry) ? 'analyzing' : 'withTeacher';
   return entry.status === 'failed' ? 'tryAgain' : entry.status;
 }

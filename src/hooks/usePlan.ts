@@ -1,10 +1,24 @@
 import type { RemoteFile } from '../api/FileTransfers';
 import type { Schemas } from '../api/types';
 import { useApi, type ApiQuery } from './useApi';
+import { ANALYSIS_POLL_INTERVAL_MS } from './useRecitations';
+
+/** A submitted item reaches the teacher's queue as soon as its analysis ends. */
+export function isEntryAnalyzing({ status, isAwaitingTeacher }: Schemas['PlanEntry']): boolean {
+  return status === 'submitted' && !isAwaitingTeacher;
+}
 
 /** `studentId` defaults to the signed-in student. */
 export function usePlan(studentId?: string): ApiQuery<Schemas['StudentPlan']> {
-  return useApi().useQuery('get', '/plan', { params: { query: { studentId } } });
+  return useApi().useQuery(
+    'get',
+    '/plan',
+    { params: { query: { studentId } } },
+    {
+      refetchInterval: ({ state }) =>
+        state.data?.entries.some(isEntryAnalyzing) ? ANALYSIS_POLL_INTERVAL_MS : false,
+    },
+  );
 }
 
 export function usePlanItem(planItemId: string): ApiQuery<Schemas['PlanItemDetail']> {

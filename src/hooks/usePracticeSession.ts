@@ -7,7 +7,7 @@ import { useQueue } from './useQueue';
 /** A shorter visit is navigation, not practice. */
 const MIN_SESSION_SECONDS = 5;
 /** Limits the practice time that a crash or an empty battery can lose. */
-export const REPORT_INTERVAL_MS = 5 * 60_000;
+const REPORT_INTERVAL_MS = 5 * 60_000;
 
 /** Reports the time for which the calling screen is visible as practice of the item. */
 export function usePracticeSession(planItemId: string): void {

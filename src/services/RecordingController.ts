@@ -49,7 +49,10 @@ export class RecordingController {
     this.updateState({ status: 'starting' });
     triggerHaptic('impact');
     try {
-      if ((await recorder.requestPermission()) !== 'granted') return this.reset('permissionDenied');
+      const isGranted =
+        (await recorder.getPermission()) === 'granted' ||
+        (await recorder.requestPermission()) === 'granted';
+      if (!isGranted) return this.reset('permissionDenied');
       const session = await recorder.start({
         onProgress: (progress) => this.handleProgress(progress),
         onInterrupted: () => this.reset('interrupted'),

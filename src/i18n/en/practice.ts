@@ -15,7 +15,7 @@ export const practice: typeof turkish = {
     passed: 'Passed',
     tryAgain: 'Let’s try again',
     tryAgain_adult: 'Will try again',
-    reviewDue: 'Time to review',
+    reviewDue: 'Review due',
     superseded: 'Earlier try',
   },
   plan: {
@@ -44,7 +44,6 @@ export const practice: typeof turkish = {
       surah: 'Surahs',
       verse: 'Verses',
     },
-    bestScore: 'Best {{score}}',
     waitingForConnection: 'Will be sent when online',
     teacherWillListen: 'Your teacher will listen too',
     teacherWillListen_adult: 'Awaiting the teacher’s grade',
@@ -76,16 +75,25 @@ export const practice: typeof turkish = {
   reference: {
     reciter: 'Recited by {{name}}',
     school: 'Your school’s recording',
-    synthetic: 'Synthetic voice · Not a model of tajweed',
+    synthetic: 'Synthetic voice',
     missingTitle: 'No reference recording yet',
     missingMessage: 'Until your teacher adds one, you can practise from the text and recite.',
     goToRepeat: 'Go on to Repeat',
   },
   text: {
     visibility: {
-      all: 'Full text',
-      firstWords: 'First words',
-      none: 'Hidden',
+      all: {
+        label: 'Show',
+        description: 'Show the whole text',
+      },
+      firstWords: {
+        label: 'Hide',
+        description: 'Hide all but the first words',
+      },
+      none: {
+        label: 'Hide',
+        description: 'Hide the whole text',
+      },
     },
     tapHint: 'Tap the part that you want to hear',
     meaning: 'Meaning',
@@ -109,7 +117,8 @@ export const practice: typeof turkish = {
     pause: 'Pause for you to repeat',
     pauseModes: {
       none: 'None',
-      afterVerse: 'Each part',
+      afterVerse: 'Each verse',
+      afterVerse_prayer: 'Each line',
       afterRange: 'At the end',
     },
     start: 'Start the loop',
@@ -154,8 +163,9 @@ export const practice: typeof turkish = {
     introMessage: 'Find a quiet spot. The assistant listens first, then your teacher.',
     reviewTitle: 'Time to review!',
     reviewMessage: 'You have passed this one. Recite it once more so that it stays with you.',
-    passingGrade: 'Passing grade {{grade}}',
+    passingGrade: 'Pass mark {{grade}}',
     attempts: 'Your attempts',
+    restart: 'Start over',
     open: 'Start reciting',
     ready: 'Start when you are ready',
     listening: 'I’m listening',

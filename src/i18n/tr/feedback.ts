@@ -136,8 +136,6 @@ export const feedback = {
     title: 'Denemelerin',
     title_adult: 'Denemeler',
     improvement: 'Öncekinden +{{difference}}',
-    attemptNumber: '{{number}}.',
-    attempt: '{{number}}. deneme: {{score}}',
   },
   practiseVerse: '{{number}}. ayeti çalış',
   practiseLine: '{{number}}. satırı çalış',

@@ -43,7 +43,6 @@ export const practice = {
       surah: 'Sureler',
       verse: 'Ayetler',
     },
-    bestScore: 'En iyi {{score}}',
     waitingForConnection: 'İnternet gelince gidecek',
     teacherWillListen: 'Öğretmenin de dinleyecek',
     teacherWillListen_adult: 'Öğretmen notu bekleniyor',
@@ -75,16 +74,25 @@ export const practice = {
   reference: {
     reciter: 'Okuyan: {{name}}',
     school: 'Okulunun örnek okuması',
-    synthetic: 'Yapay ses · Tecvid örneği değildir',
+    synthetic: 'Okuyan: yapay ses',
     missingTitle: 'Örnek okuma henüz yok',
     missingMessage: 'Öğretmenin ekleyene kadar metinden çalışıp ezbere okuyabilirsin.',
     goToRepeat: 'Tekrar etmeye geç',
   },
   text: {
     visibility: {
-      all: 'Tüm metin',
-      firstWords: 'İlk kelimeler',
-      none: 'Gizli',
+      all: {
+        label: 'Göster',
+        description: 'Göster: metnin tamamı',
+      },
+      firstWords: {
+        label: 'Gizle',
+        description: 'Gizle: yalnızca ilk kelimeler kalsın',
+      },
+      none: {
+        label: 'Gizle',
+        description: 'Gizle: metnin tamamı',
+      },
     },
     tapHint: 'Dinlemek istediğin yere dokun',
     meaning: 'Anlamı',
@@ -108,7 +116,8 @@ export const practice = {
     pause: 'Tekrar etmen için ara',
     pauseModes: {
       none: 'Yok',
-      afterVerse: 'Her bölümde',
+      afterVerse: 'Her ayette',
+      afterVerse_prayer: 'Her satırda',
       afterRange: 'Sonunda',
     },
     start: 'Döngüyü başlat',
@@ -120,7 +129,7 @@ export const practice = {
   },
   repeat: {
     hint: 'Sesini kaydet, sonra kendini dinle. Bu kayıt yalnızca telefonunda kalır.',
-    record: 'Kaydet',
+    record: 'Kayda başla',
     recordAgain: 'Yeni kayıt',
     reference: 'Örnek',
     playReference: 'Örnek okumayı dinle',
@@ -156,6 +165,7 @@ export const practice = {
     reviewMessage: 'Bu ezberi geçmiştin. Unutmamak için bir kez daha oku.',
     passingGrade: 'Geçme notu {{grade}}',
     attempts: 'Denemelerin',
+    restart: 'Baştan oku',
     open: 'Okumaya başla',
     ready: 'Hazır olunca başla',
     listening: 'Seni dinliyorum',

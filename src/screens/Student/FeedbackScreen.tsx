@@ -46,7 +46,7 @@ function RecitationResult({ recitation }: { recitation: Recitation }): ReactElem
       ) : (
         <Notice icon="school" message={t('inClass', { context })} />
       )}
-      {score !== null && <AttemptTrend recitation={recitation} score={score} />}
+      {score !== null && <AttemptTrend recitation={recitation} />}
     </>
   );
 }

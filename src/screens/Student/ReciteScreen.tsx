@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { hasErrorCode } from '../../api/ApiError';
 import { AppText } from '../../components/AppText';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { IconButton } from '../../components/IconButton';
@@ -37,11 +38,14 @@ export function ReciteScreen({ route, navigation }: ScreenProps<'Recite'>): Reac
   const { allowLeave } = useDiscardGuard(recorder.status !== 'idle', confirmDiscard);
   const remainingSeconds = Math.max(0, Math.ceil(AUTO_STOP_SECONDS - recorder.durationSeconds));
 
-  async function discardRecording(): Promise<void> {
-    playback.pause();
-    if (!(await confirmDiscard())) return;
+  function resetRecorder(): void {
     enqueueRecording.reset();
     recorder.discard();
+  }
+
+  async function discardRecording(): Promise<void> {
+    playback.pause();
+    if (await confirmDiscard()) resetRecorder();
   }
 
   function openFeedback(recitationId: string): void {
@@ -79,7 +83,11 @@ export function ReciteScreen({ route, navigation }: ScreenProps<'Recite'>): Reac
         </AppText>
       </Row>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-        <RecordingMonitor recorder={recorder} playback={playback} />
+        <RecordingMonitor
+          recorder={recorder}
+          playback={playback}
+          showHint={!recorder.problem && !enqueueRecording.error}
+        />
       </ScrollView>
       <View style={styles.controls}>
         <RecorderNotice problem={recorder.problem} />
@@ -88,6 +96,9 @@ export function ReciteScreen({ route, navigation }: ScreenProps<'Recite'>): Reac
           <RecordingActions
             playback={playback}
             isSending={enqueueRecording.isPending || enqueueRecording.isSuccess}
+            onRestart={
+              hasErrorCode(enqueueRecording.error, 'audioTooShort') ? resetRecorder : undefined
+            }
             onDiscard={discardRecording}
             onSend={() => sendRecording(recording)}
           />

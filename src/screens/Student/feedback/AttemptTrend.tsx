@@ -1,39 +1,37 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { Schemas } from '../../../api/types';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { Pill } from '../../../components/Pill';
+import { ProgressBar } from '../../../components/ProgressBar';
 import { Row } from '../../../components/Row';
-import { makeStyles } from '../../../context/ThemeContext';
 import { useRecitations } from '../../../hooks/useRecitations';
 import { useReaderContext } from '../../../i18n/useReaderContext';
 
-const MAX_EARLIER_ATTEMPT_COUNT = 5;
-const MAX_BAR_HEIGHT = 72;
+const MAX_EARLIER_ATTEMPT_COUNT = 4;
 
-interface AttemptTrendProps {
-  recitation: Schemas['RecitationSummary'];
-  score: number;
+type Attempt = Schemas['RecitationSummary'];
+
+function getScore({ teacherGrade, aiScore }: Attempt): number {
+  return teacherGrade ?? aiScore ?? 0;
 }
 
 /** The score of `recitation` beside the earlier scores for its item, if there are any. */
-export function AttemptTrend({ recitation, score }: AttemptTrendProps): ReactElement | null {
-  const { t } = useTranslation('feedback');
+export function AttemptTrend({ recitation }: { recitation: Attempt }): ReactElement | null {
+  const { t } = useTranslation(['feedback', 'practice']);
   const context = useReaderContext();
-  const styles = useStyles();
-  const { studentId, planItemId, attemptNumber } = recitation;
+  const { studentId, planItemId } = recitation;
   const earlierAttempts = (useRecitations({ studentId, planItemId }).data ?? [])
-    .flatMap(({ attemptNumber: number, teacherGrade, aiScore }) => {
-      const earlierScore = teacherGrade ?? aiScore;
-      return number < attemptNumber && earlierScore !== null ? { number, score: earlierScore } : [];
-    })
+    .filter(
+      (attempt) => attempt.attemptNumber < recitation.attemptNumber && attempt.passed !== null,
+    )
     .slice(0, MAX_EARLIER_ATTEMPT_COUNT)
     .reverse();
   const previousAttempt = earlierAttempts.at(-1);
   if (!previousAttempt) return null;
-  const difference = score - previousAttempt.score;
+  const difference = getScore(recitation) - getScore(previousAttempt);
 
   return (
     <Card>
@@ -45,38 +43,28 @@ export function AttemptTrend({ recitation, score }: AttemptTrendProps): ReactEle
           <Pill tone="green" icon="trending-up" label={t('trend.improvement', { difference })} />
         )}
       </Row>
-      <Row justify="center" style={styles.chart}>
-        {[...earlierAttempts, { number: attemptNumber, score }].map((attempt) => (
-          <View
-            key={attempt.number}
-            accessible
-            role="img"
-            aria-label={t('trend.attempt', attempt)}
-            style={styles.column}
-          >
-            <AppText compact variant="smallStrong" align="center">
-              {attempt.score}
-            </AppText>
-            <View
-              style={[
-                styles.bar,
-                attempt.number === attemptNumber && styles.currentBar,
-                { height: (attempt.score / 100) * MAX_BAR_HEIGHT },
-              ]}
-            />
-            <AppText compact variant="small" color="textSecondary" align="center">
-              {t('trend.attemptNumber', attempt)}
-            </AppText>
-          </View>
-        ))}
-      </Row>
+      {[...earlierAttempts, recitation].map((attempt) => (
+        <Row key={attempt.id} gap="md">
+          <AppText variant="caption" color="textSecondary" style={styles.label}>
+            {t('practice:history.attempt', { number: attempt.attemptNumber })}
+          </AppText>
+          <ProgressBar
+            progress={getScore(attempt) / 100}
+            label={t('score.label')}
+            tone={attempt.passed ? 'green' : 'amber'}
+            style={styles.bar}
+          />
+          <AppText variant="bodyStrong" align="right" style={styles.score}>
+            {getScore(attempt)}
+          </AppText>
+        </Row>
+      ))}
     </Card>
   );
 }
 
-const useStyles = makeStyles(({ colors, radii, spacing, tones }) => ({
-  chart: { alignItems: 'flex-end' },
-  column: { flex: 1, maxWidth: 56, gap: spacing.xxs },
-  bar: { minHeight: spacing.xs, borderRadius: radii.sm, backgroundColor: tones.brand.tint },
-  currentBar: { backgroundColor: colors.brand },
-}));
+const styles = StyleSheet.create({
+  label: { minWidth: 72 },
+  bar: { flex: 1 },
+  score: { minWidth: 28 },
+});

@@ -9,16 +9,19 @@ interface FeedbackLayoutProps extends Pick<
   'footer' | 'onRefresh' | 'children'
 > {
   /** Undefined while the recitation is loading. */
-  attempt: { planItemTitle: string; createdAt: string } | undefined;
+  attempt: { planItemTitle: string; createdAt: string; studentName?: string } | undefined;
 }
 
 export function FeedbackLayout({ attempt, ...screenProps }: FeedbackLayoutProps): ReactElement {
   const { t } = useTranslation('feedback');
   const context = useReaderContext();
   const { formatDateTime } = useFormatters();
+  const adultTitle = context === 'adult' ? attempt?.studentName : undefined;
   const subtitle =
     attempt &&
     `${attempt.planItemTitle} · ${formatDateTime(attempt.createdAt, { midSentence: true })}`;
 
-  return <Screen title={t('title', { context })} subtitle={subtitle} {...screenProps} />;
+  return (
+    <Screen title={adultTitle ?? t('title', { context })} subtitle={subtitle} {...screenProps} />
+  );
 }

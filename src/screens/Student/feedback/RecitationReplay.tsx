@@ -27,6 +27,7 @@ export function RecitationReplay({ recitation }: RecitationReplayProps): ReactEl
   const { aiFeedback, aiScore, planItem } = recitation;
   const { t } = useTranslation('feedback');
   const context = useReaderContext();
+  const isAdult = context === 'adult';
   const studentTimings = aiFeedback?.wordTimings ?? [];
   const referenceTimings = planItem.referenceAudio?.wordTimings ?? [];
   const student = useAudioPlayback(getRecitationAudioSource(recitation));
@@ -37,8 +38,8 @@ export function RecitationReplay({ recitation }: RecitationReplayProps): ReactEl
   const referenceWordIndex = useActiveWordIndex(reference, referenceTimings);
   const errors = useMemo(() => {
     const allErrors = aiFeedback?.errors ?? [];
-    return context === 'adult' ? allErrors : selectChildErrors(allErrors);
-  }, [aiFeedback, context]);
+    return isAdult ? allErrors : selectChildErrors(allErrors);
+  }, [aiFeedback, isAdult]);
 
   async function compareWords(words: WordRange): Promise<void> {
     const studentRange = findWordsTimeRange(studentTimings, words);
@@ -66,8 +67,18 @@ export function RecitationReplay({ recitation }: RecitationReplayProps): ReactEl
     );
   }
 
+  const player = (
+    <AudioPlayerCard
+      playback={student}
+      levels={aiFeedback?.waveform}
+      playLabel={t('playRecording')}
+    />
+  );
+
+  // A parent comes to listen. The student has just heard the recording and comes for the notes.
   return (
     <>
+      {isAdult && player}
       {aiFeedback && aiScore !== null && (
         <>
           <Card variant="paper">
@@ -90,11 +101,7 @@ export function RecitationReplay({ recitation }: RecitationReplayProps): ReactEl
           />
         </>
       )}
-      <AudioPlayerCard
-        playback={student}
-        levels={aiFeedback?.waveform}
-        playLabel={t('playRecording')}
-      />
+      {!isAdult && player}
     </>
   );
 }

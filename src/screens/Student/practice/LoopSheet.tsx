@@ -13,7 +13,7 @@ import type { PauseMode } from '../../../services/playback/loopSteps';
 import { useVerseLabel } from '../../../utils/useVerseLabel';
 import type { ReferencePlayer } from './useReferencePlayer';
 
-const REPEAT_COUNTS = [1, 3, 5, 10];
+const REPEAT_COUNTS = [2, 3, 5, 10];
 
 interface LoopSheetProps {
   player: ReferencePlayer;
@@ -28,6 +28,7 @@ export function LoopSheet({ player, verses, onClose }: LoopSheetProps): ReactEle
   const { firstVerseIndex, lastVerseIndex, repeatCount, pauseMode } = settings;
   const canSelectVerses = player.hasTimings && verses.length > 1;
   const verseOptions = verses.map((_, index) => ({ value: index, label: formatVerseLabel(index) }));
+  const context = verses[0]?.number === null ? 'prayer' : undefined;
   const pauseModes: PauseMode[] = canSelectVerses
     ? ['none', 'afterVerse', 'afterRange']
     : ['none', 'afterRange'];
@@ -97,7 +98,10 @@ export function LoopSheet({ player, verses, onClose }: LoopSheetProps): ReactEle
       <AppText variant="bodyStrong">{t('loop.pause')}</AppText>
       <SegmentedControl
         accessibilityLabel={t('loop.pause')}
-        options={pauseModes.map((mode) => ({ value: mode, label: t(`loop.pauseModes.${mode}`) }))}
+        options={pauseModes.map((mode) => ({
+          value: mode,
+          label: t(`loop.pauseModes.${mode}`, { context }),
+        }))}
         value={pauseMode}
         onChange={(mode) => setSettings({ ...settings, pauseMode: mode })}
       />

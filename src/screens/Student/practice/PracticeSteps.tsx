@@ -1,7 +1,9 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../../api/types';
+import type { TextVisibility } from '../../../components/ArabicText';
 import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
@@ -15,6 +17,7 @@ import { PracticeText } from './PracticeText';
 import { ReciteIntroduction } from './ReciteIntroduction';
 import { RepeatControls } from './RepeatControls';
 import { useReferencePlayer } from './useReferencePlayer';
+import { VisibilityChip } from './VisibilityChip';
 
 const STEPS = ['listen', 'repeat', 'recite'] as const;
 type Step = (typeof STEPS)[number];
@@ -32,27 +35,30 @@ function KeepAwake(): null {
 export function PracticeSteps({ item, route, navigation }: PracticeStepsProps): ReactElement {
   const { t } = useTranslation('practice');
   const [step, setStep] = useState<Step>('listen');
+  const [visibility, setVisibility] = useState<TextVisibility>('all');
   const player = useReferencePlayer(item);
   const recorder = useRecorder();
+  const isFocused = useIsFocused();
   usePracticeSession(item.id);
 
-  const { params } = route;
+  const requestedVerseIndex = route.params.verseIndex;
   const { referenceAudio } = item;
   const isRecording = recorder.status !== 'idle' && recorder.status !== 'recorded';
   const canPlayVerses = player.hasTimings && player.playback.isReady;
   const loopVerse = useStableCallback(player.loopVerse);
 
-  // `params` has a new identity on every navigation here, so one verse can be requested twice.
+  // Without word timings the request only highlights the verse, until the step changes.
   useEffect(() => {
-    if (params.verseIndex === undefined) return;
+    if (requestedVerseIndex === undefined || !isFocused) return;
     setStep('listen');
     if (!canPlayVerses) return;
-    loopVerse(params.verseIndex);
+    loopVerse(requestedVerseIndex);
     navigation.setParams({ verseIndex: undefined });
-  }, [params, canPlayVerses, loopVerse, navigation]);
+  }, [requestedVerseIndex, isFocused, canPlayVerses, loopVerse, navigation]);
 
   function changeStep(nextStep: Step): void {
     player.playback.pause();
+    navigation.setParams({ verseIndex: undefined });
     setStep(nextStep);
   }
 
@@ -88,6 +94,9 @@ export function PracticeSteps({ item, route, navigation }: PracticeStepsProps): 
     <Screen
       title={item.title}
       subtitle={getSubtitle()}
+      actions={
+        step !== 'recite' && <VisibilityChip visibility={visibility} onChange={setVisibility} />
+      }
       scroll={step === 'recite'}
       toolbar={
         <SegmentedControl
@@ -104,7 +113,8 @@ export function PracticeSteps({ item, route, navigation }: PracticeStepsProps): 
       ) : (
         <PracticeText
           item={item}
-          activeVerseIndex={params.verseIndex ?? player.activeVerseIndex}
+          visibility={visibility}
+          activeVerseIndex={requestedVerseIndex ?? player.activeVerseIndex}
           activeWordIndex={player.activeWordIndex}
           onPressVerse={canPlayVerses && !isRecording ? player.playVerse : undefined}
         />

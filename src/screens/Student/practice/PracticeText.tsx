@@ -5,26 +5,24 @@ import type { Schemas } from '../../../api/types';
 import { AppText } from '../../../components/AppText';
 import { ArabicText, type TextVisibility } from '../../../components/ArabicText';
 import { Card } from '../../../components/Card';
-import { ChipRow } from '../../../components/ChipRow';
 import { usePreferences } from '../../../context/PreferencesContext';
 import { spacing } from '../../../theme';
 
-const VISIBILITIES: TextVisibility[] = ['all', 'firstWords', 'none'];
 /** The share of the viewport that stays above the active verse. */
 const SCROLL_MARGIN_RATIO = 0.35;
 
 interface PracticeTextProps {
   item: Schemas['PlanItemDetail'];
+  visibility: TextVisibility;
   activeVerseIndex: number | null;
   activeWordIndex: number | null;
   onPressVerse: ((verseIndex: number) => void) | undefined;
 }
 
-/** The item's text, which can be hidden in steps and scrolls to follow the active verse. */
+/** The item's text, which scrolls to follow the active verse. */
 export function PracticeText({ item, ...textProps }: PracticeTextProps): ReactElement {
   const { t } = useTranslation('practice');
   const { language } = usePreferences();
-  const [visibility, setVisibility] = useState<TextVisibility>('all');
   const scrollRef = useRef<ScrollView>(null);
   const [viewportHeight, setViewportHeight] = useState(0);
   const [cardOffset, setCardOffset] = useState(0);
@@ -44,11 +42,6 @@ export function PracticeText({ item, ...textProps }: PracticeTextProps): ReactEl
       onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
       contentContainerStyle={styles.content}
     >
-      <ChipRow
-        options={VISIBILITIES.map((value) => ({ value, label: t(`text.visibility.${value}`) }))}
-        value={visibility}
-        onChange={setVisibility}
-      />
       <View
         style={styles.stretched}
         onLayout={(event) => setCardOffset(event.nativeEvent.layout.y)}
@@ -58,7 +51,6 @@ export function PracticeText({ item, ...textProps }: PracticeTextProps): ReactEl
             {...item.passage}
             {...textProps}
             showTransliteration
-            visibility={visibility}
             onVerseLayout={(verseIndex, offset) =>
               setVerseOffsets((offsets) => ({ ...offsets, [verseIndex]: offset }))
             }

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
 import { Pill } from '../../../components/Pill';
@@ -22,6 +23,7 @@ export function ReciteIntroduction({ planItemId }: { planItemId: string }): Reac
   const attempts = useRecitations({ planItemId }).data ?? [];
   const queuedRecordings = useQueuedRecordings(planItemId);
   const isReviewDue = plan?.entries.find((entry) => entry.planItemId === planItemId)?.isReviewDue;
+  const hasAttempts = attempts.length + queuedRecordings.length > 0;
   const firstHiddenAttempt = attempts[SHOWN_ATTEMPT_COUNT];
   const seeAllAction = firstHiddenAttempt && {
     label: t('actions.seeAll'),
@@ -34,9 +36,9 @@ export function ReciteIntroduction({ planItemId }: { planItemId: string }): Reac
 
   return (
     <>
-      <Card variant="feature">
+      <Card variant="feature" style={styles.card}>
         <EmptyState
-          compact={attempts.length > 0}
+          compact={hasAttempts}
           illustration="microphone"
           title={t(isReviewDue ? 'recite.reviewTitle' : 'recite.introTitle')}
           message={t(isReviewDue ? 'recite.reviewMessage' : 'recite.introMessage')}
@@ -53,9 +55,7 @@ export function ReciteIntroduction({ planItemId }: { planItemId: string }): Reac
           </Row>
         </EmptyState>
       </Card>
-      {attempts.length + queuedRecordings.length > 0 && (
-        <SectionHeader title={t('recite.attempts')} action={seeAllAction} />
-      )}
+      {hasAttempts && <SectionHeader title={t('recite.attempts')} action={seeAllAction} />}
       {queuedRecordings.map((recording) => (
         <QueuedRecordingRow key={recording.clientId} recording={recording} />
       ))}
@@ -69,3 +69,7 @@ export function ReciteIntroduction({ planItemId }: { planItemId: string }): Reac
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, justifyContent: 'center' },
+});

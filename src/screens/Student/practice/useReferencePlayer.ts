@@ -70,6 +70,9 @@ export function useReferencePlayer(item: Schemas['PlanItemDetail']): ReferencePl
 
   useEffect(() => (isScreenActive ? () => runner.suspend() : undefined), [runner, isScreenActive]);
 
+  // A running loop holds time ranges of the recording that a teacher has just replaced.
+  useEffect(() => () => runner.stop(), [runner, verseRanges]);
+
   function startLoop(nextSettings: LoopSettings): void {
     const ranges = hasTimings ? verseRanges : [{ startMs: 0, endMs: audio.durationMs }];
     setSettings(nextSettings);

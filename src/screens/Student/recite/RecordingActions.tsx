@@ -13,6 +13,8 @@ interface RecordingActionsProps {
   isSending: boolean;
   onDiscard: () => unknown;
   onSend: () => unknown;
+  /** Replaces the send button, for a recording that was rejected. */
+  onRestart?: () => void;
 }
 
 function CaptionedButton(buttonProps: ComponentProps<typeof IconButton>): ReactElement {
@@ -40,8 +42,9 @@ export function RecordingActions({
   isSending,
   onDiscard,
   onSend,
+  onRestart,
 }: RecordingActionsProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTranslation('practice');
   const { isPlaying } = playback;
 
   return (
@@ -60,7 +63,11 @@ export function RecordingActions({
           onPress={isPlaying ? playback.pause : playback.play}
         />
       </Row>
-      <Button icon="send" label={t('actions.send')} busy={isSending} onPress={onSend} />
+      {onRestart ? (
+        <Button icon="mic" label={t('recite.restart')} onPress={onRestart} />
+      ) : (
+        <Button icon="send" label={t('actions.send')} busy={isSending} onPress={onSend} />
+      )}
     </>
   );
 }

@@ -25,10 +25,15 @@ interface RecordingMonitorProps {
   recorder: Recorder;
   /** The playback of the finished recording. */
   playback: AudioPlayback;
+  showHint: boolean;
 }
 
 /** The recorder's status, time and input levels. */
-export function RecordingMonitor({ recorder, playback }: RecordingMonitorProps): ReactElement {
+export function RecordingMonitor({
+  recorder,
+  playback,
+  showHint,
+}: RecordingMonitorProps): ReactElement {
   const { t } = useTranslation('practice');
   const { formatDuration } = useFormatters();
   const styles = useStyles();
@@ -48,12 +53,12 @@ export function RecordingMonitor({ recorder, playback }: RecordingMonitorProps):
       <AppText compact role="timer" variant="timer" style={styles.timer}>
         {formatDuration(durationSeconds)}
       </AppText>
-      {phase === 'recorded' ? (
+      {playback.isPlaying ? (
         <SeekBar {...WAVEFORM_PROPS} playback={playback} levels={levels} />
       ) : (
-        <Waveform {...WAVEFORM_PROPS} live levels={levels} />
+        <Waveform {...WAVEFORM_PROPS} live={phase !== 'recorded'} levels={levels} />
       )}
-      {!recorder.problem && (
+      {showHint && (
         <AppText align="center" style={[styles.secondaryText, styles.hint]}>
           {t(wasAutoStopped ? 'recite.autoStoppedHint' : `recite.${phase}Hint`)}
         </AppText>

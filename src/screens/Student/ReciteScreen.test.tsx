@@ -1,0 +1,47 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { pressButton } from '../../../test/pressButton';
+import { renderScreen } from '../../../test/renderWithProviders';
+import { ReciteScreen } from './ReciteScreen';
+
+async function recordFor(durationSeconds: number) {
+  const app = await renderScreen(ReciteScreen, {
+    planItemId: 'item-1',
+    planItemTitle: 'Kevser Suresi',
+  });
+  await pressButton('Kaydı başlat');
+  await act(async () => app.platform.device.emitRecordingProgress({ durationSeconds, level: 0.5 }));
+  return app;
+}
+
+it('stops by itself before 300 seconds and offers to send the recording', async () => {
+  await recordFor(298);
+
+  expect(screen.getByText(/Süre dolduğu için/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Gönder' })).toBeEnabled();
+});
+
+it('offers a fresh start after an interruption', async () => {
+  const { platform } = await recordFor(10);
+
+  act(() => platform.device.interruptRecording());
+
+  expect(screen.getByText('Kayıt yarıda kesildi')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Kaydı başlat' })).toBeEnabled();
+});
+
+it.each([
+  { answer: 'Vazgeç', expectedFileCount: 1 },
+  { answer: 'Kaydı sil', expectedFileCount: 0 },
+])(
+  'keeps $expectedFileCount files after "$answer" in the discard dialog',
+  async ({ answer, expectedFileCount }) => {
+    const { platform } = await recordFor(10);
+    await pressButton('Kaydı bitir');
+
+    await pressButton('Sil');
+    await pressButton(answer);
+
+    expect(platform.device.storedFiles.size).toBe(expectedFileCount);
+  },
+);
