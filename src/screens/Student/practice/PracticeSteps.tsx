@@ -1,10 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../../api/types';
 import type { TextVisibility } from '../../../components/ArabicText';
 import { Button } from '../../../components/Button';
+import { KeepAwake } from '../../../components/KeepAwake';
 import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
 import { SegmentedControl } from '../../../components/SegmentedControl';
@@ -24,12 +24,6 @@ type Step = (typeof STEPS)[number];
 
 interface PracticeStepsProps extends ScreenProps<'Practice'> {
   item: Schemas['PlanItemDetail'];
-}
-
-/** Listening needs no touches, and the screen lock would stop the audio. */
-function KeepAwake(): null {
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  return null;
 }
 
 export function PracticeSteps({ item, route, navigation }: PracticeStepsProps): ReactElement {

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import type { Schemas } from '../../../api/types';
 import { AppText } from '../../../components/AppText';
 import { ArabicText, type TextVisibility } from '../../../components/ArabicText';
+import { AttachedMaterials } from '../../../components/AttachedMaterials';
 import { Card } from '../../../components/Card';
 import { usePreferences } from '../../../context/PreferencesContext';
 import { spacing } from '../../../theme';
@@ -70,6 +71,7 @@ export function PracticeText({ item, ...textProps }: PracticeTextProps): ReactEl
           <AppText color="textSecondary">{item.meaning[language]}</AppText>
         </Card>
       )}
+      <AttachedMaterials planItemId={item.id} />
     </ScrollView>
   );
 }
