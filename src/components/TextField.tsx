@@ -13,6 +13,7 @@ export interface TextFieldProps extends FieldProps, Omit<AppTextInputProps, 'sty
   password?: boolean;
   /** Shows the length of `value` against `maxLength`. */
   showCounter?: boolean;
+  inputStyle?: AppTextInputProps['style'];
 }
 
 /** A text input whose label floats above the text once the field is focused or filled. */
@@ -25,6 +26,7 @@ export function TextField({
   style,
   password = false,
   showCounter = false,
+  inputStyle,
   placeholder,
   onFocus,
   onBlur,
@@ -75,12 +77,13 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={
+          style={[
             // A margin keeps scrolled lines from passing under the label.
             multiline
               ? [styles.multilineInput, { marginTop: floatingLabelHeight + spacing.sm }]
-              : [styles.input, { paddingTop: floatingLabelHeight + spacing.xs }]
-          }
+              : [styles.input, { paddingTop: floatingLabelHeight + spacing.xs }],
+            inputStyle,
+          ]}
           {...inputProps}
         />
       </View>

@@ -1,3 +1,63 @@
 import type { materials as turkish } from '../tr/materials';
 
-export const materials: typeof turkish = {};
+export const materials: typeof turkish = {
+  categories: {
+    surah: 'Surah',
+    recitation: 'Recitation',
+    tajweed: 'Tajweed',
+    hadith: 'Hadith',
+    prayer: 'Prayer',
+    ethics: 'Ethics',
+    biography: "Prophet's Biography",
+  },
+  file: { pdf: 'PDF · {{size}}', audio: 'Audio · {{duration}}' },
+  uploading: 'Uploading',
+  library: {
+    title: 'Library',
+    subtitle: 'Texts, recordings and documents',
+    search: 'Search the library',
+    searchAll: 'Search all categories',
+    add: 'Add a material',
+    emptyTitle: 'This shelf is still empty',
+    emptyMessage: 'Materials appear here as teachers add them.',
+    emptyTeacherMessage: 'Add a text, a recording or a PDF for the whole school.',
+  },
+  detail: {
+    author: 'Added by {{name}}',
+    removedTitle: 'This material was removed',
+    removedMessage: 'There are others in the library.',
+    deleteTitle: 'Delete this material?',
+    deleteMessage:
+      "“{{title}}” is deleted from the whole school's library and from its plan items.",
+  },
+  pdf: {
+    page: 'Page {{pageNumber}}/{{pageCount}}',
+    description: 'Description',
+    errorTitle: 'The document did not open',
+    errorMessage: 'The file may be damaged or protected by a password.',
+  },
+  editor: {
+    newTitle: 'New material',
+    editTitle: 'Edit material',
+    audience: 'All students and parents see it',
+    category: 'Category',
+    categoryRequired: 'Choose a category.',
+    title: 'Title',
+    body: 'Text',
+    bodyHint: 'Optional if you add a file.',
+    contentRequired: 'Write a text or add a file.',
+    chooseFile: 'Add a PDF or audio file',
+    fileHint: 'PDF, mp3, m4a, wav · Up to {{maxMegabytes}} MB',
+    storedFile: 'Current file',
+    removeFile: 'Remove the file',
+  },
+  attachments: {
+    title: 'Helpful materials',
+    attachToPlan: 'Attach to plan',
+    choose: 'Choose materials',
+    hint: 'Students see them while practising',
+    loadMore: 'Show more',
+    noPlanTitle: 'No plan items yet',
+    noPlanMessage: "The items in your classes' plans are listed here.",
+  },
+};

@@ -1,0 +1,16 @@
+import type { ApiPaths } from '../api/types';
+import { useUserServices } from '../context/SessionContext';
+
+/**
+ * Mutation options that keep the mutation pending until the queries of `paths` are fresh, so that a
+ * switch that shows the pending value does not revert in between.
+ */
+export function useAwaitedRefetch(...paths: (keyof ApiPaths)[]): {
+  onSuccess: () => Promise<unknown>;
+} {
+  const { queryClient } = useUserServices();
+  return {
+    onSuccess: () =>
+      Promise.all(paths.map((path) => queryClient.invalidateQueries({ queryKey: ['get', path] }))),
+  };
+}
