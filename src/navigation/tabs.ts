@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 
 import type { Role } from '../api/types';
 import type { IconName } from '../components/Icon';
+import { usePendingReviewCount } from '../hooks/useReviewQueue';
 import { useUnreadMessageCount } from '../hooks/useUnreadMessageCount';
 import { InstitutionScreen } from '../screens/Admin/InstitutionScreen';
 import { PinsScreen } from '../screens/Admin/PinsScreen';
@@ -28,7 +29,12 @@ export const tabs: { [Name in TabName]: TabConfig<Name> } = {
   Plan: { component: PlanScreen, icon: 'book-outline', selectedIcon: 'book' },
   DevelopmentRoom: { component: DevelopmentRoomScreen, icon: 'leaf-outline', selectedIcon: 'leaf' },
   TeacherHome: { component: TeacherHomeScreen, icon: 'school-outline', selectedIcon: 'school' },
-  ReviewQueue: { component: ReviewQueueScreen, icon: 'headset-outline', selectedIcon: 'headset' },
+  ReviewQueue: {
+    component: ReviewQueueScreen,
+    icon: 'headset-outline',
+    selectedIcon: 'headset',
+    useBadgeCount: usePendingReviewCount,
+  },
   ParentHome: { component: ParentHomeScreen, icon: 'people-outline', selectedIcon: 'people' },
   Institution: { component: InstitutionScreen, icon: 'business-outline', selectedIcon: 'business' },
   Teachers: { component: TeachersScreen, icon: 'people-outline', selectedIcon: 'people' },

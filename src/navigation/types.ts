@@ -2,6 +2,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 
+import type { QueueFilter } from '../hooks/useReviewQueue';
 import type { FeatureParamList } from './features';
 import type { AuthParamList } from './features/auth';
 
@@ -10,7 +11,7 @@ export type TabParamList = {
   Plan: undefined;
   DevelopmentRoom: undefined;
   TeacherHome: undefined;
-  ReviewQueue: { classId: string } | undefined;
+  ReviewQueue: (QueueFilter & { showGraded?: boolean }) | undefined;
   ParentHome: { studentId: string } | undefined;
   Institution: undefined;
   Teachers: undefined;

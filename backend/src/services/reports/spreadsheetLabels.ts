@@ -42,7 +42,7 @@ const english: SpreadsheetLabels = {
   recitationCount: 'Recitations',
   practiceMinutes: 'Practice (min)',
   coStudyMinutes: 'With family (min)',
-  kumbaraPoints: 'Kumbara',
+  kumbaraPoints: 'Good deeds jar',
   earnedPoints: 'Term points',
   item: 'Item',
   result: 'Result',

@@ -1,0 +1,14 @@
+import type { Locator, Page } from '@playwright/test';
+
+export function getQueueTab(page: Page): Locator {
+  return page.getByRole('tab', { name: /^Okumalar/ });
+}
+
+/** A row of the queue or of the graded list. */
+export function getQueueRow(page: Page, studentName: string): Locator {
+  return page.getByRole('button', { name: new RegExp(`${studentName} .+ · `) });
+}
+
+export async function openClassHome(page: Page, className = '5/A'): Promise<void> {
+  await page.getByRole('button', { name: new RegExp(`${className}.*öğrenci`, 'i') }).click();
+}
