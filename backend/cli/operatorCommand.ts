@@ -1,14 +1,53 @@
+import { parseArgs } from 'node:util';
+import type { Analyzer } from '../src/analysis/analyzer.js';
 import { readConfig, type Config } from '../src/config.js';
 import { connectDependencies } from '../src/connect.js';
 import type { Dependencies } from '../src/context.js';
 import { createProductionAdapters } from '../src/productionAdapters.js';
 
-interface OperatorCommand<Name extends string> {
+interface OperatorCommand<Name extends string, Flag extends string> {
   /** The npm script that starts the command. */
   scriptName: string;
   /** The positional arguments, all required, as the usage line shows them. */
   argumentNames: readonly Name[];
-  run: (dependencies: Dependencies, values: Record<Name, string>) => Promise<void>;
+  /** Boolean options, without their leading hyphens. */
+  flagNames?: readonly Flag[];
+  run: (
+    dependencies: Dependencies,
+    values: Record<Name, string>,
+    flags: Record<Flag, boolean>,
+  ) => Promise<void>;
+}
+
+/** Analysis runs in the server's jobs, so a command starts no analysis processes. */
+const disabledAnalyzer: Analyzer = {
+  analyze: () => Promise.reject(new Error('An operator command cannot run an analysis')),
+  close: () => Promise.resolve(),
+};
+
+function parseCommandLine<Name extends string, Flag extends string>({
+  scriptName,
+  argumentNames,
+  flagNames = [],
+}: OperatorCommand<Name, Flag>): [Record<Name, string>, Record<Flag, boolean>] {
+  const flagOption = { type: 'boolean', default: false } as const;
+  const options = Object.fromEntries(flagNames.map((name) => [name, flagOption]));
+  try {
+    const { positionals, values: flags } = parseArgs({ options, allowPositionals: true });
+    if (positionals.length !== argumentNames.length) {
+      throw new Error(`Expected ${argumentNames.length} arguments, received ${positionals.length}`);
+    }
+    const values = Object.fromEntries(
+      argumentNames.map((name, index) => [name, positionals[index]]),
+    );
+    return [values as Record<Name, string>, flags as Record<Flag, boolean>];
+  } catch (error) {
+    const usage = [...argumentNames, ...flagNames.map((name) => `[--${name}]`)].join(' ');
+    console.error(
+      `${(error as Error).message}\nUsage: npm run ${scriptName} --prefix backend -- ${usage}`,
+    );
+    process.exit(2);
+  }
 }
 
 function readCommandConfig(scriptName: string): Config {
@@ -21,24 +60,16 @@ function readCommandConfig(scriptName: string): Config {
 }
 
 /** Runs a command with the server's environment. Exits with 2 on misuse and 1 on an error. */
-export async function runOperatorCommand<Name extends string>({
-  scriptName,
-  argumentNames,
-  run,
-}: OperatorCommand<Name>): Promise<void> {
-  const values = process.argv.slice(2);
-  if (values.length !== argumentNames.length) {
-    console.error(`Usage: npm run ${scriptName} --prefix backend -- ${argumentNames.join(' ')}`);
-    process.exit(2);
-  }
-  const valueByName = Object.fromEntries(argumentNames.map((name, index) => [name, values[index]]));
-
+export async function runOperatorCommand<Name extends string, Flag extends string = never>(
+  command: OperatorCommand<Name, Flag>,
+): Promise<void> {
+  const [values, flags] = parseCommandLine(command);
   try {
-    const adapters = createProductionAdapters(readCommandConfig(scriptName));
-    const connection = await connectDependencies(adapters);
-    await run(connection.dependencies, valueByName as Record<Name, string>).finally(() =>
-      connection.close(),
+    const config = readCommandConfig(command.scriptName);
+    const connection = await connectDependencies(
+      createProductionAdapters(config, disabledAnalyzer),
     );
+    await command.run(connection.dependencies, values, flags).finally(() => connection.close());
   } catch (error) {
     // A refused connection is an AggregateError without a message.
     console.error(error instanceof Error && error.message ? error.message : error);

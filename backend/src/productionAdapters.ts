@@ -7,13 +7,13 @@ import { socketPushGateway } from './push/socketPushGateway.js';
 import { createReasonGenerator } from './radar/createReasonGenerator.js';
 import { createDiskStorage } from './storage/diskStorage.js';
 
-export function createProductionAdapters(config: Config): Adapters {
+export function createProductionAdapters(config: Config, analyzer = createAnalyzer()): Adapters {
   const logger = createLogger(config.logLevel);
   return {
     config,
     logger,
     clock: { now: () => new Date() },
-    analyzer: createAnalyzer(),
+    analyzer,
     storage: createDiskStorage(config.storageDirectory),
     pushGateway: socketPushGateway,
     k12Client: createOneRosterClient({ allowedHosts: config.k12AllowedHosts }),

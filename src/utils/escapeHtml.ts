@@ -1,4 +1,11 @@
-/** Makes `text` safe as element content and as a quoted attribute value. */
-export function escapeHtml(text: string): string {
-  return text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
+function escapeHtml(value: string | number): string {
+  return String(value).replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
+}
+
+/** A template tag that makes each value safe as element content or in a quoted attribute. */
+export function escapeValues(
+  strings: TemplateStringsArray,
+  ...values: (string | number)[]
+): string {
+  return String.raw({ raw: strings }, ...values.map(escapeHtml));
 }

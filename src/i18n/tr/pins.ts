@@ -13,7 +13,7 @@ export const pins = {
     noActivePins: 'Kullanılmayı bekleyen PIN yok.',
     generateAll: 'Tüm okula PIN oluştur',
     classes: 'Sınıflar',
-    classCounts: 'Öğrenci {{registered}}/{{total}} · Aile {{linked}}/{{total}}',
+    classCounts: 'Öğrenci {{registered}}/{{total}} · Aile\u00A0{{linked}}/{{total}}',
     staffCounts: 'Kayıtlı {{registered}}/{{total}}',
     complete: 'Tamamlandı',
     pinCount_one: '{{count}} PIN',

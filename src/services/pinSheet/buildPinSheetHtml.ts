@@ -1,7 +1,7 @@
 import type { Role, Schemas } from '../../api/types';
 import { i18n, type Language } from '../../i18n';
 import { lightTheme } from '../../theme';
-import { escapeHtml } from '../../utils/escapeHtml';
+import { escapeValues } from '../../utils/escapeHtml';
 import { createFormatters } from '../../utils/formatters';
 import type { SlipPage } from './paginateSlips';
 
@@ -38,7 +38,7 @@ const STYLES = `
     border-radius: 5pt; font-size: 6.5pt; }
   .code b { display: block; font: bold 15pt/1.1 Menlo, monospace; letter-spacing: 2pt; }
   .pin { border-color: ${colors.accent}; }
-  .expiry { margin: 1pt 0; font-size: 6.5pt; text-align: right; }
+  .expiry { margin: 2pt 0; font-size: 7pt; text-align: right; }
 `;
 
 export interface PinSheet {
@@ -46,11 +46,6 @@ export interface PinSheet {
   expiresAt: string;
   institution: { name: string; code: string };
   language: Language;
-}
-
-/** A template tag that escapes every interpolated value. */
-function escapeValues(strings: TemplateStringsArray, ...values: string[]): string {
-  return String.raw({ raw: strings }, ...values.map(escapeHtml));
 }
 
 /** A4 pages of cut-apart slips, as a document for `printToPdf`. */

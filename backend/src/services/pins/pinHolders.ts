@@ -34,7 +34,7 @@ export const pinHolderSchema = z
   .meta({ id: 'PinHolder' });
 
 export type PinHolder = z.infer<typeof pinHolderSchema>;
-export type PinTarget = { studentId: string } | { userId: string };
+type PinTarget = { studentId: string } | { userId: string };
 
 async function attachPins(
   { db, now }: TenantContext,

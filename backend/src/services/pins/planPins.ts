@@ -8,7 +8,7 @@ export interface PinPlan {
   replacedPinIds: string[];
 }
 
-export interface PinPlanOptions {
+interface PinPlanOptions {
   /** How many parents each student should have, counting those who are already linked. */
   parentsPerStudent: number;
   /** Replaces active PINs. Otherwise they stay valid and their holders get no new ones. */

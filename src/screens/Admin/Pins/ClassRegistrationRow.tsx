@@ -18,8 +18,20 @@ export function ClassRegistrationRow({
   const { t } = useTranslation('pins');
   const { name, studentCount, registeredStudentCount, linkedStudentCount, activePinCount } =
     registration;
-  const progress =
-    studentCount > 0 ? (registeredStudentCount + linkedStudentCount) / (2 * studentCount) : 0;
+  if (studentCount === 0) {
+    return (
+      <ListRow
+        card
+        icon="people"
+        tone="neutral"
+        title={name}
+        subtitle={t('holders.emptyTitle')}
+        onPress={onPress}
+      />
+    );
+  }
+
+  const progress = (registeredStudentCount + linkedStudentCount) / (2 * studentCount);
   const tone = progress === 1 ? 'green' : 'brand';
 
   function renderStatus(): ReactElement {

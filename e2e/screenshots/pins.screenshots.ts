@@ -1,0 +1,76 @@
+import { readSharedFile } from '../support/device';
+import { expect, test, type School } from '../support/fixtures';
+import { getButton } from '../support/registration';
+import { captureQueryStates } from './captureQueryStates';
+import { captureScreen } from './captureScreen';
+
+test('PINs of a school', async ({ school, openApp, runDevAction }, testInfo) => {
+  const { institutionId, classId } = school;
+  await runDevAction('insertSamplePins', { institutionId, classId });
+  const page = await openApp(school.admin);
+
+  await captureQueryStates(page, 'pins', {
+    pathPattern: /^\/pins\//,
+    openScreen: () => page.getByRole('tab', { name: "PIN'ler" }).click(),
+  });
+  await expect(page.getByRole('button', { name: /5\/A Öğrenci/ })).toBeVisible();
+  await captureScreen(page, 'pins', { height: 1100 });
+
+  await getButton(page, 'Gör ve yenile').click();
+  await captureScreen(page, 'pins-locked');
+  await getButton(page, 'Kapat').click();
+
+  await getButton(page, 'Tüm okula PIN oluştur').click();
+  await page.getByRole('radio', { name: /Kayıt olmayan herkese/ }).click();
+  await captureScreen(page, 'pins-generate');
+  await getButton(page, "PIN'leri oluştur").click();
+  await captureScreen(page, 'pins-replace-confirmation');
+  await getButton(page, "PIN'leri değiştir").click();
+  const { content } = await readSharedFile(getButton(page, 'Yazdır ya da paylaş'));
+  await captureScreen(page, 'pins-exported');
+
+  const sheetPage = await page.context().newPage();
+  await sheetPage.setContent(content.toString());
+  await sheetPage.pdf({ path: testInfo.outputPath('pin-sheet.pdf'), preferCSSPageSize: true });
+});
+
+test('PINs of a class and of the staff', async ({ school, openApp, runDevAction }) => {
+  const { institutionId, classId } = school;
+  await runDevAction('insertSamplePins', { institutionId, classId });
+  const page = await openApp(school.admin);
+  await page.getByRole('tab', { name: "PIN'ler" }).click();
+
+  await page.getByRole('button', { name: /Öğretmenler ve yöneticiler/ }).click();
+  await expect(page.getByRole('button', { name: /Fatma Şahin/ })).toBeVisible();
+  await captureScreen(page, 'pins-staff');
+  await getButton(page, 'Geri').click();
+
+  await page.getByRole('button', { name: /6\/A Bu sınıfta/ }).click();
+  await expect(page.getByRole('heading', { name: 'Bu sınıfta öğrenci yok' })).toBeVisible();
+  await captureScreen(page, 'pins-class-empty');
+  await getButton(page, 'Geri').click();
+
+  await captureQueryStates(page, 'pins-class', {
+    pathPattern: /^\/pins\/holders$/,
+    openScreen: () => page.getByRole('button', { name: /5\/A Öğrenci/ }).click(),
+  });
+  const studentRow = page.getByRole('button', { name: /Elif Kaya/ });
+  await expect(studentRow).toBeVisible();
+  await captureScreen(page, 'pins-class');
+
+  await studentRow.click();
+  await expect(getButton(page, "Veli PIN'i oluştur")).toBeVisible();
+  await captureScreen(page, 'pins-person');
+  await getButton(page, "Veli PIN'i oluştur").click();
+  await expect(getButton(page, 'Not aldım, kapat')).toBeVisible();
+  await captureScreen(page, 'pins-person-issued');
+});
+
+test('PINs of an empty school', async ({ openApp, runDevAction }) => {
+  const { admin } = await runDevAction<Pick<School, 'admin'>>('createEmptySchool');
+  const page = await openApp(admin);
+
+  await page.getByRole('tab', { name: "PIN'ler" }).click();
+  await expect(page.getByText('Önce sınıflarınızı ekleyin')).toBeVisible();
+  await captureScreen(page, 'pins-empty');
+});
