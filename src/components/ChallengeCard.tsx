@@ -27,7 +27,7 @@ export function ChallengeCard({
     return ownRow ? (
       <Pill tone="blue" label={t('joined')} />
     ) : (
-      <Pill icon="add" label={t('join')} />
+      <Pill tone="brand" icon="add" label={t('join')} />
     );
   }
 
@@ -62,7 +62,7 @@ export function ChallengeCard({
       card
       leading={<Illustration name={ownRow?.medal ? `${ownRow.medal}Medal` : 'trophy'} size={40} />}
       title={challenge.title}
-      subtitle={`${ownRow ? `${ownRow.value}/${target}` : goal} · ${timing}`}
+      subtitle={ownRow ? `${ownRow.value}/${target} · ${timing}` : `${goal}\n${timing}`}
       trailing={renderPill()}
       onPress={() => navigation.navigate('ChallengeDetail', { challengeId: challenge.id })}
     >

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOwnChallenges } from '../hooks/useChallenges';
 import { Button } from './Button';
-import { Card } from './Card';
 import { ChallengeCard } from './ChallengeCard';
-import { EmptyState } from './EmptyState';
+import { IconTile } from './IconTile';
+import { ListRow } from './ListRow';
 import { QueryState } from './QueryState';
 import { SectionHeader } from './SectionHeader';
 
@@ -21,14 +21,12 @@ export function StudentChallenges(): ReactElement {
           items.length > 0 ? (
             items.map((challenge) => <ChallengeCard key={challenge.id} challenge={challenge} />)
           ) : (
-            <Card>
-              <EmptyState
-                compact
-                illustration="trophy"
-                title={t('emptyTitle')}
-                message={t('ownEmptyMessage')}
-              />
-            </Card>
+            <ListRow
+              card
+              leading={<IconTile tone="amber" illustration="trophy" />}
+              title={t('emptyTitle')}
+              subtitle={t('ownEmptyMessage')}
+            />
           )
         }
       </QueryState>

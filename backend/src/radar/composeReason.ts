@@ -36,7 +36,7 @@ function composeTurkish(figures: Figures, { text: subject }: Subject): string {
     case 'inactivity':
       return `${subject} ${formatRange(figures.inactiveDayCounts)} gündür çalışmadı, okuma göndermedi ve ruh hâlini işaretlemedi.`;
     case 'repeatedFail':
-      return `${subject} aynı ezberde üst üste iki kez geçemedi. Son deneme puanı: ${formatRange(figures.latestScores)}.`;
+      return `${subject} bir ezberde üst üste iki kez geçemedi. Son deneme puanı: ${formatRange(figures.latestScores)}.`;
     case 'scoreDrop':
       return `${subject} için okuma puanı ortalaması önceki hafta ${formatMean(figures.previousMeans, 'tr')} iken son ${DAYS} günde ${formatMean(figures.recentMeans, 'tr')} oldu.`;
   }
@@ -55,7 +55,7 @@ function composeEnglish(figures: Figures, { text: subject, isPlural }: Subject):
     case 'inactivity':
       return `${subject} ${isPlural ? 'have' : 'has'} not practised, sent a recitation or logged a mood for ${formatRange(figures.inactiveDayCounts)} days.`;
     case 'repeatedFail':
-      return `${subject} did not pass the same item twice in a row. Latest score: ${formatRange(figures.latestScores)}.`;
+      return `${subject} did not pass an item twice in a row. Latest score: ${formatRange(figures.latestScores)}.`;
     case 'scoreDrop':
       return `The mean recitation score of ${subject} fell from ${formatMean(figures.previousMeans, 'en')} the week before to ${formatMean(figures.recentMeans, 'en')} in the last ${DAYS} days.`;
   }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { moodEnum } from '../db/schema/journey.js';
 
+/** In the order in which one night's cards are listed. */
 export const RADAR_ALERT_TYPES = [
   'moodDecline',
   'inactivity',

@@ -39,7 +39,7 @@ export const classroom = {
     tracking: 'Takip ve ayarlar',
     progressGrid: 'Ezber çizelgesi',
     progressGridHint: 'Kim, hangi ezberde',
-    missedWords: 'Zorlanılan kelimeler',
+    missedWords: 'Zor kelimeler',
     missedWordsHint: 'Derste üzerinde durmak için',
     termReportHint: 'Yazdırın ya da paylaşın',
     settings: 'Sınıf ayarları',

@@ -97,7 +97,7 @@ function TeacherActions({ challenge }: { challenge: Schemas['ChallengeDetail'] }
       destructive: true,
     });
     if (!isConfirmed) return;
-    // The refetch that follows the deletion can unmount this component, which drops `mutate`'s callbacks.
+    // The refetch that follows can unmount this component, which drops `mutate`'s callbacks.
     try {
       await deleteChallenge.mutateAsync({ params: { path: { challengeId } } });
       toast.showSuccess(t('states.deleted'));

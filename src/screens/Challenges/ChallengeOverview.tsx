@@ -42,7 +42,7 @@ export function ChallengeOverview({
         </AppText>
       </View>
       <Row wrap justify="center">
-        <Pill icon="flag" label={goal} />
+        <Pill tone="brand" icon="flag" label={goal} />
         <Pill
           icon="time"
           tone={statusPill.tone}

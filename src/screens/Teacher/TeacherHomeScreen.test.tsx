@@ -1,11 +1,15 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { createFakePlatform, type FakePlatform } from '../../../test/createFakePlatform';
 import { renderScreen } from '../../../test/renderWithProviders';
 import { TeacherHomeScreen } from './TeacherHomeScreen';
+
+let platform: FakePlatform;
 
 function renderHome(classNames: string[]) {
   const counts = { studentCount: 0, planItemCount: 0, passedItemCount: 0, pendingReviewCount: 0 };
   const classes = classNames.map((name) => ({ ...counts, id: name, name }));
   return renderScreen(TeacherHomeScreen, undefined, {
+    platform,
     user: { role: 'teacher' },
     routes: { 'GET /teacher/home': { pendingReviewCount: 0, classes } },
   });
@@ -14,6 +18,7 @@ function renderHome(classNames: string[]) {
 const findPicker = (className: string) => screen.findByLabelText(`Sınıfı değiştir: ${className}`);
 
 beforeEach(async () => {
+  platform = createFakePlatform();
   await renderHome(['5/A', '5/B']);
   fireEvent.press(await findPicker('5/A'));
   fireEvent.press(screen.getByRole('radio', { name: /5\/B/ }));

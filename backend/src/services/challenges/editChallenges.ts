@@ -81,6 +81,15 @@ async function listParticipantIds({ db }: CallerContext, challengeId: string): P
   return entries.map((entry) => entry.studentId);
 }
 
+/** Leaves out students who have left the class, so a correction does not touch their points. */
+async function listEligibleParticipantIds(
+  context: CallerContext,
+  challengeId: string,
+): Promise<string[]> {
+  const { leaderboard } = await getChallenge(context, challengeId);
+  return leaderboard.map((row) => row.studentId);
+}
+
 /** Deletes the students' entries and reverses the points that the challenge paid them. */
 async function removeParticipants(
   context: CallerContext,
@@ -131,14 +140,12 @@ export async function updateChallenge(
   if (finalizedAt || current.status === 'ended') throw new ApiError('challengeEnded');
   await validateChallenge(context, current.classId, input);
 
-  // Read under the lock. Students who have left the class are not on it, and keep their points.
-  const { leaderboard } = await getChallenge(context, challengeId);
-  const participantIds = leaderboard.map((row) => row.studentId);
+  const participantIds = await listEligibleParticipantIds(context, challengeId);
   await context.db
     .update(challenges)
     .set(toChallengeColumns(input))
     .where(eq(challenges.id, challengeId));
-  const eligibleIds = input.studentIds ?? participantIds;
+  const eligibleIds = await listEligibleParticipantIds(context, challengeId);
   const excludedIds = participantIds.filter((id) => !eligibleIds.includes(id));
   await removeParticipants(context, challengeId, excludedIds);
 

@@ -9,13 +9,7 @@ import { composeReason, STUDENT_PLACEHOLDER } from '../../radar/composeReason.js
 import { RADAR_ALERT_TYPES } from '../../radar/evidence.js';
 import { radarReasonSchema, type RadarReason } from '../../radar/reasonGenerator.js';
 import { toCalendarDate } from '../../utils/calendar.js';
-import {
-  isBeforeCursor,
-  timePageQuerySchema,
-  toTimePage,
-  toTimePageParameters,
-  type Page,
-} from '../../utils/paging.js';
+import { offsetPageQuerySchema, toOffsetPage, type Page } from '../../utils/paging.js';
 import { isTaughtBy, requireTaughtClass } from '../access/classAccess.js';
 import {
   flaggedStudents,
@@ -25,7 +19,7 @@ import {
 } from './currentFlags.js';
 import { emitRadarChange } from './notifyTeachers.js';
 
-export const radarQuerySchema = timePageQuerySchema.extend({
+export const radarQuerySchema = offsetPageQuerySchema.extend({
   /** Defaults to all of the caller's classes. */
   classId: z.uuid().optional(),
   status: z.enum(['open', 'handled']).default('open'),
@@ -60,11 +54,11 @@ const alertPageQuery = prepareQuery('radarAlertPage', (db) =>
         isTaughtBy(radarAlerts.classId, sql.placeholder('userId')),
         sql`(${radarAlerts.classId} = ${sql.placeholder('classId')}) is not false`,
         sql`(${radarAlerts.handledAt} is null) = ${sql.placeholder('isOpen')}`,
-        isBeforeCursor(radarAlerts),
         hasFlaggedStudents,
       ),
     )
-    .orderBy(desc(radarAlerts.createdAt), desc(radarAlerts.id))
+    .orderBy(desc(radarAlerts.createdAt), radarAlerts.type, radarAlerts.id)
+    .offset(sql.placeholder('offset'))
     .limit(sql.placeholder('rowLimit')),
 );
 
@@ -92,7 +86,8 @@ export async function listRadarAlerts(
     userId: context.caller.userId,
     classId: query.classId ?? null,
     isOpen: query.status === 'open',
-    ...toTimePageParameters(query),
+    offset: query.cursor,
+    rowLimit: query.limit + 1,
   });
   const alerts = rows.map(({ alert, students, handledByName }) => ({
     ...alert,
@@ -101,7 +96,7 @@ export async function listRadarAlerts(
     reason: getCardReason(alert, students),
     date: toCalendarDate(alert.createdAt, context.timeZone),
   }));
-  return toTimePage(alerts, query);
+  return toOffsetPage(alerts, query);
 }
 
 /** Repeating the request keeps the first teacher and time. */

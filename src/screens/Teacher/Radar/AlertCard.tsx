@@ -12,7 +12,7 @@ import { Divider } from '../../../components/Divider';
 import { Icon, type IconName } from '../../../components/Icon';
 import { IconTile } from '../../../components/IconTile';
 import { Row } from '../../../components/Row';
-import { usePreferences } from '../../../context/PreferencesContext';
+import { DEFAULT_LANGUAGE, isLanguage } from '../../../i18n';
 import type { Tone } from '../../../theme';
 import { useFormatters } from '../../../utils/useFormatters';
 import { AlertEvidence } from './AlertEvidence';
@@ -33,8 +33,8 @@ interface AlertCardProps {
 }
 
 export function AlertCard({ alert, isSaving, onMarkHandled }: AlertCardProps): ReactElement {
-  const { t } = useTranslation('radar');
-  const { language } = usePreferences();
+  const { t, i18n } = useTranslation('radar');
+  const language = isLanguage(i18n.language) ? i18n.language : DEFAULT_LANGUAGE;
   const navigation = useNavigation();
   const { formatDate } = useFormatters();
   const [isExpanded, setIsExpanded] = useRecyclingState(false, [alert.id]);

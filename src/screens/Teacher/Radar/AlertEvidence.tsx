@@ -18,7 +18,7 @@ export function AlertEvidence({ evidence }: { evidence: Schemas['RadarEvidence']
   switch (evidence.type) {
     case 'moodDecline':
       return (
-        <Row wrap>
+        <Row wrap gap="xs">
           {evidence.moods.map(({ date, mood }) => (
             <View key={date} accessible style={styles.moodDay}>
               <MoodIcon mood={mood} size={28} />
