@@ -38,6 +38,8 @@ const VARIANTS =
 async function applyVariant(page: Page, variant: Variant, height = variant.viewport.height) {
   await page.setViewportSize({ width: variant.viewport.width, height });
   await page.emulateMedia({ colorScheme: variant.colorScheme });
+  // The media query's change event fires on the next frame, and is lost if the app renders first.
+  await page.evaluate('new Promise(requestAnimationFrame)');
   await page.evaluate(`setPreviewLanguage('${variant.language}')`);
 }
 

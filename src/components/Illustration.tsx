@@ -18,8 +18,9 @@ interface IllustrationProps {
 /** Rewrites the colours, because iOS does not support the `grayscale` style filter. */
 function convertToGrayscale(svg: string): string {
   return svg.replace(/#[0-9a-f]{6}/gi, (color) => {
-    const greenChannel = color.slice(3, 5);
-    return `#${greenChannel.repeat(3)}`;
+    const channels = [1, 3, 5].map((offset) => parseInt(color.slice(offset, offset + 2), 16));
+    const lightness = Math.round((Math.max(...channels) + Math.min(...channels)) / 2);
+    return `#${lightness.toString(16).padStart(2, '0').repeat(3)}`;
   });
 }
 

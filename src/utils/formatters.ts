@@ -4,6 +4,8 @@ import { countDaysBetween, padTwoDigits, parseDate, type DateInput } from './cal
 export interface Formatters {
   /** "9 Ocak", with the year when it is not the current one. */
   formatDate: (value: DateInput) => string;
+  /** "9 Oca", where there is little room. */
+  formatShortDate: (value: DateInput) => string;
   /** "9 Ocak 2027" */
   formatFullDate: (value: DateInput) => string;
   /** "Bugün", "Dün", "Yarın" or the date. */
@@ -51,6 +53,7 @@ export function createFormatters(language: Language): Formatters {
   const t = i18n.getFixedT(language);
   const { locale, timeSeparator } = LOCALE_SETTINGS[language];
   const dateFormat = new Intl.DateTimeFormat(locale, { day: 'numeric', month: 'long' });
+  const shortDateFormat = new Intl.DateTimeFormat(locale, { day: 'numeric', month: 'short' });
   const fullDateFormat = new Intl.DateTimeFormat(locale, {
     day: 'numeric',
     month: 'long',
@@ -80,6 +83,7 @@ export function createFormatters(language: Language): Formatters {
     formatDate,
     formatTime,
     formatDuration,
+    formatShortDate: (value) => shortDateFormat.format(parseDate(value)),
     formatFullDate: (value) => fullDateFormat.format(parseDate(value)),
     formatDay: (value) => findRelativeDay(value) ?? formatDate(value),
     formatWeekday: (value) => weekdayFormat.format(parseDate(value)),

@@ -1,6 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { Schemas } from '../../api/types';
+import { spacing } from '../../theme';
 import { useFormatters } from '../../utils/useFormatters';
 import { Button } from '../Button';
 import { ListGroup } from '../ListGroup';
@@ -27,6 +29,7 @@ export function MoodNotes({ entries }: { entries: Schemas['MoodEntry'][] }): Rea
             : t('moodChart.showNotes', { noteCount: notedEntries.length })
         }
         onPress={() => setIsExpanded(!isExpanded)}
+        style={styles.toggle}
       />
       {isExpanded &&
         notedEntries.map(({ date, mood, note }) => (
@@ -40,3 +43,7 @@ export function MoodNotes({ entries }: { entries: Schemas['MoodEntry'][] }): Rea
     </ListGroup>
   );
 }
+
+const styles = StyleSheet.create({
+  toggle: { marginVertical: -spacing.xs },
+});

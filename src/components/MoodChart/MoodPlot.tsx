@@ -44,7 +44,11 @@ export function MoodPlot({ entries, startDate, dayCount }: MoodPlotProps): React
             <View style={styles.gridLine} />
           </View>
         ))}
-        <View style={styles.plot} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+        <View
+          testID="mood-plot"
+          style={styles.plot}
+          onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+        >
           {width > 0 && <MoodLine {...{ entries, startDate, dayCount, width }} />}
         </View>
       </View>
@@ -97,11 +101,13 @@ function MoodLine({ entries, startDate, dayCount, width }: MoodPlotProps & { wid
 
 function DateAxis({ startDate, dayCount }: Omit<MoodPlotProps, 'entries'>) {
   const styles = useStyles();
-  const { formatDay, formatWeekday } = useFormatters();
+  const { formatShortDate, formatWeekday } = useFormatters();
   const isWeek = dayCount === WEEK_DAY_COUNT;
   const labels = isWeek
     ? Array.from({ length: dayCount }, (_, dayIndex) => formatWeekday(addDays(startDate, dayIndex)))
-    : [0, dayCount / 2, dayCount - 1].map((dayIndex) => formatDay(addDays(startDate, dayIndex)));
+    : [0, dayCount / 2, dayCount - 1].map((dayIndex) =>
+        formatShortDate(addDays(startDate, dayIndex)),
+      );
 
   return (
     <View style={styles.dateAxis}>

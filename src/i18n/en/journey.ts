@@ -26,7 +26,7 @@ export const journey: typeof turkish = {
     answered: 'Your mood today',
     editHint: 'Tap to change',
     editSubtitle: 'You can change your answer until the day ends.',
-    newSubtitle: 'Every feeling matters. Pick the one that fits.',
+    newSubtitle: 'Every feeling matters.',
     note: 'Want to say more?',
     teacherOnly: 'Only your teachers see your answer and your note.',
     sharedWithParents:

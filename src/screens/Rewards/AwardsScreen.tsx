@@ -50,7 +50,7 @@ function AwardsSummary({ badges, streakDayCount }: Schemas['StudentAwards']) {
       <Row gap="lg">
         <ProgressRing
           progress={count / badges.length}
-          text={String(count)}
+          text={`${count}/${badges.length}`}
           label={t('awards.earnedBadges')}
         />
         <View style={styles.summaryTexts}>

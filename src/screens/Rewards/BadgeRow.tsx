@@ -11,7 +11,7 @@ import { useFormatters } from '../../utils/useFormatters';
 /** A badge's rule, with the day it was earned or the progress toward it. */
 export function BadgeRow({ badge }: { badge: Schemas['BadgeProgress'] }): ReactElement {
   const { t } = useTranslation('journey');
-  const { formatDay } = useFormatters();
+  const { formatShortDate } = useFormatters();
   const { badgeKey, value, target, awardedAt } = badge;
   const name = t(`badges.${badgeKey}.name`);
 
@@ -22,7 +22,7 @@ export function BadgeRow({ badge }: { badge: Schemas['BadgeProgress'] }): ReactE
       subtitle={t(`badges.${badgeKey}.rule`)}
       trailing={
         awardedAt ? (
-          <Pill tone="green" icon="checkmark" label={formatDay(awardedAt)} />
+          <Pill tone="green" icon="checkmark" label={formatShortDate(awardedAt)} />
         ) : (
           <Pill tone={value > 0 ? 'brand' : 'neutral'} label={`${value}/${target}`} />
         )

@@ -47,7 +47,8 @@ const badgeMetricsQuery = prepareQuery('badgeMetrics', (db) =>
       },
     })
     .from(students)
-    .where(sql`${students.id} = any(${sql.placeholder('studentIds')}::uuid[])`),
+    // The subquery hides the array's length. Otherwise PostgreSQL plans every execution again.
+    .where(sql`${students.id} = any((select ${sql.placeholder('studentIds')}::uuid[])::uuid[])`),
 );
 
 export function loadBadgeMetrics(

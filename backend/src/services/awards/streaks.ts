@@ -1,15 +1,19 @@
-import { addCalendarDays, type CalendarDate } from '../../utils/calendar.js';
+import { MS_PER_DAY, type CalendarDate } from '../../utils/calendar.js';
 
-function countStreakEndingOn(dates: ReadonlySet<CalendarDate>, endDate: CalendarDate): number {
+function toEpochDay(date: CalendarDate): number {
+  return Date.parse(date) / MS_PER_DAY;
+}
+
+function countStreakEndingOn(days: ReadonlySet<number>, endDay: number): number {
   let dayCount = 0;
-  while (dates.has(addCalendarDays(endDate, -dayCount))) dayCount += 1;
+  while (days.has(endDay - dayCount)) dayCount += 1;
   return dayCount;
 }
 
 export function getLongestStreak(practiceDates: readonly CalendarDate[]): number {
-  const dates = new Set(practiceDates);
-  const endDates = practiceDates.filter((date) => !dates.has(addCalendarDays(date, 1)));
-  return Math.max(0, ...endDates.map((endDate) => countStreakEndingOn(dates, endDate)));
+  const days = new Set(practiceDates.map(toEpochDay));
+  const endDays = [...days].filter((day) => !days.has(day + 1));
+  return Math.max(0, ...endDays.map((endDay) => countStreakEndingOn(days, endDay)));
 }
 
 /** A streak that ended yesterday is still current, because it can be continued today. */
@@ -17,6 +21,7 @@ export function getCurrentStreak(
   practiceDates: readonly CalendarDate[],
   today: CalendarDate,
 ): number {
-  const dates = new Set(practiceDates);
-  return countStreakEndingOn(dates, dates.has(today) ? today : addCalendarDays(today, -1));
+  const days = new Set(practiceDates.map(toEpochDay));
+  const currentDay = toEpochDay(today);
+  return countStreakEndingOn(days, days.has(currentDay) ? currentDay : currentDay - 1);
 }

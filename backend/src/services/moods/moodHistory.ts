@@ -36,6 +36,7 @@ export const isMoodVisibleToParents = sql`(${moodEntries.isSharedWithParents} an
 const isInHistory = sql`(
   ${eq(moodEntries.studentId, sql.placeholder('studentId'))}
   and ${moodEntries.date} > ${sql.placeholder('today')}::date - ${HISTORY_DAY_COUNT}::int
+  and ${moodEntries.date} <= ${sql.placeholder('today')}
 )`;
 
 /** The entries that a parent may see, without notes. Placeholders: `studentId`, `today`. */

@@ -15,7 +15,7 @@ import { selectKumbaraTotal } from '../kumbara/readDeposits.js';
 import { moodHistorySchema, selectSharedMoodEntries } from '../moods/moodHistory.js';
 import { listPlanEntries, planEntrySchema } from '../plans/studentPlan.js';
 import { getRankProgress, rankProgressSchema } from '../points/ranks.js';
-import { selectActiveEntries } from '../showcase/activeEntries.js';
+import { filterActiveEntries } from '../showcase/activeEntries.js';
 import {
   buildStudyWeek,
   getWeekStartDate,
@@ -24,7 +24,7 @@ import {
 } from './studyWeek.js';
 import { selectTimelineEvents, timelineEventSchema } from './timeline.js';
 
-const RECENT_EVENT_COUNT = 4;
+const RECENT_EVENT_COUNT = 3;
 
 const childSchema = z
   .object({ id: z.uuid(), displayName: z.string(), className: z.string() })
@@ -123,7 +123,7 @@ async function loadChildOverview(
     kumbaraTotal: activity.kumbaraTotal,
     week: buildStudyWeek(weekStartDate, activity.week),
     planEntries,
-    activeEntries: selectActiveEntries(planEntries),
+    activeEntries: filterActiveEntries(planEntries),
     coStudyLimit: { todayCount: activity.todayCoStudyCount, maxCount: MAX_CO_STUDIES_PER_DAY },
     recentEvents: activity.events.slice(0, RECENT_EVENT_COUNT),
     moodHistory: child.moodVisibleToParents ? { today, entries: activity.moodEntries } : null,

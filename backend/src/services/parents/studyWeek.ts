@@ -27,23 +27,29 @@ interface WeekActivity {
 const studentId = sql.placeholder('studentId');
 const timeZone = sql.placeholder('timeZone');
 const startDate = sql`${sql.placeholder('weekStartDate')}::date`;
-const startTime = sql`(${startDate}::timestamp at time zone ${timeZone})`;
+const endDate = sql`(${startDate} + ${DAYS_PER_WEEK}::int)`;
+const isDateInWeek = sql`date >= ${startDate} and date < ${endDate}`;
+
+function isTimeInWeek(column: SQL): SQL {
+  return sql`${column} >= ${startDate}::timestamp at time zone ${timeZone}
+    and ${column} < ${endDate}::timestamp at time zone ${timeZone}`;
+}
 
 /** The select fields of a `WeekActivity`. Placeholders: `studentId`, `timeZone`, `weekStartDate`. */
 export const weekActivityColumns = {
   passedItemCount: sql<number>`(
     select count(*)::int from plan_progress
-    where student_id = ${studentId} and status = 'passed' and passed_at >= ${startTime}
+    where student_id = ${studentId} and status = 'passed' and ${isTimeInWeek(sql`passed_at`)}
   )`,
   activeDays: selectJsonArray<WeekActivity['activeDays'][number]>(sql`
     select json_build_object('date', date, 'minutes', round(sum(seconds) / 60.0)) from (
       select date, counted_seconds as seconds from practice_sessions
-      where student_id = ${studentId} and date >= ${startDate}
+      where student_id = ${studentId} and ${isDateInWeek}
       union all
-      select date, minutes * 60 from co_studies where ${isCountedCoStudy} and date >= ${startDate}
+      select date, minutes * 60 from co_studies where ${isCountedCoStudy} and ${isDateInWeek}
       union all
       select (created_at at time zone ${timeZone})::date, 0 from recitations
-      where student_id = ${studentId} and created_at >= ${startTime}
+      where student_id = ${studentId} and ${isTimeInWeek(sql`created_at`)}
     ) activity group by date
   `),
 };

@@ -19,7 +19,7 @@ import { depositSchema, selectKumbaraTotal, selectLatestDeposit } from '../kumba
 import { moodEntryColumns, moodEntrySchema, type MoodEntry } from '../moods/moodHistory.js';
 import { listPlanEntries, planEntrySchema } from '../plans/studentPlan.js';
 import { getRankProgress, rankProgressSchema } from '../points/ranks.js';
-import { selectActiveEntries } from './activeEntries.js';
+import { filterActiveEntries } from './activeEntries.js';
 
 const AWARD_TILE_COUNT = 4;
 
@@ -72,7 +72,7 @@ export async function getShowcase(context: CallerContext): Promise<z.infer<typeo
     todayMood: student.todayMood,
     moodVisibleToParents: student.moodVisibleToParents,
     planItemCount: entries.length,
-    activeEntries: selectActiveEntries(entries),
+    activeEntries: filterActiveEntries(entries),
     kumbaraTotal: student.kumbaraTotal,
     latestDeposit: student.latestDeposit,
     recentAwards: student.awards.slice(0, AWARD_TILE_COUNT),

@@ -24,8 +24,8 @@ export function ActivePlanSection({ showcase }: { showcase: Schemas['Showcase'] 
           onPress: () => navigation.navigate('Tabs', { screen: 'Plan' }),
         }}
       />
-      {showcase.activeEntries.map((entry) => (
-        <ActiveEntryRow key={entry.planItemId} entry={entry} />
+      {showcase.activeEntries.map((entry, index) => (
+        <ActiveEntryRow key={entry.planItemId} entry={entry} isPrimary={index === 0} />
       ))}
       {showcase.activeEntries.length === 0 && (
         <ListRow
@@ -39,7 +39,7 @@ export function ActivePlanSection({ showcase }: { showcase: Schemas['Showcase'] 
   );
 }
 
-function ActiveEntryRow({ entry }: { entry: Schemas['PlanEntry'] }) {
+function ActiveEntryRow({ entry, isPrimary }: { entry: Schemas['PlanEntry']; isPrimary: boolean }) {
   const { t } = useTranslation('practice');
   const styles = useStyles();
   const navigation = useNavigation();
@@ -55,8 +55,8 @@ function ActiveEntryRow({ entry }: { entry: Schemas['PlanEntry'] }) {
       title={entry.title}
       subtitle={`${description} · ${t(`statuses.${status}`)}`}
       trailing={
-        <View style={styles.playButton}>
-          <Icon name="play" size={20} color="onPrimary" />
+        <View style={[styles.playButton, isPrimary && styles.primaryPlayButton]}>
+          <Icon name="play" size={20} color={isPrimary ? 'onPrimary' : 'brand'} />
         </View>
       }
       onPress={() => navigation.navigate('Practice', { planItemId: entry.planItemId })}
@@ -64,7 +64,7 @@ function ActiveEntryRow({ entry }: { entry: Schemas['PlanEntry'] }) {
   );
 }
 
-const useStyles = makeStyles(({ colors, radii, sizes, spacing }) => ({
+const useStyles = makeStyles(({ colors, radii, sizes, spacing, tones }) => ({
   playButton: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,
@@ -72,6 +72,7 @@ const useStyles = makeStyles(({ colors, radii, sizes, spacing }) => ({
     justifyContent: 'center',
     paddingLeft: spacing.xxs,
     borderRadius: radii.full,
-    backgroundColor: colors.primary,
+    backgroundColor: tones.brand.tint,
   },
+  primaryPlayButton: { backgroundColor: colors.primary },
 }));
