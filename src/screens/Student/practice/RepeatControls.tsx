@@ -6,10 +6,9 @@ import { AudioPlayerCard } from '../../../components/AudioPlayerCard';
 import { Button } from '../../../components/Button';
 import { RecorderNotice } from '../../../components/RecorderNotice';
 import { Row } from '../../../components/Row';
-import { Waveform } from '../../../components/Waveform';
+import { RunningRecording } from '../../../components/RunningRecording';
 import { useAudioPlayback, type AudioPlayback } from '../../../hooks/useAudioPlayback';
 import type { Recorder } from '../../../hooks/useRecorder';
-import { useFormatters } from '../../../utils/useFormatters';
 
 interface RepeatControlsProps {
   recorder: Recorder;
@@ -19,7 +18,6 @@ interface RepeatControlsProps {
 /** Records an attempt to compare with the reference audio. The attempt is never uploaded. */
 export function RepeatControls({ recorder, reference }: RepeatControlsProps): ReactElement {
   const { t } = useTranslation('practice');
-  const { formatDuration } = useFormatters();
   const { status, recording, levels, problem } = recorder;
   const attempt = useAudioPlayback(recording?.path ?? null);
 
@@ -29,23 +27,7 @@ export function RepeatControls({ recorder, reference }: RepeatControlsProps): Re
   }
 
   if (status === 'recording' || status === 'stopping') {
-    return (
-      <>
-        <Row gap="md">
-          <Waveform live levels={levels} />
-          <AppText role="timer" variant="bodyStrong">
-            {formatDuration(recorder.durationSeconds)}
-          </AppText>
-        </Row>
-        <Button
-          variant="danger"
-          icon="stop"
-          label={t('recorder.stop')}
-          busy={status === 'stopping'}
-          onPress={recorder.stop}
-        />
-      </>
-    );
+    return <RunningRecording recorder={recorder} />;
   }
 
   return (
