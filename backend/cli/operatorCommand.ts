@@ -1,5 +1,4 @@
 import { parseArgs } from 'node:util';
-import type { Analyzer } from '../src/analysis/analyzer.js';
 import { readConfig, type Config } from '../src/config.js';
 import { connectDependencies } from '../src/connect.js';
 import type { Dependencies } from '../src/context.js';
@@ -18,12 +17,6 @@ interface OperatorCommand<Name extends string, Flag extends string> {
     flags: Record<Flag, boolean>,
   ) => Promise<void>;
 }
-
-/** Analysis runs in the server's jobs, so a command starts no analysis processes. */
-const disabledAnalyzer: Analyzer = {
-  analyze: () => Promise.reject(new Error('An operator command cannot run an analysis')),
-  close: () => Promise.resolve(),
-};
 
 function parseCommandLine<Name extends string, Flag extends string>({
   scriptName,
@@ -67,7 +60,7 @@ export async function runOperatorCommand<Name extends string, Flag extends strin
   try {
     const config = readCommandConfig(command.scriptName);
     const connection = await connectDependencies(
-      createProductionAdapters(config, disabledAnalyzer),
+      createProductionAdapters({ ...config, processRole: 'api' }),
     );
     await command.run(connection.dependencies, values, flags).finally(() => connection.close());
   } catch (error) {
