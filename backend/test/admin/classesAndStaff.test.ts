@@ -3,6 +3,7 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { createEmptySchool } from '../../dev/fixtures/emptySchool.js';
 import { insertAdmin } from '../../dev/fixtures/people.js';
 import { createRecitation } from '../../dev/fixtures/recitations.js';
+import { challengeEntries, challenges } from '../../src/db/schema/challenges.js';
 import { collectEvents, startTestServer, waitUntil } from '../support/testServer.js';
 
 const server = await startTestServer();
@@ -34,6 +35,24 @@ function createStaffMember(fields = {}) {
     displayName: 'Şule Işık',
     classIds: [],
     ...fields,
+  });
+}
+
+function insertMedal(classId) {
+  const challengeId = randomUUID();
+  const challenge = {
+    title: 'Ezber haftası',
+    target: 1,
+    startDate: '2026-05-04',
+    endDate: '2026-05-10',
+  };
+  return server.runIn(school, async ({ db, now }) => {
+    await db
+      .insert(challenges)
+      .values({ ...challenge, id: challengeId, classId, metric: 'itemsPassed', createdAt: now });
+    await db
+      .insert(challengeEntries)
+      .values({ challengeId, studentId: school.student.studentId, medal: 'gold' });
   });
 }
 
@@ -146,6 +165,15 @@ describe('classes', () => {
     await server.delete(school.admin, `/admin/classes/${id}`);
 
     expect((await getOverview()).classCount).toBe(1);
+  });
+
+  it('refuses to delete a class in which a former student won a medal', async () => {
+    const { id: classId } = (await createClass('4/A', 4)).body;
+    await insertMedal(classId);
+
+    expect((await server.delete(school.admin, `/admin/classes/${classId}`)).body.code).toBe(
+      'classHasRewards',
+    );
   });
 
   it('refuses to delete a class that has an inactive student', async () => {

@@ -43,7 +43,7 @@ export const admin: typeof turkish = {
     edit: 'Edit details',
     username: 'Username: {{username}}',
     unregistered: 'Not registered yet',
-    unregisteredShort: 'No account',
+    unregisteredShort: 'Not registered',
     pin: 'Registration PIN',
     pinHint: 'See its state or issue a new one',
     reset: 'Password reset PIN',
@@ -139,6 +139,7 @@ export const admin: typeof turkish = {
     title: 'Parents',
     emptyTitle: 'No parent is linked',
     emptyMessage: 'Each parent links with a registration PIN of their own.',
+    reset: 'Reset password',
     unlink: 'Unlink',
     unlinkTitle: 'Unlink this parent?',
     unlinkMessage:

@@ -110,6 +110,8 @@ export const roster: typeof turkish = {
     distinct_other: '{{count}} people with a known number or name will be added as new students.',
     deactivated_one: 'The {{count}} student you ticked will be deactivated.',
     deactivated_other: 'The {{count}} students you ticked will be deactivated.',
+    keptActive_one: '{{count}} missing student will stay active.',
+    keptActive_other: '{{count}} missing students will stay active.',
     mergedStayActive: 'Anyone marked “Same student” stays active.',
   },
   skipReasons: {

@@ -137,6 +137,7 @@ export const admin = {
     title: 'Veliler',
     emptyTitle: 'Bağlı veli yok',
     emptyMessage: "Her veli kendi kayıt PIN'iyle bağlanır.",
+    reset: 'Şifre sıfırla',
     unlink: 'Bağlantıyı kaldır',
     unlinkTitle: 'Veli bağlantısı kaldırılsın mı?',
     unlinkMessage:

@@ -107,6 +107,8 @@ export const roster = {
     distinct_other: 'Numarası ya da adı çakışan {{count}} kişi yeni öğrenci olarak eklenecek.',
     deactivated_one: 'İşaretlediğiniz {{count}} öğrenci pasife alınacak.',
     deactivated_other: 'İşaretlediğiniz {{count}} öğrenci pasife alınacak.',
+    keptActive_one: 'Listede olmayan {{count}} öğrenci aktif kalacak.',
+    keptActive_other: 'Listede olmayan {{count}} öğrenci aktif kalacak.',
     mergedStayActive: '“Aynı öğrenci” dedikleriniz aktif kalır.',
   },
   skipReasons: {

@@ -1,8 +1,8 @@
-import { sql } from 'drizzle-orm';
+import { count, eq, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { TenantContext } from '../../context.js';
 import { prepareQuery } from '../../db/database.js';
-import { institutions } from '../../db/schema/institutions.js';
+import { students } from '../../db/schema/classes.js';
 import { requireRow } from '../../db/sqlHelpers.js';
 import { k12ConnectionJson, k12ConnectionSchema } from '../k12/k12Status.js';
 import { adminClassJson, adminClassSchema, type AdminClass } from './readClasses.js';
@@ -30,16 +30,14 @@ const isTeacher = sql`role = 'teacher' and deleted_at is null`;
 const overviewQuery = prepareQuery('institutionOverview', (db) =>
   db
     .select({
-      students: sql<InstitutionOverview['students']>`(
-        select json_build_object('activeCount', count(*), 'registeredCount', count(user_id))
-        from students where is_active
-      )`,
+      students: {
+        activeCount: count(),
+        registeredCount: count(students.userId),
+      },
+      unassignedClassCount: sql<number>`count(distinct class_id) filter (
+        where class_id not in (select class_id from class_teachers)
+      )::integer`,
       classCount: sql<number>`(select count(*)::integer from classes)`,
-      unassignedClassCount: sql<number>`(
-        select count(*)::integer from classes
-        where not exists (select from class_teachers where class_id = classes.id)
-          and exists (select from students where class_id = classes.id and is_active)
-      )`,
       teacherCount: sql<number>`(select count(*)::integer from users where ${isTeacher})`,
       classes: sql<AdminClass[]>`array(
         select ${adminClassJson} from classes
@@ -51,7 +49,8 @@ const overviewQuery = prepareQuery('institutionOverview', (db) =>
       )`,
       k12Connection: k12ConnectionJson,
     })
-    .from(institutions),
+    .from(students)
+    .where(eq(students.isActive, true)),
 );
 
 export async function getInstitutionOverview({ db }: TenantContext): Promise<InstitutionOverview> {

@@ -46,7 +46,8 @@ const studentColumns = {
   displayName: students.displayName,
   studentNumber: students.studentNumber,
   classId: students.classId,
-  className: classes.name,
+  // A subquery runs for the page's rows only, whereas a join would precede the sort.
+  className: sql<string>`(select name from classes where classes.id = students.class_id)`,
   isActive: students.isActive,
   userId: students.userId,
 };
@@ -67,7 +68,6 @@ const studentQuery = prepareQuery('adminStudent', (db) =>
       )`,
     })
     .from(students)
-    .innerJoin(classes, eq(classes.id, students.classId))
     .leftJoin(users, eq(users.id, students.userId))
     .where(eq(students.id, sql.placeholder('studentId'))),
 );
@@ -82,7 +82,6 @@ function prepareStudentPageQuery(name: string, scope?: SQL) {
     db
       .select(studentColumns)
       .from(students)
-      .innerJoin(classes, eq(classes.id, students.classId))
       .where(and(scope, eq(students.isActive, sql.placeholder('isActive')), matchesSearch))
       .orderBy(collateTurkish(students.displayName), students.id)
       .limit(sql.placeholder('rowLimit'))

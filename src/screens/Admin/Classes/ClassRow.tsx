@@ -21,13 +21,14 @@ export function ClassRow({
   const { id, name, grade, studentCount, teachers } = schoolClass;
   const fitsTile = name.length <= MAX_TILE_TEXT_LENGTH;
   const countText = t('units.students', { count: studentCount });
+  const teacherNames = teachers.map(({ displayName }) => displayName).join(', ');
 
   return (
     <ListRow
       card={card}
       leading={<IconTile text={fitsTile ? name : String(grade)} />}
-      title={fitsTile ? countText : `${name} · ${countText}`}
-      subtitle={teachers.map(({ displayName }) => displayName).join(', ')}
+      title={fitsTile ? countText : name}
+      subtitle={[!fitsTile && countText, teacherNames].filter(Boolean).join(' · ')}
       subtitleLineCount={1}
       trailing={teachers.length === 0 && <Pill tone="amber" label={t('classes.noTeacher')} />}
       onPress={() => navigation.navigate('AdminClass', { classId: id })}

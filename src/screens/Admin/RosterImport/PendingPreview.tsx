@@ -7,22 +7,22 @@ import { EmptyState } from '../../../components/EmptyState';
 import { ErrorNotice } from '../../../components/ErrorNotice';
 import { Screen } from '../../../components/Screen';
 import { useDiscardGuard } from '../../../components/useDiscardGuard';
-import { useApplyRosterImport } from '../../../hooks/useRosterImport';
+import type { useApplyRosterImport } from '../../../hooks/useRosterImport';
 import { PreviewBrowser } from './PreviewBrowser';
 import { createRowSelection, type ImportDecisions } from './rowSelection';
 import { useConfirmDecisions } from './useConfirmDecisions';
 
-/** The sections that need a decision come first. */
+/** The sections that need the admin's attention come first. */
 const SECTION_ORDER = [
   'conflict',
   'namesake',
   'missing',
+  'skipped',
   'new',
   'moved',
   'changed',
   'returning',
   'classes',
-  'skipped',
 ] as const;
 
 const NO_ROWS = createRowSelection(false);

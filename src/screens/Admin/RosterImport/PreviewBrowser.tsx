@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '../../../api/types';
 import { CheckboxRow } from '../../../components/CheckboxRow';
-import { Chip } from '../../../components/Chip';
+import { ChipRow } from '../../../components/ChipRow';
 import { Notice } from '../../../components/Notice';
 import { QueryList } from '../../../components/QueryList';
-import { Row } from '../../../components/Row';
 import { SkeletonList } from '../../../components/SkeletonList';
 import { useRosterPreviewRows } from '../../../hooks/useRosterImport';
 import { useFormatters } from '../../../utils/useFormatters';
@@ -64,22 +63,20 @@ export function PreviewBrowser({
             }
           />
         ) : (
-          <PreviewRow row={row} />
+          <PreviewRow row={row} section={section} />
         )
       }
       header={
         <>
           <PreviewSummary counts={counts} />
-          <Row wrap>
-            {sections.map((value) => (
-              <Chip
-                key={value}
-                label={`${t(`sections.${value}.label`)} (${formatNumber(counts[value])})`}
-                selected={value === section}
-                onPress={() => setSection(value)}
-              />
-            ))}
-          </Row>
+          <ChipRow
+            options={sections.map((value) => ({
+              value,
+              label: `${t(`sections.${value}.label`)} (${formatNumber(counts[value])})`,
+            }))}
+            value={section}
+            onChange={setSection}
+          />
           <Notice
             tone={selection ? 'amber' : 'blue'}
             message={t(`sections.${section}.description`)}

@@ -8,14 +8,21 @@ import { ListRow } from '../../../components/ListRow';
 import { useStudentDescription } from '../Students/useStudentDescription';
 import { useRowLocation } from './useRowLocation';
 
+interface PreviewRowProps {
+  row: Schemas['RosterPreviewRow'];
+  section: Schemas['RosterPreviewSection'];
+}
+
 /** A row of a preview that needs no decision. */
-export function PreviewRow({ row }: { row: Schemas['RosterPreviewRow'] }): ReactElement | null {
+export function PreviewRow({ row, section }: PreviewRowProps): ReactElement | null {
   const { t } = useTranslation('roster');
   const describeStudent = useStudentDescription();
   const formatLocation = useRowLocation();
 
-  function describeChange(previousText: string, currentText: string): string {
-    return previousText === currentText ? t('rows.linked') : t('rows.previously', { previousText });
+  function describeChange(previousText: string, currentText: string): string | null {
+    if (previousText !== currentText) return t('rows.previously', { previousText });
+    // In these sections, a row without a visible change has a new external id.
+    return section === 'changed' || section === 'classes' ? t('rows.linked') : null;
   }
 
   if (row.type === 'skipped') {
@@ -46,7 +53,7 @@ export function PreviewRow({ row }: { row: Schemas['RosterPreviewRow'] }): React
 
   const { stored, incoming } = row;
   if (!incoming) return null;
-  const lines = [describeStudent(incoming)];
+  const lines: (string | null)[] = [describeStudent(incoming)];
   if (stored) {
     const previousName =
       stored.displayName === incoming.displayName ? '' : `${stored.displayName} · `;
@@ -57,7 +64,7 @@ export function PreviewRow({ row }: { row: Schemas['RosterPreviewRow'] }): React
       card
       leading={<Avatar name={incoming.displayName} />}
       title={incoming.displayName}
-      subtitle={lines.join('\n')}
+      subtitle={lines.filter(Boolean).join('\n')}
     />
   );
 }

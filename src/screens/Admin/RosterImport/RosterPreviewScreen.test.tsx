@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 
 import { refuseWith } from '../../../../test/createFakeServer';
 import { renderScreen } from '../../../../test/renderWithProviders';
@@ -47,7 +47,7 @@ function renderPreview(routes: object) {
 }
 
 async function pressTexts(...texts: string[]) {
-  for (const text of texts) fireEvent.press(await screen.findByText(text));
+  for (const text of texts) await userEvent.press(await screen.findByText(text));
 }
 
 it('selects all missing students but one, including rows that are not loaded', async () => {

@@ -9,7 +9,7 @@ type ConfirmDecisions = (
   decisions: ImportDecisions,
 ) => Promise<boolean>;
 
-/** Returns a function that asks for confirmation if students are merged, doubled or deactivated. */
+/** Returns a function that asks for confirmation if the preview has rows to decide on. */
 export function useConfirmDecisions(): ConfirmDecisions {
   const { t } = useTranslation('roster');
   const confirm = useConfirm();
@@ -20,11 +20,13 @@ export function useConfirmDecisions(): ConfirmDecisions {
     const mergedCount = countSelected('conflict') + countSelected('namesake');
     const distinctCount = counts.conflict + counts.namesake - mergedCount;
     const deactivatedCount = countSelected('missing');
+    const keptCount = counts.missing - deactivatedCount;
     const sentences = [
       mergedCount > 0 && t('confirm.merged', { count: mergedCount }),
       distinctCount > 0 && t('confirm.distinct', { count: distinctCount }),
       deactivatedCount > 0 && t('confirm.deactivated', { count: deactivatedCount }),
       deactivatedCount > 0 && mergedCount > 0 && t('confirm.mergedStayActive'),
+      keptCount > 0 && t('confirm.keptActive', { count: keptCount }),
     ].filter(Boolean);
     if (sentences.length === 0) return true;
 

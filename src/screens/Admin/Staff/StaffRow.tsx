@@ -3,9 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '../../../api/types';
-import { Avatar } from '../../../components/Avatar';
-import { ListRow } from '../../../components/ListRow';
-import { Pill } from '../../../components/Pill';
+import { PersonRow } from '../PersonRow';
 
 export function StaffRow({
   member,
@@ -19,15 +17,11 @@ export function StaffRow({
   const classNames = member.classes.map(({ name }) => name).join(', ');
 
   return (
-    <ListRow
+    <PersonRow
       card={card}
-      leading={<Avatar name={member.displayName} />}
-      title={member.displayName}
-      subtitle={member.role === 'admin' ? t('roles.admin') : classNames || t('staff.noClasses')}
-      subtitleLineCount={1}
-      trailing={
-        member.username === null && <Pill tone="amber" label={t('account.unregisteredShort')} />
-      }
+      displayName={member.displayName}
+      description={member.role === 'admin' ? t('roles.admin') : classNames || t('staff.noClasses')}
+      isAwaitingRegistration={member.username === null}
       onPress={() => navigation.navigate('StaffMember', { userId: member.id })}
     />
   );

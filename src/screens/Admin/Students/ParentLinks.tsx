@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '../../../api/types';
 import { Avatar } from '../../../components/Avatar';
-import { IconButton } from '../../../components/IconButton';
-import { ListGroup } from '../../../components/ListGroup';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
 import { ResetPinSheet } from '../../../components/ResetPinSheet';
+import { Row } from '../../../components/Row';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { useUnlinkParent } from '../../../hooks/useAdminStudents';
 import { useConfirmedAction } from '../useConfirmedAction';
@@ -34,44 +35,43 @@ export function ParentLinks({ student }: { student: Student }): ReactElement {
   return (
     <>
       <SectionHeader title={t('parents.title')} />
-      <ListGroup>
-        {student.parents.length === 0 && (
+      {student.parents.length === 0 && (
+        <ListRow
+          card
+          icon="people"
+          tone="neutral"
+          title={t('parents.emptyTitle')}
+          subtitle={t('parents.emptyMessage')}
+        />
+      )}
+      {student.parents.map((parent) => (
+        <Card key={parent.id}>
           <ListRow
-            icon="people"
-            tone="neutral"
-            title={t('parents.emptyTitle')}
-            subtitle={t('parents.emptyMessage')}
-          />
-        )}
-        {student.parents.map((parent) => (
-          <ListRow
-            key={parent.id}
             leading={<Avatar name={parent.displayName} />}
             title={parent.displayName}
-            subtitle={parent.username}
-            subtitleLineCount={1}
-            action={
-              <>
-                <IconButton
-                  variant="tinted"
-                  tone="violet"
-                  icon="lock-open"
-                  label={`${parent.displayName}: ${t('account.reset')}`}
-                  onPress={() => setResetParent(parent)}
-                />
-                <IconButton
-                  variant="tinted"
-                  tone="red"
-                  icon="unlink"
-                  label={`${parent.displayName}: ${t('parents.unlink')}`}
-                  disabled={unlinkParent.isPending}
-                  onPress={() => confirmUnlink(parent)}
-                />
-              </>
-            }
+            subtitle={parent.username && t('account.username', { username: parent.username })}
           />
-        ))}
-      </ListGroup>
+          <Row wrap>
+            <Button
+              variant="tinted"
+              size="small"
+              tone="violet"
+              label={t('parents.reset')}
+              accessibilityLabel={`${parent.displayName}: ${t('parents.reset')}`}
+              onPress={() => setResetParent(parent)}
+            />
+            <Button
+              variant="tinted"
+              size="small"
+              tone="red"
+              label={t('parents.unlink')}
+              accessibilityLabel={`${parent.displayName}: ${t('parents.unlink')}`}
+              disabled={unlinkParent.isPending}
+              onPress={() => confirmUnlink(parent)}
+            />
+          </Row>
+        </Card>
+      ))}
       {resetParent && (
         <ResetPinSheet
           userId={resetParent.id}
