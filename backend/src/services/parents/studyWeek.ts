@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import { selectJsonArray } from '../../db/jsonSelect.js';
 import { addCalendarDays, type CalendarDate } from '../../utils/calendar.js';
