@@ -74,3 +74,16 @@ test('PINs of an empty school', async ({ openApp, runDevAction }) => {
   await expect(page.getByText('Önce sınıflarınızı ekleyin')).toBeVisible();
   await captureScreen(page, 'pins-empty');
 });
+
+test('reset PIN', async ({ school, openApp }) => {
+  const page = await openApp(school.admin);
+  await page.getByRole('tab', { name: 'Öğretmenler' }).click();
+  await page.getByRole('button', { name: /Ahmet Yıldız/ }).click();
+
+  await page.getByRole('button', { name: /Şifre sıfırlama PIN'i/ }).click();
+  await captureScreen(page, 'reset-pin');
+
+  await getButton(page, "Sıfırlama PIN'i oluştur").click();
+  await expect(getButton(page, 'Not aldım, kapat')).toBeVisible();
+  await captureScreen(page, 'reset-pin-issued');
+});

@@ -44,7 +44,7 @@ export function PinCard({ label, pin, expiresAt, username }: PinCardProps): Reac
       <AppText variant="caption" color="textSecondary" align="center">
         {t('slip.expiry', { date: formatDateTime(expiresAt, { midSentence: true }) })}
       </AppText>
-      <Row style={styles.details}>
+      <Row wrap justify="space-evenly" style={styles.details}>
         {renderDetail(t('slip.institutionCode'), institution.code)}
         {username ? renderDetail(t('reset.username'), username) : null}
       </Row>
@@ -62,6 +62,6 @@ const useStyles = makeStyles(({ colors, radii, spacing }) => ({
     backgroundColor: colors.brandSurface,
   },
   pin: { letterSpacing: spacing.sm },
-  details: { alignItems: 'flex-start', marginTop: spacing.md },
-  detail: { flex: 1 },
+  details: { columnGap: spacing.xl, marginTop: spacing.md },
+  detail: { flexShrink: 1 },
 }));

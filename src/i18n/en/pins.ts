@@ -10,6 +10,7 @@ export const pins: typeof turkish = {
     students: 'Students',
     families: 'Families',
     staff: 'Staff',
+    total: 'of {{total}}',
     activePins_one: '{{count}} PIN is waiting to be used.',
     activePins_other: '{{count}} PINs are waiting to be used.',
     noActivePins: 'No PIN is waiting to be used.',

@@ -8,6 +8,7 @@ export const pins = {
     students: 'Öğrenci',
     families: 'Aile',
     staff: 'Personel',
+    total: 'toplam {{total}}',
     activePins_one: '{{count}} PIN kullanılmayı bekliyor.',
     activePins_other: '{{count}} PIN kullanılmayı bekliyor.',
     noActivePins: 'Kullanılmayı bekleyen PIN yok.',

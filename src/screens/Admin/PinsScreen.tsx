@@ -39,7 +39,9 @@ export function PinsScreen({ navigation }: TabScreenProps<'Pins'>): ReactElement
           action={{ label: t('locked.review'), onPress: () => setOpenSheet('locked') }}
         />
       )}
-      <RegistrationSummaryCard summary={summary} onGenerate={() => setOpenSheet('batch')} />
+      {summary.studentCount > 0 && (
+        <RegistrationSummaryCard summary={summary} onGenerate={() => setOpenSheet('batch')} />
+      )}
       <ListRow
         card
         icon="briefcase"

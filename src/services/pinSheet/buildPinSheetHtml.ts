@@ -17,7 +17,7 @@ const STEP_KEYS = {
 
 const { colors } = lightTheme;
 
-// Five rows leave a tenth of the page free, because iOS prints CSS lengths larger than Android.
+// Five rows leave a tenth of the page free, for web views that print at a larger scale.
 const STYLES = `
   * { box-sizing: border-box; margin: 0; }
   body { font: 8pt/1.3 -apple-system, Roboto, Arial, sans-serif; color: ${colors.text}; }

@@ -21,16 +21,15 @@ export function RegistrationSummaryCard({
   onGenerate,
 }: RegistrationSummaryCardProps): ReactElement {
   const { t } = useTranslation('pins');
-  const { formatNumber, formatPercent } = useFormatters();
+  const { formatNumber } = useFormatters();
   const { studentCount, staffCount, activePinCount } = summary;
 
   function renderGroup(label: string, tone: Tone, count: number, total: number): ReactElement {
-    const progress = total > 0 ? count / total : 0;
     return (
       <View style={styles.group}>
         <ProgressRing
-          progress={progress}
-          text={formatPercent(progress)}
+          progress={count / total}
+          text={formatNumber(count)}
           label={label}
           tone={tone}
         />
@@ -38,7 +37,7 @@ export function RegistrationSummaryCard({
           {label}
         </AppText>
         <AppText variant="small" color="textSecondary">
-          {formatNumber(count)}/{formatNumber(total)}
+          {t('overview.total', { total: formatNumber(total) })}
         </AppText>
       </View>
     );
@@ -61,9 +60,7 @@ export function RegistrationSummaryCard({
         {renderGroup(t('overview.families'), 'violet', summary.linkedStudentCount, studentCount)}
         {renderGroup(t('overview.staff'), 'blue', summary.registeredStaffCount, staffCount)}
       </Row>
-      {studentCount > 0 && (
-        <Button icon="print" label={t('overview.generateAll')} onPress={onGenerate} />
-      )}
+      <Button icon="print" label={t('overview.generateAll')} onPress={onGenerate} />
     </Card>
   );
 }
