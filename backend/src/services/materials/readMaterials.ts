@@ -58,7 +58,7 @@ const materialColumns = {
 
 export const materialSummaryColumns = {
   ...materialColumns,
-  excerpt: sql<string | null>`left(${materials.body}, ${EXCERPT_LENGTH})`,
+  excerpt: sql<string | null>`split_part(left(${materials.body}, ${EXCERPT_LENGTH}), chr(10), 1)`,
 };
 
 const containsSearchWords = sql`not exists (
