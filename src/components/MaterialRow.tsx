@@ -36,7 +36,7 @@ export function MaterialRow({ material }: { material: Schemas['MaterialSummary']
           <AppText variant="bodyStrong">{material.title}</AppText>
           {material.excerpt ? (
             <AppText variant="caption" color="textSecondary" numberOfLines={2}>
-              {material.excerpt.replace(/\s+/g, ' ')}
+              {material.excerpt}
             </AppText>
           ) : null}
           {fileDescription && <Pill {...fileDescription} style={styles.pill} />}

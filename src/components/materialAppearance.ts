@@ -11,7 +11,7 @@ export const CATEGORY_APPEARANCE: Record<Category, { illustration: IllustrationN
   {
     surah: { illustration: 'openBook', tone: 'brand' },
     recitation: { illustration: 'headphones', tone: 'violet' },
-    tajweed: { illustration: 'graduationCap', tone: 'blue' },
+    tajweed: { illustration: 'gem', tone: 'blue' },
     hadith: { illustration: 'books', tone: 'amber' },
     prayer: { illustration: 'crescent', tone: 'violet' },
     ethics: { illustration: 'tulip', tone: 'green' },

@@ -53,7 +53,7 @@ export const materials: typeof turkish = {
   },
   attachments: {
     title: 'Helpful materials',
-    attachToPlan: 'Attach to plan',
+    attachToPlan: 'Link to plan',
     choose: 'Choose materials',
     hint: 'Students see them while practising',
     loadMore: 'Show more',

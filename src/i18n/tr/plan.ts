@@ -3,9 +3,9 @@ export const plan = {
     title: 'Sınıf ayarları',
     planTitle: '{{grade}}. sınıf ezber planı',
     shared_one:
-      'Bu plan okuldaki bütün {{grade}}. sınıflar için ortaktır. Bir ezberi yalnızca bu sınıfta kapatabilirsiniz.',
+      'Bu plan okuldaki bütün {{grade}}. sınıflar için ortaktır. İstemediğiniz ezberi kendi sınıfınız için kapatabilirsiniz.',
     shared_other:
-      'Bu planı {{grade}}. sınıfın {{count}} şubesi birlikte kullanır. Bir ezberi yalnızca bu sınıfta kapatabilirsiniz.',
+      'Bu planı {{grade}}. sınıfın {{count}} şubesi birlikte kullanır. İstemediğiniz ezberi kendi sınıfınız için kapatabilirsiniz.',
     missingAudio_one: '{{count}} ezberin örnek okuması yok',
     missingAudio_other: '{{count}} ezberin örnek okuması yok',
     missingAudioHint: 'Ezberi açıp sesinizi kaydedin ya da dosya yükleyin.',

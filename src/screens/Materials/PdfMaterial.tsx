@@ -84,7 +84,12 @@ export function PdfMaterial({ material, footer }: PdfMaterialProps): ReactElemen
         />
       )}
       {!isRendered && <View style={styles.status}>{renderStatus()}</View>}
-      <Sheet visible={isBodyOpen} title={t('pdf.description')} onClose={() => setIsBodyOpen(false)}>
+      <Sheet
+        visible={isBodyOpen}
+        title={t('pdf.description')}
+        subtitle={material.title}
+        onClose={() => setIsBodyOpen(false)}
+      >
         <MaterialBody body={material.body ?? ''} />
       </Sheet>
     </Screen>

@@ -6,6 +6,7 @@ import { ArabicText } from '../../../components/ArabicText';
 import { AudioPlayerCard } from '../../../components/AudioPlayerCard';
 import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
+import { KeepAwake } from '../../../components/KeepAwake';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { useConfirm } from '../../../context/ConfirmContext';
 import { useToast } from '../../../context/ToastContext';
@@ -85,6 +86,7 @@ export function ReferenceAudioSection({
           activeWordIndex={activeWordIndex}
         />
       </Card>
+      {playback.isPlaying && <KeepAwake />}
     </>
   );
 }
