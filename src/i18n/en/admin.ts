@@ -43,7 +43,7 @@ export const admin: typeof turkish = {
     edit: 'Edit details',
     username: 'Username: {{username}}',
     unregistered: 'Not registered yet',
-    unregisteredShort: 'Not registered',
+    unregisteredShort: 'Unregistered',
     pin: 'Registration PIN',
     pinHint: 'See its state or issue a new one',
     reset: 'Password reset PIN',

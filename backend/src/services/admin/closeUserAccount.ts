@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { eq, or } from 'drizzle-orm';
 import type { TenantContext } from '../../context.js';
 import { classTeachers } from '../../db/schema/classes.js';
 import { notifications } from '../../db/schema/notifications.js';
@@ -31,7 +31,9 @@ export async function closeUserAccount(context: TenantContext, userId: string): 
     .where(eq(users.id, userId));
   await revokeUnusedPins(context, { userIds: [userId] });
   await revokeUserSessions(context, [userId]);
-  await db.delete(notifications).where(eq(notifications.userId, userId));
+  await db
+    .delete(notifications)
+    .where(or(eq(notifications.userId, userId), eq(notifications.subjectUserId, userId)));
 
   const assignments = await db
     .delete(classTeachers)
