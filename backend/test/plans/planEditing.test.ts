@@ -138,6 +138,7 @@ describe('adding items', () => {
     ['verseRangeInvalid', { ...ASR, lastVerse: 4 }],
     ['verseRangeTooLong', { ...ASR, surahNumber: 36, lastVerse: 83 }],
     ['notFound', { type: 'catalog', prayerKey: 'unknown' }],
+    ['invalidRequest', { ...TYPED_PRAYER, meaning: { tr: '\ud83d', en: '' } }],
     ['prayerNotArabic', { ...TYPED_PRAYER, text: 'Rabbi zidnî ilmâ' }],
     ['prayerNotVocalized', { ...TYPED_PRAYER, text: 'رب زدني علما' }],
     ['transliterationMismatch', { ...TYPED_PRAYER, transliteration: 'Rabbi\nzidnî ilmâ' }],

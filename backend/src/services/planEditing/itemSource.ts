@@ -18,7 +18,12 @@ function removeBlankLines(text: string): string {
 }
 
 const titleSchema = createLineSchema(MAX_TITLE_LENGTH);
-const linesSchema = z.string().max(MAX_TEXT_LENGTH).overwrite(removeBlankLines);
+const linesSchema = z
+  .string()
+  .max(MAX_TEXT_LENGTH)
+  // A jsonb column cannot store an unpaired surrogate.
+  .refine((text) => !/\p{Surrogate}/u.test(text), 'Text must be well-formed Unicode')
+  .overwrite(removeBlankLines);
 
 const quranSourceSchema = z.object({
   type: z.literal('quran'),

@@ -25,7 +25,9 @@ async function* readMonoChunks(filePath: string): AsyncGenerator<Float32Array> {
       const [left, right] = channelData;
       if (!left?.length) continue;
       resample ??= createResampler(sampleRate, OUTPUT_SAMPLE_RATE);
-      yield resample(right ? left.map((sample, index) => (sample + right[index]!) / 2) : left);
+      yield resample(
+        right ? left.map((sample, index) => (sample + (right[index] ?? 0)) / 2) : left,
+      );
     }
     if (!resample) throw new RangeError(`The file has no ${format} audio`);
   } catch (cause) {
