@@ -27,6 +27,22 @@ test('a tap on the grid records a recitation heard in class', async ({
   });
 });
 
+test("an item's title stays above its column when the grid scrolls sideways", async ({
+  school,
+  openApp,
+}) => {
+  const page = await openApp(school.teacher, { viewport: { width: 320, height: 693 } });
+  await openClassHome(page);
+  await getButton(page, /Ezber çizelgesi/).click();
+  const lastTitle = page.getByRole('group', { name: /^Rabbenâ Âtinâ/ });
+  const lastCell = getButton(page, /^Zeynep Demir, Rabbenâ Âtinâ/);
+
+  await lastCell.scrollIntoViewIfNeeded();
+
+  await expect(lastTitle).toBeInViewport();
+  expect((await lastTitle.boundingBox())!.x).toBeCloseTo((await lastCell.boundingBox())!.x, 0);
+});
+
 test('the word that the class misses is marked in the text', async ({
   school,
   openApp,
@@ -39,7 +55,7 @@ test('the word that the class misses is marked in the text', async ({
   const page = await openApp(school.teacher);
   await openClassHome(page);
 
-  await getButton(page, /Zorlanılan kelimeler/).click();
+  await getButton(page, /Zor kelimeler/).click();
 
   await expect(page.getByRole('group', { name: /Eksik kelime/ })).toHaveText('كُفُوًا');
   await expect(page.getByText('1 öğrenci · %100')).toBeVisible();

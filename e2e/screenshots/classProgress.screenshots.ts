@@ -16,7 +16,7 @@ test('grid, missed words and term report', async ({
   const page = await openApp(school.teacher);
   await openClassHome(page);
 
-  await getButton(page, /Zorlanılan kelimeler/).click();
+  await getButton(page, /Zor kelimeler/).click();
   await expect(page.getByRole('heading', { name: 'En çok atlanan kelimeler' })).toBeVisible();
   await captureScreen(page, 'missed-words');
   await getButton(page, 'Geri').click();
@@ -51,7 +51,7 @@ test('class progress states', async ({ school, openApp }) => {
   for (const [name, label] of [
     ['progress-grid', /Ezber çizelgesi/],
     ['term-report', /Dönem raporu/],
-    ['missed-words', /Zorlanılan kelimeler/],
+    ['missed-words', /Zor kelimeler/],
   ] as const) {
     await captureQueryStates(page, name, {
       pathPattern: new RegExp(`/${name}$`),

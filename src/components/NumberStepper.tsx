@@ -128,7 +128,8 @@ const styles = StyleSheet.create({
     width: 76,
     height: typography.number.lineHeight,
     fontFamily: typography.number.fontFamily,
-    fontSize: typography.number.fontSize,
+    // Leaves room for three digits and the caret.
+    fontSize: 36,
     textAlign: 'center',
   },
   unit: { marginTop: -spacing.sm },

@@ -113,7 +113,7 @@ export const review = {
     action: 'Sınıf ayarlarını aç',
   },
   missedWords: {
-    title: 'Zorlanılan kelimeler',
+    title: 'Zor kelimeler',
     basis_one: '{{count}} öğrencinin son okumalarına göre',
     basis_other: '{{count}} öğrencinin son okumalarına göre',
     ranking: 'En çok atlanan kelimeler',

@@ -73,8 +73,12 @@ export function buildTermReportHtml({
     </tr>`;
   }
 
-  function renderVirtues({ virtues }: StudentReport): string {
-    const maxPoints = Math.max(1, ...virtues.map(({ points }) => points));
+  /** Omits virtues without points, since a printed zero would read as a judgement of the child. */
+  function renderKumbara(student: StudentReport): string {
+    const virtues = student.virtues.filter(({ points }) => points > 0);
+    if (virtues.length === 0) return '';
+
+    const maxPoints = Math.max(...virtues.map(({ points }) => points));
     const bars = virtues.map(
       ({ virtue, points }) => escapeValues`<div class="virtue">
         <span>${t(`virtues.${virtue}`)}</span>
@@ -82,7 +86,8 @@ export function buildTermReportHtml({
         <b>${points}</b>
       </div>`,
     );
-    return `<div class="virtues">${bars.join('')}</div>`;
+    const title = escapeValues`<h2>${texts.kumbara}</h2>`;
+    return `<div class="kumbara">${title}<div class="virtues">${bars.join('')}</div></div>`;
   }
 
   function renderStudent(student: StudentReport): string {
@@ -91,7 +96,7 @@ export function buildTermReportHtml({
       ${renderSummary(student)}
       ${escapeValues`<h2>${texts.items}</h2>`}
       <table>${tableHead}<tbody>${student.items.map(renderItem).join('')}</tbody></table>
-      <div class="kumbara">${escapeValues`<h2>${texts.kumbara}</h2>`}${renderVirtues(student)}</div>
+      ${renderKumbara(student)}
       ${footer}
     </section>`;
   }

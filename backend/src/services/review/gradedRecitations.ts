@@ -2,8 +2,6 @@ import { and, desc, eq, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { CallerContext } from '../../context.js';
 import { prepareQuery } from '../../db/database.js';
-import { classes, students } from '../../db/schema/classes.js';
-import { planItems } from '../../db/schema/plans.js';
 import { recitations } from '../../db/schema/recitations.js';
 import {
   isBeforeCursor,
@@ -27,26 +25,33 @@ export const gradedRecitationSchema = z
   })
   .meta({ id: 'GradedRecitation' });
 
+// `limit 1` keeps this a per-row lookup, so the scan of the `graded_at` index stops after one page.
+const visibleNames = sql`(
+  select students.display_name as student_name, classes.name as class_name, plan_items.title
+  from students
+  join classes on classes.id = students.class_id
+  join plan_items on plan_items.id = recitations.plan_item_id
+  where students.id = recitations.student_id and ${matchesScope(recitations.planItemId)}
+  limit 1
+) names`;
+
 const gradedPageQuery = prepareQuery('gradedRecitationPage', (db) =>
   db
     .select({
       id: recitations.id,
-      studentName: students.displayName,
-      className: classes.name,
-      planItemTitle: planItems.title,
+      studentName: sql<string>`names.student_name`,
+      className: sql<string>`names.class_name`,
+      planItemTitle: sql<string>`names.title`,
       teacherGrade: sql<number>`${recitations.teacherGrade}`,
       passed: sql<boolean>`${recitations.passed}`,
       isInClass: sql<boolean>`${recitations.fileId} is null`,
       gradedAt: sql`${recitations.gradedAt}`.mapWith(recitations.gradedAt),
     })
     .from(recitations)
-    .innerJoin(students, eq(students.id, recitations.studentId))
-    .innerJoin(classes, eq(classes.id, students.classId))
-    .innerJoin(planItems, eq(planItems.id, recitations.planItemId))
+    .crossJoinLateral(visibleNames)
     .where(
       and(
         eq(recitations.gradedByUserId, sql.placeholder('userId')),
-        matchesScope(recitations.planItemId),
         isBeforeCursor({ createdAt: recitations.gradedAt, id: recitations.id }),
       ),
     )

@@ -70,14 +70,14 @@ export function GridLegend(): ReactElement {
   const getStatusLabel = useStatusLabel();
 
   return (
-    <Row wrap justify="center" gap="md" style={styles.legend}>
+    <Row wrap justify="center" style={styles.legend}>
       {LEGEND_STATUSES.map((status) => {
         const { icon, tone } = STATUS_APPEARANCE[DISPLAY_STATUSES[status]];
         return (
           <Row key={status} gap="xs">
-            <IconTile size={26} tone={tone} icon={icon} />
+            <IconTile size={22} tone={tone} icon={icon} />
             {status === 'submitted' && <View style={styles.dot} />}
-            <AppText variant="caption" color="textSecondary">
+            <AppText variant="small" color="textSecondary">
               {getStatusLabel(status)}
             </AppText>
           </Row>
@@ -99,5 +99,5 @@ const useStyles = makeStyles(({ colors, radii, spacing, tones }) => ({
   },
   dot: { width: 10, height: 10, borderRadius: radii.full, backgroundColor: tones.blue.solid },
   pendingDot: { position: 'absolute', top: -spacing.xxs, right: -spacing.xxs },
-  legend: { padding: spacing.lg },
+  legend: { paddingVertical: spacing.lg, paddingHorizontal: spacing.xs },
 }));
