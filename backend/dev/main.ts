@@ -5,7 +5,8 @@ import { createProductionAdapters } from '../src/productionAdapters.js';
 import { createRequestListener, startServer } from '../src/server.js';
 import { stopOnSignal } from '../src/stopOnSignal.js';
 import { createDatabaseIfMissing, DatabaseUnreachableError } from './databases.js';
-import { formatDemoLogins, seedDemoSchoolOnce } from './demo/demoSchool.js';
+import { printDemoLogins } from './demo/printDemoLogins.js';
+import { seedDemoSchoolOnce } from './demo/seedDemoSchool.js';
 import { devEnvironment } from './environment.js';
 import { createFakeK12Client } from './k12/fakeK12Client.js';
 
@@ -16,6 +17,7 @@ await createDatabaseIfMissing(config.databaseUrl).catch((error: unknown) => {
   console.error(error instanceof DatabaseUnreachableError ? error.message : error);
   process.exit(1);
 });
+const demoInstitutionId = await seedDemoSchoolOnce(config);
 
 const adapters = { ...createProductionAdapters(config), k12Client: createFakeK12Client() };
 const server = await startServer(adapters, (dependencies) =>
@@ -25,6 +27,5 @@ const server = await startServer(adapters, (dependencies) =>
 );
 stopOnSignal(() => server.stop());
 
-await seedDemoSchoolOnce(server.dependencies);
 console.log(`Rahle API and worker: http://localhost:${server.port}`);
-console.log(formatDemoLogins());
+await printDemoLogins(server.dependencies, demoInstitutionId);

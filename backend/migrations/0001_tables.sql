@@ -2,6 +2,8 @@ CREATE TYPE "public"."challenge_metric" AS ENUM('itemsPassed', 'practiceMinutes'
 CREATE TYPE "public"."medal" AS ENUM('gold', 'silver', 'bronze');--> statement-breakpoint
 CREATE TYPE "public"."mood" AS ENUM('great', 'good', 'okay', 'sad', 'upset');--> statement-breakpoint
 CREATE TYPE "public"."virtue" AS ENUM('honesty', 'kindness', 'respect', 'diligence', 'generosity', 'patience');--> statement-breakpoint
+CREATE TYPE "public"."material_category" AS ENUM('surah', 'recitation', 'tajweed', 'hadith', 'prayer', 'ethics', 'biography');--> statement-breakpoint
+CREATE TYPE "public"."thread_kind" AS ENUM('direct', 'group');--> statement-breakpoint
 CREATE TYPE "public"."alignment_status" AS ENUM('pending', 'matched', 'mismatched', 'failed');--> statement-breakpoint
 CREATE TYPE "public"."plan_item_kind" AS ENUM('prayer', 'surah', 'verse');--> statement-breakpoint
 CREATE TYPE "public"."point_source" AS ENUM('itemPassed', 'recitationGraded', 'mood', 'deposit', 'challenge');--> statement-breakpoint
@@ -186,6 +188,76 @@ CREATE TABLE "student_badges" (
 );
 --> statement-breakpoint
 ALTER TABLE "student_badges" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "material_attachments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"institution_id" uuid DEFAULT current_institution_id() NOT NULL,
+	"plan_item_id" uuid NOT NULL,
+	"material_id" uuid NOT NULL,
+	CONSTRAINT "material_attachments_planItemId_materialId_unique" UNIQUE("plan_item_id","material_id")
+);
+--> statement-breakpoint
+ALTER TABLE "material_attachments" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "materials" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"institution_id" uuid DEFAULT current_institution_id() NOT NULL,
+	"category" "material_category" NOT NULL,
+	"title" text NOT NULL,
+	"body" text,
+	"search_text" text GENERATED ALWAYS AS (replace(fold_text(title || ' ' || coalesce(body, '')), '''', '')) STORED,
+	"file_id" uuid,
+	"duration_ms" integer,
+	"created_by_user_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "materials_fileId_unique" UNIQUE("file_id"),
+	CONSTRAINT "materials_id_institutionId_unique" UNIQUE("id","institution_id")
+);
+--> statement-breakpoint
+ALTER TABLE "materials" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "messages" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"institution_id" uuid DEFAULT current_institution_id() NOT NULL,
+	"thread_id" uuid NOT NULL,
+	"sequence" integer NOT NULL,
+	"sender_id" uuid NOT NULL,
+	"client_id" uuid NOT NULL,
+	"body" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "messages_threadId_sequence_unique" UNIQUE("thread_id","sequence"),
+	CONSTRAINT "messages_clientId_senderId_threadId_unique" UNIQUE("client_id","sender_id","thread_id")
+);
+--> statement-breakpoint
+ALTER TABLE "messages" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "thread_read_states" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"institution_id" uuid DEFAULT current_institution_id() NOT NULL,
+	"thread_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"read_sequence" integer DEFAULT 0 NOT NULL,
+	"unread_count" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "thread_read_states_threadId_userId_unique" UNIQUE("thread_id","user_id")
+);
+--> statement-breakpoint
+ALTER TABLE "thread_read_states" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "threads" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"institution_id" uuid DEFAULT current_institution_id() NOT NULL,
+	"kind" "thread_kind" NOT NULL,
+	"class_id" uuid,
+	"teacher_id" uuid,
+	"family_user_id" uuid,
+	"student_id" uuid,
+	"last_sequence" integer DEFAULT 0 NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "threads_classId_unique" UNIQUE("class_id"),
+	CONSTRAINT "threads_id_institutionId_unique" UNIQUE("id","institution_id"),
+	CONSTRAINT "threads_members_unique" UNIQUE("family_user_id","teacher_id","student_id"),
+	CONSTRAINT "threads_kind_columns" CHECK (case "threads"."kind"
+        when 'direct' then "threads"."class_id" is null and num_nulls("threads"."teacher_id", "threads"."family_user_id") = 0
+        else "threads"."class_id" is not null and num_nulls("threads"."teacher_id", "threads"."family_user_id") = 2
+      end)
+);
+--> statement-breakpoint
+ALTER TABLE "threads" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "notifications" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"institution_id" uuid DEFAULT current_institution_id() NOT NULL,
@@ -195,8 +267,10 @@ CREATE TABLE "notifications" (
 	"body" text NOT NULL,
 	"target" jsonb NOT NULL,
 	"subject_user_id" uuid,
+	"collapse_key" text,
 	"created_at" timestamp (3) with time zone NOT NULL,
-	"read_at" timestamp (3) with time zone
+	"read_at" timestamp (3) with time zone,
+	CONSTRAINT "notifications_userId_collapseKey_unique" UNIQUE("user_id","collapse_key")
 );
 --> statement-breakpoint
 ALTER TABLE "notifications" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
@@ -286,11 +360,14 @@ CREATE TABLE "reference_recordings" (
 	"duration_ms" integer NOT NULL,
 	"reciter_user_id" uuid,
 	"is_synthetic" boolean DEFAULT false NOT NULL,
+	"is_imported" boolean DEFAULT false NOT NULL,
+	"alignment_request_id" uuid DEFAULT gen_random_uuid() NOT NULL,
 	"alignment_status" "alignment_status" DEFAULT 'pending' NOT NULL,
 	"alignment" jsonb,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "reference_recordings_planItemId_unique" UNIQUE("plan_item_id"),
-	CONSTRAINT "reference_recordings_fileId_unique" UNIQUE("file_id")
+	CONSTRAINT "reference_recordings_fileId_unique" UNIQUE("file_id"),
+	CONSTRAINT "reference_recordings_alignmentRequestId_unique" UNIQUE("alignment_request_id")
 );
 --> statement-breakpoint
 ALTER TABLE "reference_recordings" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
@@ -502,6 +579,23 @@ ALTER TABLE "mood_entries" ADD CONSTRAINT "mood_entries_institution_id_instituti
 ALTER TABLE "mood_entries" ADD CONSTRAINT "mood_entries_student_id_institution_id_students_id_institution_id_fk" FOREIGN KEY ("student_id","institution_id") REFERENCES "public"."students"("id","institution_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "student_badges" ADD CONSTRAINT "student_badges_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "student_badges" ADD CONSTRAINT "student_badges_student_id_institution_id_students_id_institution_id_fk" FOREIGN KEY ("student_id","institution_id") REFERENCES "public"."students"("id","institution_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "material_attachments" ADD CONSTRAINT "material_attachments_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "material_attachments" ADD CONSTRAINT "material_attachments_plan_item_id_institution_id_plan_items_id_institution_id_fk" FOREIGN KEY ("plan_item_id","institution_id") REFERENCES "public"."plan_items"("id","institution_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "material_attachments" ADD CONSTRAINT "material_attachments_material_id_institution_id_materials_id_institution_id_fk" FOREIGN KEY ("material_id","institution_id") REFERENCES "public"."materials"("id","institution_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "materials" ADD CONSTRAINT "materials_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "materials" ADD CONSTRAINT "materials_file_id_institution_id_stored_files_id_institution_id_fk" FOREIGN KEY ("file_id","institution_id") REFERENCES "public"."stored_files"("id","institution_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "materials" ADD CONSTRAINT "materials_created_by_user_id_institution_id_users_id_institution_id_fk" FOREIGN KEY ("created_by_user_id","institution_id") REFERENCES "public"."users"("id","institution_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_thread_id_institution_id_threads_id_institution_id_fk" FOREIGN KEY ("thread_id","institution_id") REFERENCES "public"."threads"("id","institution_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_id_institution_id_users_id_institution_id_fk" FOREIGN KEY ("sender_id","institution_id") REFERENCES "public"."users"("id","institution_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "thread_read_states" ADD CONSTRAINT "thread_read_states_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "thread_read_states" ADD CONSTRAINT "thread_read_states_thread_id_institution_id_threads_id_institution_id_fk" FOREIGN KEY ("thread_id","institution_id") REFERENCES "public"."threads"("id","institution_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "thread_read_states" ADD CONSTRAINT "thread_read_states_user_id_institution_id_users_id_institution_id_fk" FOREIGN KEY ("user_id","institution_id") REFERENCES "public"."users"("id","institution_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "threads" ADD CONSTRAINT "threads_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "threads" ADD CONSTRAINT "threads_class_id_institution_id_classes_id_institution_id_fk" FOREIGN KEY ("class_id","institution_id") REFERENCES "public"."classes"("id","institution_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "threads" ADD CONSTRAINT "threads_teacher_id_institution_id_users_id_institution_id_fk" FOREIGN KEY ("teacher_id","institution_id") REFERENCES "public"."users"("id","institution_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "threads" ADD CONSTRAINT "threads_family_user_id_institution_id_users_id_institution_id_fk" FOREIGN KEY ("family_user_id","institution_id") REFERENCES "public"."users"("id","institution_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "threads" ADD CONSTRAINT "threads_student_id_institution_id_students_id_institution_id_fk" FOREIGN KEY ("student_id","institution_id") REFERENCES "public"."students"("id","institution_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_institution_id_users_id_institution_id_fk" FOREIGN KEY ("user_id","institution_id") REFERENCES "public"."users"("id","institution_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_subject_user_id_institution_id_users_id_institution_id_fk" FOREIGN KEY ("subject_user_id","institution_id") REFERENCES "public"."users"("id","institution_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -557,11 +651,18 @@ CREATE INDEX "parent_links_student_id_index" ON "parent_links" USING btree ("stu
 CREATE INDEX "students_class_id_index" ON "students" USING btree ("class_id");--> statement-breakpoint
 CREATE INDEX "students_name_order_index" ON "students" USING btree ("institution_id",display_name collate "tr-x-icu","id");--> statement-breakpoint
 CREATE INDEX "co_studies_student_id_date_index" ON "co_studies" USING btree ("student_id","date");--> statement-breakpoint
+CREATE INDEX "co_studies_plan_item_id_index" ON "co_studies" USING btree ("plan_item_id");--> statement-breakpoint
 CREATE INDEX "co_studies_student_id_created_at_id_index" ON "co_studies" USING btree ("student_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "character_deposits_student_id_created_at_id_index" ON "character_deposits" USING btree ("student_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "goals_student_id_index" ON "goals" USING btree ("student_id");--> statement-breakpoint
 CREATE INDEX "mentorships_mentor_student_id_index" ON "mentorships" USING btree ("mentor_student_id");--> statement-breakpoint
+CREATE INDEX "material_attachments_material_id_index" ON "material_attachments" USING btree ("material_id");--> statement-breakpoint
+CREATE INDEX "materials_institution_id_created_at_id_index" ON "materials" USING btree ("institution_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "messages_sender_id_created_at_index" ON "messages" USING btree ("sender_id","created_at");--> statement-breakpoint
+CREATE INDEX "thread_read_states_user_id_unread_count_index" ON "thread_read_states" USING btree ("user_id","unread_count");--> statement-breakpoint
+CREATE INDEX "threads_teacher_id_index" ON "threads" USING btree ("teacher_id");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_created_at_id_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("user_id") WHERE "notifications"."read_at" is null;--> statement-breakpoint
 CREATE INDEX "notifications_subject_user_id_index" ON "notifications" USING btree ("subject_user_id");--> statement-breakpoint
 CREATE INDEX "password_resets_user_id_created_at_index" ON "password_resets" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "pin_failures_institution_id_created_at_index" ON "pin_failures" USING btree ("institution_id","created_at");--> statement-breakpoint
@@ -581,6 +682,7 @@ CREATE INDEX "plan_progress_pending_index" ON "plan_progress" USING btree ("stud
 CREATE INDEX "practice_sessions_student_id_date_index" ON "practice_sessions" USING btree ("student_id","date");--> statement-breakpoint
 CREATE INDEX "recitations_student_id_created_at_id_index" ON "recitations" USING btree ("student_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "recitations_plan_item_id_index" ON "recitations" USING btree ("plan_item_id");--> statement-breakpoint
+CREATE INDEX "recitations_analyzing_index" ON "recitations" USING btree ("institution_id") WHERE status = 'analyzing';--> statement-breakpoint
 CREATE INDEX "recitations_timeline_index" ON "recitations" USING btree ("student_id",coalesce(graded_at, created_at),"id");--> statement-breakpoint
 CREATE INDEX "recitations_graded_by_user_id_graded_at_id_index" ON "recitations" USING btree ("graded_by_user_id","graded_at","id");--> statement-breakpoint
 CREATE INDEX "recitations_pending_review_index" ON "recitations" USING btree ("student_id","plan_item_id","attempt_number") WHERE is_pending_review;--> statement-breakpoint
@@ -603,6 +705,11 @@ CREATE POLICY "tenant_isolation" ON "goals" AS PERMISSIVE FOR ALL TO public USIN
 CREATE POLICY "tenant_isolation" ON "mentorships" AS PERMISSIVE FOR ALL TO public USING (institution_id = (select current_institution_id()));--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "mood_entries" AS PERMISSIVE FOR ALL TO public USING (institution_id = (select current_institution_id()));--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "student_badges" AS PERMISSIVE FOR ALL TO public USING (institution_id = (select current_institution_id()));--> statement-breakpoint
+CREATE POLICY "tenant_isolation" ON "material_attachments" AS PERMISSIVE FOR ALL TO public USING (institution_id = (select current_institution_id()));--> statement-breakpoint
+CREATE POLICY "tenant_isolation" ON "materials" AS PERMISSIVE FOR ALL TO public USING (institution_id = (select current_institution_id()));--> statement-breakpoint
+CREATE POLICY "tenant_isolation" ON "messages" AS PERMISSIVE FOR ALL TO public USING (institution_id = (select current_institution_id()));--> statement-breakpoint
+CREATE POLICY "tenant_isolation" ON "thread_read_states" AS PERMISSIVE FOR ALL TO public USING (institution_id = (select current_institution_id()));--> statement-breakpoint
+CREATE POLICY "tenant_isolation" ON "threads" AS PERMISSIVE FOR ALL TO public USING (institution_id = (select current_institution_id()));--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "notifications" AS PERMISSIVE FOR ALL TO public USING (institution_id = (select current_institution_id()));--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "password_resets" AS PERMISSIVE FOR ALL TO public USING (institution_id = (select current_institution_id()));--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "pin_failures" AS PERMISSIVE FOR ALL TO public USING (institution_id = (select current_institution_id()));--> statement-breakpoint
