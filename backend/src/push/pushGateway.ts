@@ -39,6 +39,8 @@ export interface PushMessage {
   target: NotificationTarget;
   /** The user whom the text names. Deleting that account deletes the notification. */
   subjectUserId: string | null;
+  /** The notification replaces the user's earlier one with the same key. */
+  collapseKey?: string;
 }
 
 export interface PushGateway {

@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { notifications } from '../db/schema/notifications.js';
 import { sessions } from '../db/schema/users.js';
 import { emitToUsers } from '../realtime/emit.js';
@@ -14,6 +14,15 @@ export const socketPushGateway: PushGateway = {
     const rows = await context.db
       .insert(notifications)
       .values(messages.map((message) => ({ ...message, createdAt: context.now })))
+      .onConflictDoUpdate({
+        target: [notifications.userId, notifications.collapseKey],
+        set: {
+          title: sql`excluded.title`,
+          body: sql`excluded.body`,
+          createdAt: context.now,
+          readAt: null,
+        },
+      })
       .returning();
     for (const row of rows) {
       emitToUsers(context, [row.userId], 'notification:new', notificationSchema.parse(row));

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { recitationStatusEnum } from '../db/schema/recitations.js';
 import { notificationSchema } from '../push/pushGateway.js';
+import { messageSchema, readReceiptSchema } from '../services/messages/messageSchemas.js';
 
 /** Socket.IO events that the server emits, by name. */
 export const serverEventsSchema = z
@@ -12,6 +13,9 @@ export const serverEventsSchema = z
       status: z.enum(recitationStatusEnum.enumValues),
     }),
     'notification:new': notificationSchema,
+    'message:new': messageSchema,
+    'announcement:new': messageSchema,
+    'thread:read': readReceiptSchema,
   })
   .meta({ id: 'ServerEvents' });
 

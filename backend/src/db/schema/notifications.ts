@@ -1,4 +1,5 @@
-import { index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { isNull } from 'drizzle-orm';
+import { index, jsonb, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import type { NotificationTarget } from '../../push/pushGateway.js';
 import { timestamptz } from '../columns.js';
 import { isolateTenant, referenceTenantRow, tenantColumns } from '../tenancy.js';
@@ -14,6 +15,7 @@ export const notifications = pgTable(
     body: text().notNull(),
     target: jsonb().$type<NotificationTarget>().notNull(),
     subjectUserId: uuid(),
+    collapseKey: text(),
     createdAt: timestamptz().notNull(),
     readAt: timestamptz(),
   },
@@ -22,6 +24,8 @@ export const notifications = pgTable(
     referenceTenantRow(table, table.userId, users),
     referenceTenantRow(table, table.subjectUserId, users),
     index().on(table.userId, table.createdAt, table.id),
+    index('notifications_unread_index').on(table.userId).where(isNull(table.readAt)),
     index().on(table.subjectUserId),
+    unique().on(table.userId, table.collapseKey),
   ],
 );

@@ -1,9 +1,9 @@
-import { eq, or } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { TenantContext } from '../../context.js';
 import { classTeachers } from '../../db/schema/classes.js';
-import { notifications } from '../../db/schema/notifications.js';
 import { users } from '../../db/schema/users.js';
 import { ApiError } from '../../errors/apiError.js';
+import { anonymizeMessages } from '../messages/anonymizeMessages.js';
 import { revokeUnusedPins } from '../pins/revokePins.js';
 import { lockRoster } from '../roster/lockRoster.js';
 import {
@@ -25,15 +25,13 @@ export async function closeUserAccount(context: TenantContext, userId: string): 
   const adminUserIds = await listAdminUserIds(context);
   if (adminUserIds.length === 1 && adminUserIds.includes(userId)) throw new ApiError('lastAdmin');
 
+  await anonymizeMessages(context, userId);
   await db
     .update(users)
     .set({ displayName: '', username: null, usernameKey: null, passwordHash: null, deletedAt: now })
     .where(eq(users.id, userId));
   await revokeUnusedPins(context, { userIds: [userId] });
   await revokeUserSessions(context, [userId]);
-  await db
-    .delete(notifications)
-    .where(or(eq(notifications.userId, userId), eq(notifications.subjectUserId, userId)));
 
   const assignments = await db
     .delete(classTeachers)

@@ -6,7 +6,7 @@ import type { PushMessage } from '../../push/pushGateway.js';
 
 export interface NotificationRequest extends Pick<
   PushMessage,
-  'category' | 'target' | 'subjectUserId'
+  'category' | 'target' | 'subjectUserId' | 'collapseKey'
 > {
   userIds: readonly string[];
   /** Shown on lock screens: never a mood or a message body. */
