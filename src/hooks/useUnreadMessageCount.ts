@@ -1,4 +1,6 @@
+import { useUnreadCounts } from './useNotifications';
+
 /** The count on the Messages tab. */
 export function useUnreadMessageCount(): number {
-  return 0;
+  return useUnreadCounts().messageCount;
 }

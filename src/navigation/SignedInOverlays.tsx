@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { useSession } from '../context/SessionContext';
+import { LanguageSync } from '../screens/Settings/LanguageSync';
+import { NotificationListener } from '../screens/Notifications/NotificationListener';
 import { PendingCelebration } from '../screens/Student/showcase/PendingCelebration';
 
 /** Listeners and overlays that are mounted once, above every screen, while an account is active. */
@@ -8,5 +10,11 @@ export function SignedInOverlays(): ReactElement | null {
   const { user } = useSession();
   if (!user) return null;
 
-  return <>{user.role === 'student' && <PendingCelebration />}</>;
+  return (
+    <>
+      <NotificationListener />
+      <LanguageSync />
+      {user.role === 'student' && <PendingCelebration />}
+    </>
+  );
 }

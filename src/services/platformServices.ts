@@ -140,6 +140,8 @@ export interface SharedFile {
 export type NotificationData = Record<string, unknown>;
 
 export interface LocalNotification {
+  /** The notification replaces an earlier one with the same id. */
+  id: string;
   title: string;
   body: string;
   data: NotificationData;

@@ -16,6 +16,8 @@ export interface Formatters {
   formatTime: (value: DateInput) => string;
   /** "Dün 19.05"; with `midSentence`, "dün 19.05". */
   formatDateTime: (value: DateInput, options?: { midSentence: boolean }) => string;
+  /** "19.05" today, then "Dün", then "9 Oca": the timestamp of a list row. */
+  formatTimeOrDay: (value: DateInput) => string;
   /** "1:05" for 65 seconds. */
   formatDuration: (seconds: number) => string;
   /** "1.250,5" */
@@ -92,6 +94,10 @@ export function createFormatters(language: Language): Formatters {
       const day = options?.midSentence ? relativeDay?.toLowerCase() : relativeDay;
       return `${day ?? formatDate(value)} ${formatTime(value)}`;
     },
+    formatTimeOrDay: (value) =>
+      countDaysBetween(new Date(), value) === 0
+        ? formatTime(value)
+        : (findRelativeDay(value) ?? shortDateFormat.format(parseDate(value))),
     formatNumber: (value) => numberFormat.format(value),
     formatPercent: (fraction) => percentFormat.format(fraction),
     formatSpeed: (playbackRate) => `${numberFormat.format(playbackRate)}×`,

@@ -25,6 +25,10 @@
       textarea {
         outline: none;
       }
+      /* A phone's multiline field grows with its text. */
+      textarea {
+        field-sizing: content;
+      }
       /* Desktop browsers resolve env(safe-area-inset-*) to 0. These are a 390 x 844 iPhone's values. */
       [style*='safe-area-inset'] {
         padding: 47px 0 34px !important;

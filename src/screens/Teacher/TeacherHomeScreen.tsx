@@ -143,11 +143,17 @@ function ClassPicker({ classes, selectedClass, onChange }: ClassPickerProps): Re
 }
 
 function ClassShortcuts({ classId }: { classId: string }): ReactElement {
-  const { t } = useTranslation('classroom');
-  const { students, reviews, radar, challenges } = useClassShortcuts(classId);
+  const { t } = useTranslation(['classroom', 'messages']);
+  const { students, reviews, radar, challenges, announcements } = useClassShortcuts(classId);
   return (
     <ShortcutGrid
-      shortcuts={[students, reviews, radar, { ...challenges, label: t('home.challengesShortcut') }]}
+      shortcuts={[
+        students,
+        reviews,
+        radar,
+        { ...challenges, label: t('home.challengesShortcut') },
+        { ...announcements, label: t('messages:announcements.shortcut') },
+      ]}
     />
   );
 }

@@ -43,10 +43,14 @@ it('creates a channel on Android only', async () => {
 });
 
 it('delivers a notification immediately', async () => {
-  await createNotifications().show(content);
+  await createNotifications().show({ id: '1', ...content });
 
   const trigger = Platform.OS === 'android' ? { channelId: 'default' } : null;
-  expect(expoNotifications.scheduleNotificationAsync).toHaveBeenCalledWith({ content, trigger });
+  expect(expoNotifications.scheduleNotificationAsync).toHaveBeenCalledWith({
+    identifier: '1',
+    content,
+    trigger,
+  });
 });
 
 it('reports the data of a tapped notification', () => {

@@ -44,9 +44,9 @@ export function createNotifications(): Notifications {
       });
     },
 
-    async show(content) {
+    async show({ id, ...content }) {
       const trigger = isAndroid ? { channelId: ANDROID_CHANNEL_ID } : null;
-      await scheduleNotificationAsync({ content, trigger });
+      await scheduleNotificationAsync({ identifier: id, content, trigger });
     },
 
     subscribeToTaps(listener) {

@@ -1,9 +1,11 @@
+import { messageQueue } from './messageQueue';
 import { practiceSessionQueue } from './practiceSessionQueue';
 import type { QueueDefinition } from './QueueRegistry';
 import { recordingQueue } from './recordingQueue';
 
-/** Every queue listed here starts when a user's session is activated. */
+/** Every queue listed here runs for each signed-in account, active or not. */
 export const queueDefinitions: readonly QueueDefinition<unknown>[] = [
   recordingQueue,
   practiceSessionQueue,
+  messageQueue,
 ];

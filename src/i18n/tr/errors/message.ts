@@ -1,1 +1,4 @@
-export const messageErrors = {};
+export const messageErrors = {
+  threadReadOnly: 'Duyurulara yanıt yazılamaz.',
+  recipientUnavailable: 'Bu kişiye artık mesaj gönderilemiyor.',
+};

@@ -7,6 +7,7 @@ import { ListGroup } from '../../../components/ListGroup';
 import { MoodChart } from '../../../components/MoodChart';
 import { PlanEntryRow } from '../../../components/PlanEntryRow';
 import { SectionHeader } from '../../../components/SectionHeader';
+import { TeacherContactBox } from '../../Messages/TeacherContactBox';
 import { ChildShortcuts } from './ChildShortcuts';
 import { CoStudySheet } from './CoStudySheet';
 import { RecentEvents } from './RecentEvents';
@@ -23,6 +24,7 @@ export function ChildOverview({ overview }: { overview: Schemas['ChildOverview']
       <WeekCard overview={overview} />
       <Button icon="heart" label={t('coStudy.action')} onPress={() => setIsSheetOpen(true)} />
       <RecentEvents overview={overview} />
+      <TeacherContactBox child={child} teachers={overview.teachers} />
       <SectionHeader title={t('home.details')} />
       <ChildShortcuts studentId={child.id} />
       {moodHistory && (

@@ -89,8 +89,8 @@ function ClassOverview({ schoolClass }: SectionProps): ReactElement {
 }
 
 function MainLinks({ schoolClass }: SectionProps): ReactElement {
-  const { t } = useTranslation('classroom');
-  const { students, reviews, radar, challenges } = useClassShortcuts(schoolClass.id);
+  const { t } = useTranslation(['classroom', 'messages']);
+  const { students, reviews, radar, challenges, announcements } = useClassShortcuts(schoolClass.id);
   const { pendingReviewCount, openAlertCount, activeChallengeCount } = schoolClass;
   const links = [
     { ...students, subtitle: t('classHome.studentsHint') },
@@ -103,6 +103,7 @@ function MainLinks({ schoolClass }: SectionProps): ReactElement {
       ),
     },
     { ...challenges, subtitle: t('classHome.activeChallenges', { count: activeChallengeCount }) },
+    { ...announcements, subtitle: t('messages:announcements.hint') },
   ];
 
   return (

@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 import type { Schemas } from '../../../api/types';
 import { Button } from '../../../components/Button';
 import { CheckboxRow } from '../../../components/CheckboxRow';
-import { ChipRow } from '../../../components/ChipRow';
 import { EmptyState } from '../../../components/EmptyState';
 import { NoResults } from '../../../components/NoResults';
 import { Notice } from '../../../components/Notice';
@@ -12,6 +11,7 @@ import { QueryList } from '../../../components/QueryList';
 import { Row } from '../../../components/Row';
 import { Screen } from '../../../components/Screen';
 import { SearchField } from '../../../components/SearchField';
+import { TaughtClassChips } from '../../../components/TaughtClassChips';
 import { useTaughtStudents } from '../../../hooks/useTaughtStudents';
 import { useTeacherHome } from '../../../hooks/useTeacherHome';
 import type { ScreenProps } from '../../../navigation/types';
@@ -83,16 +83,7 @@ export function StudentListScreen({ route }: ScreenProps<'StudentList'>): ReactE
             value={searchText}
             onChangeText={setSearchText}
           />
-          {classes.length > 1 && (
-            <ChipRow
-              options={[
-                { value: undefined, label: t('all') },
-                ...classes.map(({ id, name }) => ({ value: id, label: name })),
-              ]}
-              value={classId}
-              onChange={setClassId}
-            />
-          )}
+          <TaughtClassChips value={classId} onChange={setClassId} />
         </>
       }
     >

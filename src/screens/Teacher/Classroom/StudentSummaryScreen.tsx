@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { hasErrorCode } from '../../../api/ApiError';
 import type { Schemas } from '../../../api/types';
 import { Avatar } from '../../../components/Avatar';
@@ -9,18 +10,22 @@ import { CoStudyRow } from '../../../components/CoStudyRow';
 import { DepositRow } from '../../../components/DepositRow';
 import { EmptyState } from '../../../components/EmptyState';
 import { GoalRow } from '../../../components/GoalRow';
+import { IconButton } from '../../../components/IconButton';
 import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
 import { MoodChart } from '../../../components/MoodChart';
 import { QueryState } from '../../../components/QueryState';
 import { RecitationRow } from '../../../components/RecitationRow';
 import { ResetPinSheet } from '../../../components/ResetPinSheet';
+import { Row } from '../../../components/Row';
 import { Screen } from '../../../components/Screen';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { SkeletonList } from '../../../components/SkeletonList';
 import { VoidDepositButton } from '../../../components/VoidDepositButton';
 import { useStudentSummary } from '../../../hooks/useTaughtStudents';
 import type { ScreenProps } from '../../../navigation/types';
+import { sizes } from '../../../theme';
+import { RecipientSheet } from '../../Messages/RecipientSheet';
 import { DepositSheet } from './DepositSheet';
 import { MentorSection } from './MentorSection';
 import { StudentOverview } from './StudentOverview';
@@ -33,9 +38,10 @@ interface SectionProps {
 }
 
 export function StudentSummaryScreen({ route }: ScreenProps<'StudentSummary'>): ReactElement {
-  const { t } = useTranslation('classroom');
+  const { t } = useTranslation(['classroom', 'messages']);
   const summaryQuery = useStudentSummary(route.params.studentId);
   const [isDepositing, setIsDepositing] = useState(false);
+  const [isPickingRecipient, setIsPickingRecipient] = useState(false);
   const student = summaryQuery.data?.student;
   const numberText =
     student?.studentNumber && t('studentNumber', { number: student.studentNumber });
@@ -60,7 +66,22 @@ export function StudentSummaryScreen({ route }: ScreenProps<'StudentSummary'>): 
       onRefresh={summaryQuery.refetch}
       footer={
         student && (
-          <Button icon="heart" label={t('deposit.title')} onPress={() => setIsDepositing(true)} />
+          <Row>
+            <Button
+              icon="heart"
+              label={t('deposit.title')}
+              onPress={() => setIsDepositing(true)}
+              style={styles.depositButton}
+            />
+            <IconButton
+              variant="tinted"
+              tone="brand"
+              size={sizes.button}
+              icon="chatbubble-ellipses"
+              label={t('messages:sendMessage')}
+              onPress={() => setIsPickingRecipient(true)}
+            />
+          </Row>
         )
       }
     >
@@ -78,6 +99,13 @@ export function StudentSummaryScreen({ route }: ScreenProps<'StudentSummary'>): 
       </QueryState>
       {student && isDepositing && (
         <DepositSheet students={[student]} onClose={() => setIsDepositing(false)} />
+      )}
+      {student && isPickingRecipient && (
+        <RecipientSheet
+          classId={student.classId}
+          studentIds={[student.id]}
+          onClose={() => setIsPickingRecipient(false)}
+        />
       )}
     </Screen>
   );
@@ -144,8 +172,9 @@ function GoalSection({ summary: { goals } }: SectionProps): ReactElement {
   );
 }
 
-function ParentSection({ summary: { parents } }: SectionProps): ReactElement {
-  const { t } = useTranslation('classroom');
+function ParentSection({ summary: { student, parents } }: SectionProps): ReactElement {
+  const { t } = useTranslation(['classroom', 'messages']);
+  const navigation = useNavigation();
 
   return (
     <SummarySection
@@ -158,6 +187,17 @@ function ParentSection({ summary: { parents } }: SectionProps): ReactElement {
           leading={<Avatar name={displayName} />}
           title={displayName}
           subtitle={t('roles.parent')}
+          action={
+            <IconButton
+              variant="tinted"
+              tone="brand"
+              icon="chatbubble-ellipses"
+              label={t('messages:messagePerson', { name: displayName })}
+              onPress={() =>
+                navigation.navigate('Chat', { address: { userId, studentId: student.id } })
+              }
+            />
+          }
         />
       ))}
     </SummarySection>
@@ -210,3 +250,7 @@ function MoreSection({ summary: { student } }: SectionProps): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  depositButton: { flex: 1 },
+});

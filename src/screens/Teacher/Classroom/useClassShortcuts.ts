@@ -2,11 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { Shortcut } from '../../../components/ShortcutGrid';
 
-type ClassShortcuts = Record<'students' | 'reviews' | 'radar' | 'challenges', Shortcut>;
+type ClassShortcuts = Record<
+  'students' | 'reviews' | 'radar' | 'challenges' | 'announcements',
+  Shortcut
+>;
 
 /** The main destinations of a class, shared by the teacher's home and the class's own screen. */
 export function useClassShortcuts(classId: string): ClassShortcuts {
-  const { t } = useTranslation('classroom');
+  const { t } = useTranslation(['classroom', 'messages']);
   const navigation = useNavigation();
 
   return {
@@ -34,6 +37,12 @@ export function useClassShortcuts(classId: string): ClassShortcuts {
       icon: 'trophy',
       tone: 'amber',
       onPress: () => navigation.navigate('Challenges', { classId }),
+    },
+    announcements: {
+      label: t('messages:announcements.title'),
+      icon: 'megaphone',
+      tone: 'violet',
+      onPress: () => navigation.navigate('Chat', { address: { classId } }),
     },
   };
 }

@@ -15,6 +15,7 @@ import { Row } from '../../../components/Row';
 import { DEFAULT_LANGUAGE, isLanguage } from '../../../i18n';
 import type { Tone } from '../../../theme';
 import { useFormatters } from '../../../utils/useFormatters';
+import { RecipientSheet } from '../../Messages/RecipientSheet';
 import { AlertEvidence } from './AlertEvidence';
 
 const COLLAPSED_STUDENT_COUNT = 4;
@@ -84,7 +85,8 @@ export function AlertCard({ alert, isSaving, onMarkHandled }: AlertCardProps): R
       {alert.handledAt ? (
         <HandledNote name={alert.handledByName} handledAt={alert.handledAt} />
       ) : (
-        <Row>
+        <Row wrap>
+          <MessageButton alert={alert} />
           <Button
             variant="tinted"
             tone="green"
@@ -93,11 +95,36 @@ export function AlertCard({ alert, isSaving, onMarkHandled }: AlertCardProps): R
             label={t('markHandled')}
             busy={isSaving}
             onPress={onMarkHandled}
-            style={styles.fill}
+            style={styles.action}
           />
         </Row>
       )}
     </Card>
+  );
+}
+
+function MessageButton({ alert }: Pick<AlertCardProps, 'alert'>): ReactElement {
+  const { t } = useTranslation('messages');
+  const [isSheetOpen, setIsSheetOpen] = useRecyclingState(false, [alert.id]);
+
+  return (
+    <>
+      <Button
+        variant="text"
+        size="small"
+        label={t(alert.students.length === 1 ? 'radar.messageParent' : 'sendMessage')}
+        onPress={() => setIsSheetOpen(true)}
+        style={styles.action}
+      />
+      {isSheetOpen && (
+        <RecipientSheet
+          classId={alert.classId}
+          studentIds={alert.students.map(({ studentId }) => studentId)}
+          alertType={alert.type}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
   );
 }
 
@@ -123,4 +150,5 @@ function HandledNote({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  action: { flexGrow: 1 },
 });
