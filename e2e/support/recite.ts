@@ -1,8 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
-import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { encodeWav } from '../../dev/preview/standIns/encodeWav';
 import { API_URL } from './environment';
 import { expect, test } from './fixtures';
 
@@ -41,13 +39,12 @@ export async function recordAndSend(page: Page, seconds = 4): Promise<void> {
 
 /** Converts `audioPath` to WAV, the only format that Chromium's fake microphone plays. */
 export async function createMicrophoneFile(runDevAction: RunDevAction, audioPath: string) {
-  const { samples, sampleRate } = await runDevAction<{ samples: number[]; sampleRate: number }>(
-    'decodeAudio',
-    { audioPath },
-  );
-  const microphonePath = test.info().outputPath(`${path.basename(audioPath)}.wav`);
-  await writeFile(microphonePath, Buffer.from(encodeWav(Float32Array.from(samples), sampleRate)));
-  return { microphonePath, seconds: Math.ceil(samples.length / sampleRate) };
+  const outputPath = test.info().outputPath(`${path.basename(audioPath)}.wav`);
+  const { durationSeconds } = await runDevAction<{ durationSeconds: number }>('convertToWav', {
+    audioPath,
+    outputPath,
+  });
+  return { microphonePath: outputPath, seconds: Math.ceil(durationSeconds) };
 }
 
 /** Answers the next upload as the server does once the daily limit is reached. */

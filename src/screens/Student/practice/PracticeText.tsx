@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { Schemas } from '../../../api/types';
@@ -8,9 +8,7 @@ import { AttachedMaterials } from '../../../components/AttachedMaterials';
 import { Card } from '../../../components/Card';
 import { usePreferences } from '../../../context/PreferencesContext';
 import { spacing } from '../../../theme';
-
-/** The share of the viewport that stays above the active verse. */
-const SCROLL_MARGIN_RATIO = 0.35;
+import { useTextAutoScroll } from './useTextAutoScroll';
 
 interface PracticeTextProps {
   item: Schemas['PlanItemDetail'];
@@ -24,39 +22,23 @@ interface PracticeTextProps {
 export function PracticeText({ item, ...textProps }: PracticeTextProps): ReactElement {
   const { t } = useTranslation('practice');
   const { language } = usePreferences();
-  const scrollRef = useRef<ScrollView>(null);
-  const [viewportHeight, setViewportHeight] = useState(0);
-  const [cardOffset, setCardOffset] = useState(0);
-  const [verseOffsets, setVerseOffsets] = useState<Record<number, number>>({});
-  const { activeVerseIndex, onPressVerse } = textProps;
-  const verseOffset = activeVerseIndex === null ? undefined : verseOffsets[activeVerseIndex];
-
-  useEffect(() => {
-    if (verseOffset === undefined) return;
-    const offset = cardOffset + verseOffset - viewportHeight * SCROLL_MARGIN_RATIO;
-    scrollRef.current?.scrollTo({ y: Math.max(0, offset) });
-  }, [cardOffset, verseOffset, viewportHeight]);
+  const autoScroll = useTextAutoScroll(item.passage.verses, textProps);
 
   return (
     <ScrollView
-      ref={scrollRef}
-      onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
+      ref={autoScroll.scrollRef}
+      onLayout={autoScroll.onViewportLayout}
       contentContainerStyle={styles.content}
     >
-      <View
-        style={styles.stretched}
-        onLayout={(event) => setCardOffset(event.nativeEvent.layout.y)}
-      >
+      <View style={styles.stretched} onLayout={autoScroll.onTextLayout}>
         <Card variant="paper" style={styles.stretched}>
           <ArabicText
             {...item.passage}
             {...textProps}
             showTransliteration
-            onVerseLayout={(verseIndex, offset) =>
-              setVerseOffsets((offsets) => ({ ...offsets, [verseIndex]: offset }))
-            }
+            onVerseLayout={autoScroll.onVerseLayout}
           />
-          {onPressVerse && (
+          {textProps.onPressVerse && (
             <AppText variant="caption" color="textSecondary" align="center" style={styles.hint}>
               {t('text.tapHint')}
             </AppText>
