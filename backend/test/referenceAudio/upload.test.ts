@@ -1,7 +1,9 @@
+import { readFile } from 'node:fs/promises';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { createToneWav } from '../../dev/fixtures/audio.js';
 import { insertTeacher } from '../../dev/fixtures/people.js';
 import { attachSyntheticAudio } from '../../dev/fixtures/referenceAudio.js';
+import { buildSyntheticAudioPath } from '../../dev/referenceAudio/syntheticAudio.js';
 import { listFilePaths, uploadRecording, waitForAnalysis } from '../resilience/processes.js';
 import { startTestServer, waitUntil } from '../support/testServer.js';
 import { getReferenceAudio, uploadReferenceAudio } from './support.js';
@@ -108,6 +110,19 @@ describe('the alignment job', () => {
     const audio = await uploadAndAlign(await server.createSchool(), behavior);
 
     expect(audio).toMatchObject({ alignmentStatus, wordTimings: [] });
+  });
+
+  it.each([
+    ['surah-112-1-4', 'matched'],
+    ['surah-108-1-3', 'mismatched'],
+  ])('with the real analyzer, marks %s for İhlâs as %s', async (fileStem, expectedStatus) => {
+    const school = await server.createSchool();
+    server.analyzer.setBehavior(school.institutionId, 'real');
+    const file = await readFile(buildSyntheticAudioPath(fileStem));
+
+    await uploadReferenceAudio(server, school, { file });
+
+    expect((await waitForAlignment(school)).alignmentStatus).toBe(expectedStatus);
   });
 
   it('shows the teacher the words that were not heard', async () => {
