@@ -6,6 +6,11 @@ import type { Logger } from 'pino';
 export type Database = NodePgDatabase;
 
 const CONNECTION_TIMEOUT_MS = 30_000;
+/** Prepared statements end with their connection, which by default closes after 10 idle seconds. */
+const REQUEST_IDLE_TIMEOUT_MS = 5 * 60_000;
+/** The default `random_page_cost` assumes a spinning disk, and prefers table scans to indexes. */
+const REQUEST_CONNECTION_SETUP =
+  'SET ROLE pg_database_owner; SET jit = off; SET random_page_cost = 1.1';
 
 function createPool(config: pg.PoolConfig, logger: Logger): pg.Pool {
   const pool = new pg.Pool({ connectionTimeoutMillis: CONNECTION_TIMEOUT_MS, ...config });
@@ -22,8 +27,9 @@ export function createRequestPool(databaseUrl: string, logger: Logger): pg.Pool 
   return createPool(
     {
       connectionString: databaseUrl,
+      idleTimeoutMillis: REQUEST_IDLE_TIMEOUT_MS,
       // eslint-disable-next-line @typescript-eslint/no-misused-promises -- pg awaits onConnect.
-      onConnect: (client) => client.query('SET ROLE pg_database_owner; SET jit = off'),
+      onConnect: (client) => client.query(REQUEST_CONNECTION_SETUP),
     },
     logger,
   );

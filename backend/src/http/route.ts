@@ -63,7 +63,7 @@ export function defineRoute<
   return {
     ...route,
     async serve(dependencies, request, response) {
-      const claims = await authorizeRequest(dependencies, request, route.roles);
+      const claims = authorizeRequest(dependencies, request, route.roles);
       const input = parseRequest(route, request);
       const result = await runAsCaller(dependencies, claims, (context) =>
         route.handle(context, input),
@@ -112,7 +112,7 @@ export function defineUploadRoute<
   return {
     ...route,
     async serve(dependencies, request, response) {
-      const claims = await authorizeRequest(dependencies, request, route.roles);
+      const claims = authorizeRequest(dependencies, request, route.roles);
       const upload = { request, response, maxMegabytes: route.maxFileMegabytes };
       // The transaction opens after the transfer, so a slow phone holds no database connection.
       const result = await withUploadedFile(dependencies.storage, upload, async (file) => {
@@ -143,7 +143,7 @@ export function defineDownloadRoute<
     ...route,
     isDownload: true,
     async serve(dependencies, request, response) {
-      const claims = await authorizeRequest(dependencies, request, route.roles);
+      const claims = authorizeRequest(dependencies, request, route.roles);
       const input = parseRequest(route, request);
       const download = await runAsCaller(dependencies, claims, (context) =>
         route.handle(context, input),
@@ -153,13 +153,13 @@ export function defineDownloadRoute<
   };
 }
 
-async function authorizeRequest(
+function authorizeRequest(
   dependencies: Dependencies,
   request: Request,
   roles: readonly Role[],
-): Promise<AccessClaims> {
+): AccessClaims {
   const token = request.headers.authorization?.replace(/^Bearer /i, '') ?? '';
-  const claims = await verifyAccessToken(dependencies, token);
+  const claims = verifyAccessToken(dependencies, token);
   if (!roles.includes(claims.role)) throw new ApiError('forbidden');
   return claims;
 }

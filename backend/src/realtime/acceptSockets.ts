@@ -33,7 +33,7 @@ export function acceptSockets(dependencies: Dependencies, httpServer: HttpServer
 
 async function authenticateSocket(dependencies: Dependencies, socket: Socket): Promise<void> {
   const token: unknown = socket.handshake.auth.token;
-  const claims = await verifyAccessToken(dependencies, typeof token === 'string' ? token : '');
+  const claims = verifyAccessToken(dependencies, typeof token === 'string' ? token : '');
   socket.data = await runAsCaller(dependencies, claims, () => Promise.resolve(claims));
 }
 

@@ -31,9 +31,9 @@ export function collectEvents(socket: Socket, eventName: string) {
 }
 
 /** Sends requests as a given person to the server at `url`. */
-export function createApiClient(url: string, createToken: (person: Person) => Promise<string>) {
+export function createApiClient(url: string, createToken: (person: Person) => string) {
   async function sendJson(method: string, person: Person | null, path: string, body?: object) {
-    const headers = person ? { Authorization: `Bearer ${await createToken(person)}` } : {};
+    const headers = person ? { Authorization: `Bearer ${createToken(person)}` } : {};
     return supertest(url)[method](path).set(headers).send(body);
   }
 
@@ -50,19 +50,19 @@ export function createApiClient(url: string, createToken: (person: Person) => Pr
       path: string,
       { file, fileName = 'upload', fields = {}, method = 'post' },
     ) {
-      const token = await createToken(person);
+      const token = createToken(person);
       const request = supertest(url)[method](path).auth(token, { type: 'bearer' });
       return request.field(fields).attach('file', file, fileName);
     },
 
     /** The response's `body` is a Buffer. */
     async download(person: Person, path: string, headers = {}) {
-      const token = await createToken(person);
+      const token = createToken(person);
       const request = supertest(url).get(path).auth(token, { type: 'bearer' });
       return request.set(headers).responseType('blob');
     },
 
-    connectSocket: async (person: Person) => connectSocket(url, await createToken(person)),
+    connectSocket: (person: Person) => connectSocket(url, createToken(person)),
   };
 }
 

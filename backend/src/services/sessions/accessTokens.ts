@@ -1,9 +1,10 @@
-import { errors, jwtVerify, SignJWT } from 'jose';
+import { createSecretKey, type KeyObject } from 'node:crypto';
+import jwt from 'jsonwebtoken';
 import type { Adapters } from '../../context.js';
 import type { Role } from '../../db/schema/users.js';
 import { ApiError } from '../../errors/apiError.js';
 
-const ACCESS_TOKEN_LIFETIME_MS = 15 * 60_000;
+const ACCESS_TOKEN_LIFETIME_SEC = 15 * 60;
 const ALGORITHM = 'HS256';
 
 type TokenDependencies = Pick<Adapters, 'config' | 'clock'>;
@@ -19,30 +20,42 @@ export interface AccessClaims extends TokenSubject {
   expiresAt: Date;
 }
 
+/** Given a string, the library first tries to parse it as an asymmetric key, which is slow. */
+function createTokenKey(config: TokenDependencies['config']): KeyObject {
+  return createSecretKey(config.tokenSecret, 'utf8');
+}
+
+function getEpochSeconds(clock: TokenDependencies['clock']): number {
+  return Math.floor(clock.now().getTime() / 1000);
+}
+
 export function signAccessToken(
   { config, clock }: TokenDependencies,
   { userId, institutionId, role, sessionId }: TokenSubject,
-): Promise<string> {
-  return new SignJWT({ userId, institutionId, role, sessionId })
-    .setProtectedHeader({ alg: ALGORITHM })
-    .setExpirationTime(new Date(clock.now().getTime() + ACCESS_TOKEN_LIFETIME_MS))
-    .sign(Buffer.from(config.tokenSecret));
+): string {
+  const exp = getEpochSeconds(clock) + ACCESS_TOKEN_LIFETIME_SEC;
+  return jwt.sign({ userId, institutionId, role, sessionId, exp }, createTokenKey(config), {
+    algorithm: ALGORITHM,
+    noTimestamp: true,
+  });
 }
 
 /** Checks signature and expiry. `runAsCaller` checks that the session still exists. */
-export async function verifyAccessToken(
+export function verifyAccessToken(
   { config, clock }: TokenDependencies,
   token: string,
-): Promise<AccessClaims> {
+): AccessClaims {
   try {
-    const { payload } = await jwtVerify<TokenSubject & { exp: number }>(
+    const { userId, institutionId, role, sessionId, exp } = jwt.verify(
       token,
-      Buffer.from(config.tokenSecret),
-      { algorithms: [ALGORITHM], currentDate: clock.now() },
-    );
-    const { userId, institutionId, role, sessionId, exp } = payload;
+      createTokenKey(config),
+      {
+        algorithms: [ALGORITHM],
+        clockTimestamp: getEpochSeconds(clock),
+      },
+    ) as TokenSubject & { exp: number };
     return { userId, institutionId, role, sessionId, expiresAt: new Date(exp * 1000) };
-  } catch (error) {
-    throw error instanceof errors.JOSEError ? new ApiError('unauthenticated') : error;
+  } catch {
+    throw new ApiError('unauthenticated');
   }
 }

@@ -52,7 +52,7 @@ async function buildAuthSession(
 ): Promise<AuthSession> {
   const user = await getCurrentUser(context, userId);
   const subject = { userId, sessionId, role: user.role, institutionId: context.institutionId };
-  return { accessToken: await signAccessToken(context.dependencies, subject), refreshToken, user };
+  return { accessToken: signAccessToken(context.dependencies, subject), refreshToken, user };
 }
 
 export async function createSession(context: TenantContext, userId: string): Promise<AuthSession> {
