@@ -5,6 +5,7 @@ export const accountErrors = {
     status: 400,
     message: 'institutionCode, username or password is incorrect',
   },
+  wrongPassword: { status: 400, message: "The caller's current password is incorrect" },
   institutionNotFound: { status: 404, message: 'No institution has this institutionCode' },
   usernameTaken: { status: 409, message: 'The username is in use in this institution' },
   displayNameRequired: { status: 400, message: 'A parent PIN requires displayName' },

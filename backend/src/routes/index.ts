@@ -12,6 +12,7 @@ import { parentRoutes } from './parentRoutes.js';
 import { pinRoutes } from './pinRoutes.js';
 import { planRoutes } from './planRoutes.js';
 import { planEditingRoutes } from './planEditingRoutes.js';
+import { profileRoutes } from './profileRoutes.js';
 import { radarRoutes } from './radarRoutes.js';
 import { recitationRoutes } from './recitationRoutes.js';
 import { reviewRoutes } from './reviewRoutes.js';
@@ -24,6 +25,7 @@ export const routes: Route[] = [
   ...planRoutes,
   ...recitationRoutes,
   ...accountRoutes,
+  ...profileRoutes,
   ...pinRoutes,
   ...adminRoutes,
   ...rosterRoutes,
