@@ -10,6 +10,7 @@ import { useRestoredSession } from './src/hooks/useRestoredSession';
 import { NavigationProvider } from './src/navigation/NavigationProvider';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { SignedInOverlays } from './src/navigation/SignedInOverlays';
+import { AppLockGate } from './src/screens/Settings/appLock/AppLockGate';
 import type { PlatformServices } from './src/services/platformServices';
 import { fontAssets } from './src/theme/fonts';
 
@@ -28,12 +29,14 @@ function AppContent() {
 
   return (
     <SessionProvider sessionManager={sessionManager}>
-      <ConfirmProvider>
-        <NavigationProvider>
-          <RootNavigator />
-          <SignedInOverlays />
-        </NavigationProvider>
-      </ConfirmProvider>
+      <AppLockGate>
+        <ConfirmProvider>
+          <NavigationProvider>
+            <RootNavigator />
+            <SignedInOverlays />
+          </NavigationProvider>
+        </ConfirmProvider>
+      </AppLockGate>
     </SessionProvider>
   );
 }

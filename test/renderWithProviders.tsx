@@ -12,6 +12,7 @@ import { ConfirmProvider } from '../src/context/ConfirmContext';
 import { DeviceProviders } from '../src/context/DeviceProviders';
 import { SessionProvider } from '../src/context/SessionContext';
 import { NavigationProvider } from '../src/navigation/NavigationProvider';
+import { AppLockGate } from '../src/screens/Settings/appLock/AppLockGate';
 import type { FakePlatform } from './createFakePlatform';
 import { createFakeServer, type Routes } from './createFakeServer';
 import { createAuthSession, createUser, launchSession } from './sessionFixtures';
@@ -44,13 +45,15 @@ async function createTestApp({ user, routes, platform }: RenderOptions) {
     return (
       <DeviceProviders services={session.platform}>
         <SessionProvider sessionManager={session.sessionManager}>
-          <ConfirmProvider>
-            <NavigationProvider>
-              <Stack.Navigator>
-                <Stack.Screen name="Test">{() => children}</Stack.Screen>
-              </Stack.Navigator>
-            </NavigationProvider>
-          </ConfirmProvider>
+          <AppLockGate>
+            <ConfirmProvider>
+              <NavigationProvider>
+                <Stack.Navigator>
+                  <Stack.Screen name="Test">{() => children}</Stack.Screen>
+                </Stack.Navigator>
+              </NavigationProvider>
+            </ConfirmProvider>
+          </AppLockGate>
         </SessionProvider>
       </DeviceProviders>
     );

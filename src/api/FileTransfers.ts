@@ -43,7 +43,7 @@ function createDownloadError({ status, message }: DownloadStatusError): ApiError
 /** One user's authenticated uploads and downloads. */
 export class FileTransfers {
   private readonly pendingDownloads = new Map<string, Promise<void>>();
-  private readonly downloadController = new AbortController();
+  private readonly abortController = new AbortController();
 
   constructor(
     private readonly platform: Pick<PlatformServices, 'apiUrl' | 'files'>,
@@ -58,7 +58,7 @@ export class FileTransfers {
     if (!(await files.exists(request.path))) {
       throw new ApiError('fileMissing', `No file exists at path "${request.path}"`);
     }
-    return this.runTransfer(request.signal, async (options) => {
+    return this.runTransfer(request.signal ?? this.abortController.signal, async (options) => {
       const response = await files.upload({
         ...request,
         ...options,
@@ -91,15 +91,15 @@ export class FileTransfers {
     return path;
   }
 
-  /** Aborts downloads, so that none completes after sign-out has emptied `downloadDirectory`. */
+  /** Aborts every transfer without a `signal` of its own, so that none completes after sign-out. */
   dispose(): void {
-    this.downloadController.abort();
+    this.abortController.abort();
   }
 
   private async downloadIfMissing(urlPath: string, path: string): Promise<void> {
     const { apiUrl, files } = this.platform;
     if (await files.exists(path)) return;
-    await this.runTransfer(this.downloadController.signal, async (options) => {
+    await this.runTransfer(this.abortController.signal, async (options) => {
       try {
         await files.download({ ...options, url: apiUrl + urlPath, path });
       } catch (error) {

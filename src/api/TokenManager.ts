@@ -44,6 +44,12 @@ export class TokenManager {
     }
   }
 
+  /** Continues with the tokens of a new sign-in, also after the previous session was refused. */
+  replaceSession(tokens: Tokens): void {
+    this.tokens = tokens;
+    this.isDisposed = false;
+  }
+
   dispose(): void {
     this.isDisposed = true;
   }
@@ -65,20 +71,23 @@ export class TokenManager {
   }
 
   private async refreshTokens(): Promise<string> {
+    const staleTokens = this.tokens;
+    const isSessionReplaced = () => this.tokens !== staleTokens;
     try {
-      const session = await this.options.requestRefresh(this.tokens.refreshToken);
+      const session = await this.options.requestRefresh(staleTokens.refreshToken);
       // Dropping the response is safe: the server accepts the old refresh token again.
       this.assertActive();
-      await this.options.onRefreshed(session);
-      this.tokens = extractTokens(session);
-      return session.accessToken;
+      if (!isSessionReplaced()) await this.options.onRefreshed(session);
+      if (!isSessionReplaced()) this.tokens = extractTokens(session);
     } catch (error) {
+      if (isSessionReplaced()) return this.tokens.accessToken;
       if (hasErrorCode(error, 'unauthenticated') && !this.isDisposed) {
         this.dispose();
-        this.options.onRefreshRefused(this.tokens.refreshToken);
+        this.options.onRefreshRefused(staleTokens.refreshToken);
       }
       throw error;
     }
+    return this.tokens.accessToken;
   }
 
   private assertActive(): void {

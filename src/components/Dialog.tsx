@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Modal, ScrollView, View } from 'react-native';
+import { useIsAppLocked } from '../context/AppLockContext';
 import { makeStyles } from '../context/ThemeContext';
 
 interface DialogProps {
@@ -13,8 +14,11 @@ interface DialogProps {
 }
 
 /** A centred modal card, shown while it is mounted. */
-export function Dialog({ label, onClose, overlay, children }: DialogProps): ReactElement {
+export function Dialog({ label, onClose, overlay, children }: DialogProps): ReactElement | null {
   const styles = useStyles();
+  const isAppLocked = useIsAppLocked();
+  // A modal would draw above the lock screen, and iOS cannot present a second one to cover it.
+  if (isAppLocked) return null;
 
   return (
     <Modal

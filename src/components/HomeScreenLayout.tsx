@@ -1,8 +1,10 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, useTheme } from '../context/ThemeContext';
 import { sizes, spacing } from '../theme';
+import { AccountSwitcherSheet } from './accounts/AccountSwitcherSheet';
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 import { Avatar } from './Avatar';
@@ -18,8 +20,6 @@ const CARD_OVERLAP = 36;
 interface HomeScreenLayoutProps {
   greeting: string;
   name: string;
-  /** Makes the avatar a button. */
-  avatarAction?: { label: string; onPress: () => void };
   /** Icon buttons beside the greeting. */
   actions?: ReactNode;
   /** Content on the gradient, below the greeting. */
@@ -33,18 +33,18 @@ interface HomeScreenLayoutProps {
 export function HomeScreenLayout({
   greeting,
   name,
-  avatarAction,
   actions,
   headerContent,
   onRefresh,
   children,
 }: HomeScreenLayoutProps): ReactElement {
+  const { t } = useTranslation('settings');
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset();
   const refreshControl = useRefreshControl(onRefresh, useTheme().header.text);
   const [isScrolled, setIsScrolled] = useState(false);
-  const avatar = <Avatar name={name} size={sizes.touchTarget} />;
+  const [isSwitcherOpen, setIsSwitcherOpen] = useState(false);
 
   return (
     <View style={styles.screen}>
@@ -60,13 +60,9 @@ export function HomeScreenLayout({
           style={[styles.header, { paddingTop: Math.max(insets.top + spacing.xs, spacing.lg) }]}
         >
           <Row gap="md">
-            {avatarAction ? (
-              <AppPressable aria-label={avatarAction.label} onPress={() => avatarAction.onPress()}>
-                {avatar}
-              </AppPressable>
-            ) : (
-              avatar
-            )}
+            <AppPressable aria-label={t('accounts.title')} onPress={() => setIsSwitcherOpen(true)}>
+              <Avatar name={name} size={sizes.touchTarget} />
+            </AppPressable>
             <View style={styles.greeting}>
               <AppText variant="caption" color="onPrimary">
                 {greeting}
@@ -85,6 +81,7 @@ export function HomeScreenLayout({
         </View>
       </ScrollView>
       {isScrolled && <View style={[styles.topBackdrop, { height: insets.top }]} />}
+      {isSwitcherOpen && <AccountSwitcherSheet onClose={() => setIsSwitcherOpen(false)} />}
     </View>
   );
 }

@@ -15,7 +15,7 @@ import type { SessionManager, SessionState } from '../services/session/SessionMa
 import type { DeviceRecord } from '../services/session/sessionStorage';
 import type { UserServices } from '../services/session/userServices';
 
-interface Session extends DeviceRecord, Omit<SessionState, 'record'> {
+interface Session extends DeviceRecord, Pick<SessionState, 'services' | 'isAddingAccount'> {
   user: Schemas['CurrentUser'] | null;
   sessionManager: SessionManager;
 }
@@ -29,7 +29,7 @@ interface SessionProviderProps {
 
 /** Remounts `children` whenever the active account changes, so no component state carries over. */
 export function SessionProvider({ sessionManager, children }: SessionProviderProps): ReactElement {
-  const { record, services, isAddingAccount } = useStore(sessionManager.state);
+  const { record, services, activationCount, isAddingAccount } = useStore(sessionManager.state);
   const [signedOutQueryClient] = useState(() => createQueryClient());
 
   const session = useMemo(() => {
@@ -38,7 +38,7 @@ export function SessionProvider({ sessionManager, children }: SessionProviderPro
   }, [record, services, isAddingAccount, sessionManager]);
 
   return (
-    <SessionContext key={services?.instanceId} value={session}>
+    <SessionContext key={activationCount} value={session}>
       <QueryClientProvider client={services?.queryClient ?? signedOutQueryClient}>
         {children}
       </QueryClientProvider>

@@ -57,7 +57,7 @@ beforeEach(async () => {
 });
 
 afterEach(async () => {
-  service.dispose();
+  service.disconnect();
   await server.close();
 });
 
@@ -91,13 +91,13 @@ it('reconnects after a server restart', async () => {
   expect(getConnectedTokens()).toEqual(['access-old']);
 });
 
-it('does not connect after disposal', async () => {
+it('connects again after a disconnect that interrupted an attempt', async () => {
+  service.connect();
+  service.disconnect();
+
   await connectService();
 
-  service.dispose();
-  service.connect();
-
-  expect(service.connectionState.getState()).toBe('disconnected');
+  expect(service.connectionState.getState()).toBe('connected');
 });
 
 describe('emit', () => {

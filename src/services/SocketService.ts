@@ -25,7 +25,7 @@ export class SocketService {
   readonly connectionState: ReadonlyStore<ConnectionState> = this.stateStore;
   private readonly backoff = new Backoff(MAX_RECONNECT_DELAY_MS);
   private readonly socket: Socket;
-  private isDisposed = false;
+  private isStopped = false;
 
   constructor(
     apiUrl: string,
@@ -48,7 +48,8 @@ export class SocketService {
 
   /** Connects now, without waiting for a scheduled attempt. */
   connect(): void {
-    if (this.isDisposed || this.stateStore.getState() !== 'disconnected') return;
+    this.isStopped = false;
+    if (this.stateStore.getState() !== 'disconnected') return;
     this.stateStore.setState('connecting');
     this.tokenManager
       .runAuthorized((accessToken) => this.openConnection(accessToken))
@@ -85,15 +86,17 @@ export class SocketService {
     return acknowledgement.result;
   }
 
-  dispose(): void {
-    this.isDisposed = true;
+  /** Stays disconnected until the next `connect`. */
+  disconnect(): void {
+    this.isStopped = true;
     this.backoff.reset();
     this.socket.disconnect();
+    this.stateStore.setState('disconnected');
   }
 
   private openConnection(accessToken: string): Promise<void> {
     const { socket } = this;
-    if (this.isDisposed) return Promise.resolve();
+    if (this.isStopped) return Promise.resolve();
 
     return new Promise((resolve, reject) => {
       function settleAttempt(error?: unknown) {
@@ -115,6 +118,6 @@ export class SocketService {
 
   private scheduleReconnect(): void {
     this.stateStore.setState('disconnected');
-    if (!this.isDisposed) this.backoff.scheduleRetry(() => this.connect());
+    if (!this.isStopped) this.backoff.scheduleRetry(() => this.connect());
   }
 }

@@ -3,6 +3,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { StoredAccounts } from '../../components/accounts/StoredAccounts';
 import { Button } from '../../components/Button';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { FormTextField } from '../../components/FormTextField';
@@ -19,7 +20,9 @@ import { UsernameField } from './UsernameField';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
   const { t } = useTranslation('auth');
-  const { sessionManager, lastInstitutionCode, expiredUser, isAddingAccount } = useSession();
+  const { sessionManager, accounts, lastInstitutionCode, expiredUser, isAddingAccount } =
+    useSession();
+  const hasStoredAccounts = accounts.length > 0 && !isAddingAccount;
   const signIn = useSignIn();
   const { control, getValues, handleSubmit, setFocus } = useForm({
     defaultValues: {
@@ -45,7 +48,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
   return (
     <AuthLayout
       title={t(isAddingAccount ? 'signIn.addAccountTitle' : 'signIn.title')}
-      subtitle={t('signIn.subtitle')}
+      subtitle={hasStoredAccounts ? undefined : t('signIn.subtitle')}
       onBack={isAddingAccount ? () => sessionManager.setAddingAccount(false) : undefined}
       footer={
         <>
@@ -86,6 +89,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
           message={t('signIn.sessionExpiredMessage')}
         />
       )}
+      {hasStoredAccounts && <StoredAccounts />}
       <InstitutionCodeField
         control={control}
         name="institutionCode"

@@ -1,6 +1,7 @@
 import * as Haptics from 'expo-haptics';
 import { Linking } from 'react-native';
 
+import { trackSystemDialogs } from '../appLock/appExit';
 import { TEMPORARY_DIRECTORY } from '../filePaths';
 import type { HapticFeedback, PlatformServices } from '../platformServices';
 import { setAudioMode } from './audioMode';
@@ -33,7 +34,7 @@ export function createNativeServices(configuredApiUrl: string | undefined): Plat
   void setAudioMode({ allowsRecording: false });
   void fileStore.deleteDirectory(TEMPORARY_DIRECTORY);
 
-  return {
+  return trackSystemDialogs({
     apiUrl,
     secureStore,
     files: fileStore,
@@ -49,5 +50,5 @@ export function createNativeServices(configuredApiUrl: string | undefined): Plat
     DatePicker,
     LottieView,
     PdfView,
-  };
+  });
 }

@@ -98,11 +98,6 @@ export class PersistentQueue<Payload> {
     await this.options.releaseEntry(entry);
   }
 
-  async discardAllEntries(): Promise<void> {
-    const entries = this.entryStore.getState();
-    await Promise.all(entries.map((entry) => this.discardEntry(entry.clientId)));
-  }
-
   /** Stops sending. `enqueue` still stores, for a screen that reports its work as it unmounts. */
   dispose(): void {
     this.isDisposed = true;

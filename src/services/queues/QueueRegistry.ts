@@ -32,10 +32,14 @@ export interface QueueDefinition<Payload> {
   releaseEntry?(entry: QueueEntry<Payload>, context: QueueContext): Promise<void>;
 }
 
+/** Outside the user's key prefix, because sign-out keeps unsent entries. */
+export function getQueueKeyPrefix(userId: string): string {
+  return `queue.${userId}.`;
+}
+
 function createQueue<Payload>(definition: QueueDefinition<Payload>, context: QueueContext) {
   return new PersistentQueue<Payload>({
-    // Outside the user's key prefix, because sign-out keeps unsent entries.
-    keyPrefix: `queue.${context.userId}.${definition.name}.`,
+    keyPrefix: `${getQueueKeyPrefix(context.userId)}${definition.name}.`,
     version: definition.version,
     async sendEntry(entry) {
       await definition.sendEntry(entry, context);
@@ -72,10 +76,6 @@ export class QueueRegistry {
 
   resume(): void {
     this.queues.forEach((queue) => queue.resume());
-  }
-
-  async discardAllEntries(): Promise<void> {
-    await Promise.all(this.queues.map((queue) => queue.discardAllEntries()));
   }
 
   dispose(): void {

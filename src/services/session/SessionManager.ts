@@ -1,11 +1,13 @@
 import { createPublicClient, getData, type ApiClient } from '../../api/client';
 import { extractTokens, TokenManager, type Tokens } from '../../api/TokenManager';
 import type { Schemas } from '../../api/types';
+import type { AppLock } from '../appLock/AppLock';
 import { createStore, type ReadonlyStore } from '../store';
 import type { StoredValue } from '../storedValue';
 import {
   getStoredTokens,
   loadDeviceRecord,
+  removeUnsentEntries,
   removeUserData,
   storedDeviceRecord,
   type DeviceRecord,
@@ -18,6 +20,8 @@ export interface SessionState {
   record: DeviceRecord;
   /** Null while no account is active. */
   services: UserServices | null;
+  /** Increases with each activation, including two activations of the same user. */
+  activationCount: number;
   /** The sign-in screens are shown although an account is active. */
   isAddingAccount: boolean;
 }
@@ -28,13 +32,19 @@ export class SessionManager {
   /** Calls the routes that need no access token. */
   readonly publicClient: ApiClient;
   private readonly stateStore;
+  private readonly servicesByUserId = new Map<string, UserServices>();
   private lastTransition: Promise<unknown> = Promise.resolve();
 
   private constructor(
     private readonly dependencies: SessionDependencies,
     record: DeviceRecord,
   ) {
-    this.stateStore = createStore<SessionState>({ record, services: null, isAddingAccount: false });
+    this.stateStore = createStore<SessionState>({
+      record,
+      services: null,
+      activationCount: 0,
+      isAddingAccount: false,
+    });
     this.state = this.stateStore;
     this.publicClient = createPublicClient(dependencies.platform.apiUrl);
   }
@@ -43,17 +53,22 @@ export class SessionManager {
   static async restore(dependencies: SessionDependencies): Promise<SessionManager> {
     const record = await loadDeviceRecord();
     const manager = new SessionManager(dependencies, record);
-    if (record.activeUserId) await manager.switchAccount(record.activeUserId);
+    await manager.runTransition(() => manager.restoreAccounts());
     return manager;
   }
 
-  /** Activates a new server session. An earlier session of the same user is revoked. */
+  /** Activates a new server session. The user's earlier session and lock PIN are removed. */
   signIn(session: Schemas['AuthSession']): Promise<void> {
     const { user } = session;
     return this.runTransition(async () => {
       const storedTokens = this.getStoredTokens(user.id);
       const previousTokens = await storedTokens.read();
-      await storedTokens.write(extractTokens(session));
+      const tokens = extractTokens(session);
+      const services =
+        this.servicesByUserId.get(user.id) ?? (await this.startAccount(user.id, tokens));
+      services.tokenManager.replaceSession(tokens);
+      await storedTokens.write(tokens);
+      await services.appLock.removePin();
       await this.updateRecord({
         accounts: [...this.getOtherAccounts(user.id), user],
         lastInstitutionCode: user.institution.code,
@@ -63,17 +78,23 @@ export class SessionManager {
     });
   }
 
-  /** The caller verifies the account's lock PIN first. */
-  switchAccount(userId: string): Promise<void> {
+  /** The caller verifies the account's lock PIN first. Null opens the sign-in screens. */
+  switchAccount(userId: string | null): Promise<void> {
     return this.runTransition(() => this.activateAccount(userId));
   }
 
-  /** Works offline, keeps unsent queue entries, and never activates another account. */
-  signOut(userId: string): Promise<void> {
+  /** Undefined once the account has been signed out. */
+  findAppLock(userId: string): AppLock | undefined {
+    return this.servicesByUserId.get(userId)?.appLock;
+  }
+
+  /** Works offline and never activates another account. Unsent entries stay by default. */
+  signOut(userId: string, { discardUnsentEntries = false } = {}): Promise<void> {
     return this.runTransition(async () => {
       const tokens = await this.getStoredTokens(userId).read();
       if (tokens) this.revokeSession(tokens);
       await this.removeAccount(userId, null);
+      if (discardUnsentEntries) await removeUnsentEntries(this.dependencies.platform, userId);
     });
   }
 
@@ -89,7 +110,7 @@ export class SessionManager {
   }
 
   dispose(): void {
-    this.stateStore.getState().services?.dispose();
+    this.servicesByUserId.forEach((services) => services.dispose());
   }
 
   private get record(): DeviceRecord {
@@ -103,18 +124,40 @@ export class SessionManager {
     return result;
   }
 
-  private async activateAccount(userId: string): Promise<void> {
-    const tokens = await this.getStoredTokens(userId).read();
-    // A device backup restores AsyncStorage but not the secure store.
-    if (!tokens) return this.expireAccount(userId);
+  private async restoreAccounts(): Promise<void> {
+    for (const { id } of this.record.accounts) {
+      const tokens = await this.getStoredTokens(id).read();
+      // A device backup restores AsyncStorage but not the secure store.
+      if (tokens) (await this.startAccount(id, tokens)).resume();
+      else await this.expireAccount(id);
+    }
+    if (this.record.activeUserId) await this.activateAccount(this.record.activeUserId);
+  }
 
+  private async startAccount(userId: string, tokens: Tokens): Promise<UserServices> {
     const tokenManager = this.createTokenManager(userId, tokens);
     const services = await createUserServices(this.dependencies, userId, tokenManager);
-    this.stateStore.getState().services?.dispose();
-    services.resume();
-    await this.updateRecord(
-      { activeUserId: userId, expiredUser: null },
-      { services, isAddingAccount: false },
+    this.servicesByUserId.set(userId, services);
+    return services;
+  }
+
+  /** Leaves no account active if `userId` is null or its session has ended. */
+  private async activateAccount(userId: string | null): Promise<void> {
+    const services = (userId && this.servicesByUserId.get(userId)) || null;
+    await services?.activate();
+    services?.resume();
+    await this.setActiveServices(services, services ? { expiredUser: null } : {});
+  }
+
+  private setActiveServices(
+    services: UserServices | null,
+    recordChanges: Partial<DeviceRecord>,
+  ): Promise<void> {
+    const { services: previousServices, activationCount } = this.stateStore.getState();
+    if (previousServices !== services) previousServices?.deactivate();
+    return this.updateRecord(
+      { ...recordChanges, activeUserId: services?.userId ?? null },
+      { services, activationCount: activationCount + 1, isAddingAccount: false },
     );
   }
 
@@ -143,16 +186,11 @@ export class SessionManager {
   }
 
   private async removeAccount(userId: string, expiredUser: CurrentUser | null): Promise<void> {
-    const accounts = this.getOtherAccounts(userId);
-    if (this.record.activeUserId === userId) {
-      this.stateStore.getState().services?.dispose();
-      await this.updateRecord(
-        { accounts, expiredUser, activeUserId: null },
-        { services: null, isAddingAccount: false },
-      );
-    } else {
-      await this.updateRecord({ accounts, expiredUser });
-    }
+    this.servicesByUserId.get(userId)?.dispose();
+    this.servicesByUserId.delete(userId);
+    const recordChanges = { accounts: this.getOtherAccounts(userId), expiredUser };
+    if (this.record.activeUserId === userId) await this.setActiveServices(null, recordChanges);
+    else await this.updateRecord(recordChanges);
     await removeUserData(this.dependencies.platform, userId);
   }
 

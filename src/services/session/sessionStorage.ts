@@ -3,8 +3,10 @@ import { randomUUID } from 'expo-crypto';
 
 import type { Tokens } from '../../api/TokenManager';
 import type { Schemas } from '../../api/types';
+import type { LockRecord } from '../appLock/AppLock';
 import { getUserDirectory, TEMPORARY_DIRECTORY } from '../filePaths';
 import type { PlatformServices, SecureStore } from '../platformServices';
+import { getQueueKeyPrefix } from '../queues/QueueRegistry';
 import { createStoredValue, listStorageKeys, type StoredValue } from '../storedValue';
 
 export interface DeviceRecord {
@@ -48,12 +50,29 @@ export function getStoredTokens(storage: SecureStore, userId: string): StoredVal
   return createStoredValue({ key: getUserStorageKey(userId, 'tokens'), version: 1, storage });
 }
 
-/** Removes the user's tokens, cache and downloads. Queue entries and their files remain. */
+export function getStoredLock(storage: SecureStore, userId: string): StoredValue<LockRecord> {
+  return createStoredValue({ key: getUserStorageKey(userId, 'appLock'), version: 1, storage });
+}
+
+async function removeStorageKeys(prefix: string): Promise<void> {
+  await AsyncStorage.multiRemove(await listStorageKeys(prefix));
+}
+
+/** Removes the user's tokens, lock, cache and downloads. Queue entries and their files remain. */
 export async function removeUserData(platform: PlatformServices, userId: string): Promise<void> {
   await Promise.all([
     getStoredTokens(platform.secureStore, userId).remove(),
-    listStorageKeys(getUserStorageKey(userId, '')).then((keys) => AsyncStorage.multiRemove(keys)),
+    getStoredLock(platform.secureStore, userId).remove(),
+    removeStorageKeys(getUserStorageKey(userId, '')),
     platform.files.deleteDirectory(getDownloadDirectory(userId)),
     platform.files.deleteDirectory(`${TEMPORARY_DIRECTORY}/${getDownloadDirectory(userId)}`),
   ]);
+}
+
+export async function removeUnsentEntries(
+  platform: PlatformServices,
+  userId: string,
+): Promise<void> {
+  await removeStorageKeys(getQueueKeyPrefix(userId));
+  await platform.files.deleteDirectory(getUserDirectory(userId));
 }

@@ -1,16 +1,17 @@
-import { randomUUID } from 'expo-crypto';
-
 import { createUserClient } from '../../api/client';
 import { FileTransfers } from '../../api/FileTransfers';
 import type { TokenManager } from '../../api/TokenManager';
 import { subscribeToResume } from '../appLifecycle';
-import type { PlatformServices } from '../platformServices';
+import { subscribeToAppExit } from '../appLock/appExit';
+import { AppLock } from '../appLock/AppLock';
+import { subscribeToMessageEvents } from '../messages/messageCache';
+import type { PlatformServices, Unsubscribe } from '../platformServices';
 import { persistQueryCache } from '../query/persistQueryCache';
 import { createQueryClient } from '../query/queryClient';
 import { QueryInvalidator } from '../query/QueryInvalidator';
 import { QueueRegistry, type QueueContext, type QueueDefinition } from '../queues/QueueRegistry';
 import { SocketService, type SocketFactory } from '../SocketService';
-import { getDownloadDirectory, getUserStorageKey } from './sessionStorage';
+import { getDownloadDirectory, getStoredLock, getUserStorageKey } from './sessionStorage';
 
 export interface SessionDependencies {
   platform: PlatformServices;
@@ -18,17 +19,25 @@ export interface SessionDependencies {
   queueDefinitions: readonly QueueDefinition<unknown>[];
 }
 
-/** Everything that acts on behalf of one user. Nothing in it is shared between accounts. */
+/**
+ * Everything that acts on behalf of one user, from sign-in to sign-out. Nothing in it is shared
+ * between accounts. The queues run while the account is inactive too, so a switch neither stops
+ * nor repeats an upload.
+ */
 export interface UserServices extends QueueContext {
-  /** Differs for each activation, including two activations of the same user. */
-  instanceId: string;
+  tokenManager: TokenManager;
   queues: QueueRegistry;
-  /** Connects the socket and sends the queued entries. */
+  appLock: AppLock;
+  /** Sends the queued entries and, while the account is active, connects the socket. */
   resume: () => void;
+  /** Loads the offline cache. */
+  activate: () => Promise<void>;
+  /** Locks the account, disconnects its socket and drops its data from memory. */
+  deactivate: () => void;
   dispose: () => void;
 }
 
-/** Loads the user's cache and queues from the device. It makes no request until `resume`. */
+/** Loads the user's lock and queues from the device. It makes no request until `resume`. */
 export async function createUserServices(
   { platform, createSocket, queueDefinitions }: SessionDependencies,
   userId: string,
@@ -50,15 +59,35 @@ export async function createUserServices(
   };
   const queues = new QueueRegistry(queueDefinitions, context);
   await queues.restore();
+  const appLock = await AppLock.restore(getStoredLock(platform.secureStore, userId));
+  /** Null while the account is inactive. */
+  let stopPersistingCache: Unsubscribe | null = null;
 
   function resume() {
-    socket.connect();
+    if (stopPersistingCache) socket.connect();
     queues.resume();
   }
 
+  async function activate() {
+    if (stopPersistingCache) return;
+    // What a queue cached while the account was inactive would take precedence over stored data.
+    queryClient.clear();
+    const cacheKey = getUserStorageKey(userId, 'queryCache');
+    stopPersistingCache = await persistQueryCache(queryClient, cacheKey);
+  }
+
+  function deactivate() {
+    stopPersistingCache?.();
+    stopPersistingCache = null;
+    socket.disconnect();
+    queryClient.clear();
+    appLock.lock();
+  }
+
   const subscriptions = [
-    await persistQueryCache(queryClient, getUserStorageKey(userId, 'queryCache')),
     subscribeToResume(resume),
+    subscribeToAppExit(() => appLock.lock()),
+    subscribeToMessageEvents(socket, queryClient),
     socket.subscribe('data:changed', invalidateQueries),
     socket.subscribe('recitation:updated', invalidateQueries),
     socket.connectionState.subscribe((state) => {
@@ -70,10 +99,10 @@ export async function createUserServices(
   ];
 
   function dispose() {
+    deactivate();
     subscriptions.forEach((unsubscribe) => unsubscribe());
-    [queues, socket, transfers, invalidator, tokenManager].forEach((service) => service.dispose());
-    queryClient.clear();
+    [queues, transfers, invalidator, tokenManager].forEach((service) => service.dispose());
   }
 
-  return { ...context, instanceId: randomUUID(), queues, resume, dispose };
+  return { ...context, tokenManager, queues, appLock, resume, activate, deactivate, dispose };
 }

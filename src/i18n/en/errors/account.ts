@@ -2,6 +2,7 @@ import type { accountErrors as turkish } from '../../tr/errors/account';
 
 export const accountErrors: typeof turkish = {
   invalidCredentials: 'The school code, username or password is incorrect.',
+  wrongPassword: 'The password is incorrect.',
   institutionNotFound: 'No school has this code.',
   usernameTaken: 'This username is taken. Try adding a number.',
   displayNameRequired: 'A parent account needs a full name.',

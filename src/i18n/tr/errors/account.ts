@@ -1,5 +1,6 @@
 export const accountErrors = {
   invalidCredentials: 'Okul kodu, kullanıcı adı ya da şifre hatalı.',
+  wrongPassword: 'Şifre hatalı.',
   institutionNotFound: 'Bu kodla bir okul bulunamadı.',
   usernameTaken: 'Bu kullanıcı adı alınmış. Sonuna bir rakam eklenebilir.',
   displayNameRequired: 'Veli hesabı için ad soyad gerekiyor.',

@@ -1,0 +1,6 @@
+import { useLanguageSync } from '../../hooks/useProfile';
+
+export function LanguageSync(): null {
+  useLanguageSync();
+  return null;
+}
