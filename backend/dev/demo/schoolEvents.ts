@@ -6,6 +6,7 @@ import { createGoal, updateGoal } from '../../src/services/goals/goals.js';
 import { openDirectThread } from '../../src/services/messages/openThreads.js';
 import { postAnnouncement } from '../../src/services/messages/postAnnouncement.js';
 import { sendMessage } from '../../src/services/messages/sendMessage.js';
+import { markNotificationsRead } from '../../src/services/notifications/inbox.js';
 import { addCalendarDays, getToday } from '../../src/utils/calendar.js';
 import type { Person } from '../fixtures/people.js';
 import type { DemoDay } from './demoDay.js';
@@ -88,6 +89,13 @@ const createGoals: SchoolEvent = (day, people) =>
     await updateGoal(context, id, { done: true });
   });
 
+const readInboxes: SchoolEvent = async (day, { teacher, classes, parentByStudentId }) => {
+  const students = classes.flatMap((schoolClass) => schoolClass.students);
+  for (const person of [teacher, ...students, ...parentByStudentId.values()]) {
+    await day.runAt(7, person, markNotificationsRead);
+  }
+};
+
 export const SCHOOL_EVENT_BY_DAYS_AGO: Record<number, SchoolEvent> = {
   40: announceToAllClasses(
     'Ezber planımız hazır. Her gün on dakika dinleyip tekrar etmeniz yeterli.',
@@ -101,6 +109,7 @@ export const SCHOOL_EVENT_BY_DAYS_AGO: Record<number, SchoolEvent> = {
     'Merhaba Ayşe Hanım. Akşamları birlikte dinleyip ayet ayet tekrar etmeniz yeterli. Çok güzel ilerliyor.',
     'Çok teşekkür ederiz, bu akşam başlıyoruz.',
   ]),
+  5: readInboxes,
   3: exchangeMessages('zeynep', 'student', [
     'Öğretmenim, Kureyş Suresi’nin son ayetinde nefesim yetmiyor.',
     'Ayetin ortasında durup bir kelime geriden alabilirsin. Önce 0,75 hızda dinle.',

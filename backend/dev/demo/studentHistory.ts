@@ -55,6 +55,7 @@ async function writeRecitation(
   const { day, student, people, recordingsByItemId } = studentDay;
   const kind = drawItem(getSeed(studentDay, 'recording'), [
     'complete',
+    'complete',
     'wordMissed',
     'verseMissed',
   ] as const);
