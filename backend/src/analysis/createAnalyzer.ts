@@ -1,39 +1,57 @@
+import { addAbortListener } from 'node:events';
 import { availableParallelism } from 'node:os';
-import workerpool from 'workerpool';
-import { resolveWorkerScript } from '../utils/workerScript.js';
 import type { AnalysisRequest, AnalysisResult, Analyzer } from './analyzer.js';
+import { createWorkerProcess } from './createWorkerProcess.js';
 
 /** Each worker holds its own copy of the runtime and the model, so memory limits the count. */
 const MAX_DEFAULT_CONCURRENCY = 4;
 
+interface Task {
+  request: AnalysisRequest;
+  signal: AbortSignal;
+  resolve: (result: AnalysisResult) => void;
+  reject: (error: unknown) => void;
+}
+
 /**
- * Runs analyses in a pool of warm, low-priority child processes. A worker that crashes or whose
- * analysis is aborted is replaced, and only its own analysis rejects.
+ * Runs analyses in a pool of warm, low-priority child processes, in order of arrival. When a
+ * worker crashes or its analysis is aborted, only that analysis rejects.
  */
 export function createAnalyzer(options: { concurrency?: number } = {}): Analyzer {
-  const { scriptPath, execArgv } = resolveWorkerScript(import.meta.dirname, 'analysisWorker');
-  const pool = workerpool.pool(scriptPath, {
-    workerType: 'process',
-    minWorkers: 'max',
-    maxWorkers: options.concurrency ?? Math.min(availableParallelism(), MAX_DEFAULT_CONCURRENCY),
-    forkOpts: { execArgv },
-  });
+  const { concurrency = Math.min(availableParallelism(), MAX_DEFAULT_CONCURRENCY) } = options;
+  const workers = Array.from({ length: concurrency }, createWorkerProcess);
+  const idleWorkers = [...workers];
+  const queue: Task[] = [];
+  let isClosed = false;
+
+  function dispatchTask(): void {
+    if (queue.length === 0 || idleWorkers.length === 0) return;
+    const { request, signal, resolve, reject } = queue.shift()!;
+    const worker = idleWorkers.pop()!;
+    void worker
+      .analyze(request, signal)
+      .finally(() => {
+        idleWorkers.push(worker);
+        dispatchTask();
+      })
+      .then(resolve, reject);
+  }
 
   return {
     async analyze(request, signal) {
-      signal.throwIfAborted();
-      const task = pool.exec<(request: AnalysisRequest) => AnalysisResult>('analyze', [request]);
+      if (isClosed) throw new Error('Analyzer is closed');
+      let abortListener: Disposable | undefined;
       return new Promise<AnalysisResult>((resolve, reject) => {
-        const abortTask = (): void => {
-          reject(signal.reason as Error);
-          task.cancel();
-        };
-        signal.addEventListener('abort', abortTask, { once: true });
-        task.then(resolve, reject).finally(() => signal.removeEventListener('abort', abortTask));
-      });
+        // A queued task rejects at once, and the worker that later receives it skips it.
+        abortListener = addAbortListener(signal, () => reject(signal.reason as Error));
+        queue.push({ request, signal, resolve, reject });
+        dispatchTask();
+      }).finally(() => abortListener?.[Symbol.dispose]());
     },
     async close() {
-      await pool.terminate(true);
+      isClosed = true;
+      for (const task of queue.splice(0)) task.reject(new Error('Analyzer is closed'));
+      await Promise.all(workers.map((worker) => worker.close()));
     },
   };
 }

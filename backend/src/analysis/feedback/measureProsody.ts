@@ -1,0 +1,36 @@
+import { FRAME_MS, FRAME_SAMPLE_COUNT } from '../acoustics/frames.js';
+import { countFrames, type HeardWord } from '../alignment/alignRecitation.js';
+import type { Prosody } from '../analyzer.js';
+import { estimatePitch } from '../audio/estimatePitch.js';
+import { LONG_VOWELS, SHORT_VOWELS } from '../phonetics/phonemes.js';
+import { computeMedian } from '../statistics.js';
+
+const MEASURED_VOWEL_COUNT = 3;
+
+/** Returns the median pitch in semitones at the centers of the word's longest vowels. */
+function measureWordPitch(word: HeardWord, samples: Float32Array): number | null {
+  const frequencies = word.phones
+    .filter(({ phoneme }) => SHORT_VOWELS.has(phoneme) || LONG_VOWELS.has(phoneme))
+    .sort((first, second) => countFrames(second) - countFrames(first))
+    .slice(0, MEASURED_VOWEL_COUNT)
+    .map((vowel) =>
+      estimatePitch(samples, ((vowel.startFrame + vowel.endFrame) / 2) * FRAME_SAMPLE_COUNT),
+    )
+    .filter((frequency) => frequency !== null);
+  return frequencies.length === 0 ? null : 12 * Math.log2(computeMedian(frequencies));
+}
+
+export function measureProsody(heardWords: HeardWord[], samples: Float32Array): Prosody {
+  const pitches = heardWords.map((word) => measureWordPitch(word, samples));
+  const medianPitch = computeMedian(pitches.filter((pitch) => pitch !== null));
+  return {
+    wordTimings: heardWords.map(({ wordIndex, startFrame, endFrame }) => ({
+      wordIndex,
+      startMs: startFrame * FRAME_MS,
+      endMs: endFrame * FRAME_MS,
+    })),
+    wordPitches: pitches.map((pitch) =>
+      pitch === null ? null : Number((pitch - medianPitch).toFixed(1)),
+    ),
+  };
+}
