@@ -17,12 +17,21 @@ export interface ServerProcess {
   stop(signal?: NodeJS.Signals): Promise<void>;
 }
 
+interface LaunchOptions {
+  /** An entry point that logs "Server started" as src/main.ts does. */
+  entryPath?: string;
+  /** A command that executes Node, such as `taskset` with its arguments. */
+  commandPrefix?: string[];
+}
+
 /** Starts the production entry point as a child process on an existing database and storage. */
 export async function startServerProcess(
   { databaseUrl, storageDirectory }: Pick<Config, 'databaseUrl' | 'storageDirectory'>,
   environment: NodeJS.ProcessEnv = {},
+  { entryPath = 'src/main.ts', commandPrefix = [] }: LaunchOptions = {},
 ): Promise<ServerProcess> {
-  const child = spawn(process.execPath, ['--import', 'tsx', 'src/main.ts'], {
+  const [command, ...commandArguments] = [...commandPrefix, process.execPath];
+  const child = spawn(command, [...commandArguments, '--import', 'tsx', entryPath], {
     cwd: BACKEND_DIRECTORY,
     stdio: ['ignore', 'pipe', 'inherit'],
     env: {
