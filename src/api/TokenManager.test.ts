@@ -1,5 +1,7 @@
 import { createTokenManager } from '../../test/createTokenManager';
+import { createAuthSession, createUser } from '../../test/sessionFixtures';
 import { ApiError } from './ApiError';
+import { extractTokens } from './TokenManager';
 
 async function requireNewToken(accessToken: string) {
   if (accessToken !== 'access-new') throw new ApiError('unauthenticated');
@@ -67,4 +69,18 @@ it('stores no tokens from a refresh that finishes after disposal', async () => {
   await expect(tokenManager.runAuthorized(requireNewToken)).rejects.toThrow(ApiError);
 
   expect(onRefreshed).not.toHaveBeenCalled();
+});
+
+it.each([
+  ['succeeds', () => Promise.resolve(createAuthSession(createUser(), 'outdated'))],
+  ['is refused', () => Promise.reject(new ApiError('unauthenticated'))],
+])('ignores a refresh that %s after the session was replaced', async (_outcome, respond) => {
+  const { tokenManager, requestRefresh, onRefreshed, onRefreshRefused } = createTokenManager();
+  requestRefresh.mockImplementation(() => {
+    tokenManager.replaceSession(extractTokens(createAuthSession(createUser(), 'new')));
+    return respond();
+  });
+
+  expect(await tokenManager.runAuthorized(requireNewToken)).toBe('access-new');
+  expect([...onRefreshed.mock.calls, ...onRefreshRefused.mock.calls]).toEqual([]);
 });

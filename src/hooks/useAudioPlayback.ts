@@ -4,6 +4,7 @@ import { useContext, useEffect, useState, useSyncExternalStore } from 'react';
 import { ApiError } from '../api/ApiError';
 import type { RemoteFile } from '../api/FileTransfers';
 import type { Schemas } from '../api/types';
+import { useIsAppLocked } from '../context/AppLockContext';
 import { usePlatform } from '../context/PlatformContext';
 import type { AudioPlayer } from '../services/platformServices';
 import { RangePlayer } from '../services/playback/RangePlayer';
@@ -35,7 +36,7 @@ interface LoadResult {
 
 /**
  * Plays a local path, or a server file after downloading it. The rate is kept when `source`
- * changes, and playback pauses when the screen loses focus.
+ * changes, and playback pauses when the screen loses focus or the app locks.
  */
 export function useAudioPlayback(source: RemoteFile | string | null): AudioPlayback {
   const { loadAudio } = usePlatform();
@@ -47,6 +48,7 @@ export function useAudioPlayback(source: RemoteFile | string | null): AudioPlayb
   const [{ audio, error: loadError }, setLoadResult] = useState<LoadResult>({});
   const [retryCount, setRetryCount] = useState(0);
   const [rate, setRate] = useState(1);
+  const isAppLocked = useIsAppLocked();
 
   useEffect(() => {
     if (path === undefined) return;
@@ -74,6 +76,10 @@ export function useAudioPlayback(source: RemoteFile | string | null): AudioPlayb
   }, [audio, rate]);
 
   useEffect(() => navigation?.addListener('blur', player.pause), [navigation, player]);
+
+  useEffect(() => {
+    if (isAppLocked) player.pause();
+  }, [isAppLocked, player]);
 
   function retryLoading(): void {
     if (path === undefined) void download.refetch();

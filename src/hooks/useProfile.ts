@@ -6,6 +6,7 @@ import { usePreferences } from '../context/PreferencesContext';
 import { useCurrentUser, useSession, useUserServices } from '../context/SessionContext';
 import { useToast } from '../context/ToastContext';
 import { useApi, type ApiMutation, type ApiQuery } from './useApi';
+import { useAwaitedRefetch } from './useAwaitedRefetch';
 import { useStore } from './useStore';
 
 export function useProfile(): ApiQuery<Schemas['Profile']> {
@@ -20,23 +21,11 @@ export function useSetDisplayName(): ApiMutation<'put', '/me/display-name'> {
 }
 
 export function useSaveNotificationSetting(): ApiMutation<'patch', '/me/notification-settings'> {
-  const api = useApi();
-  const { queryClient } = useUserServices();
-  return api.useMutation('patch', '/me/notification-settings', {
-    // Without this, the switch would jump back until the profile has been fetched again.
-    onSuccess(_result, { body }) {
-      queryClient.setQueryData<Schemas['Profile']>(
-        api.queryOptions('get', '/me/profile').queryKey,
-        (profile) =>
-          profile && {
-            ...profile,
-            notificationSettings: profile.notificationSettings.map((setting) =>
-              setting.category === body.category ? body : setting,
-            ),
-          },
-      );
-    },
-  });
+  return useApi().useMutation(
+    'patch',
+    '/me/notification-settings',
+    useAwaitedRefetch('/me/profile'),
+  );
 }
 
 export function useChangePassword(): ApiMutation<'put', '/me/password'> {

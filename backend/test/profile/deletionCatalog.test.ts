@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { foldText } from '../../src/utils/foldText.js';
 import { startTestServer } from '../support/testServer.js';
 import { createFilledSchool, STUDENT_TEXTS } from './createFilledSchool.js';
 
@@ -56,35 +57,38 @@ const tables = await server.queryRows(`
   where relkind = 'r'
     and relnamespace not in ('pg_catalog'::regnamespace, 'information_schema'::regnamespace)`);
 
-/** Skips the rows of other institutions than `$1`, because every fixture uses the same names. */
-const selectAllCells = tables
-  .map(
-    ({ name }) => `select '${name}.' || cell.key as location, cell.value
-    from ${name} as table_row, to_jsonb(table_row) as fields, jsonb_each_text(fields) as cell
-    where coalesce(fields ->> 'institution_id', $1) = $1`,
-  )
-  .join(' union all ');
-
-/** Returns `table.column: name` for each column that contains a value of `valuesByName`. */
-async function findValues({ institutionId }, valuesByName: Record<string, string | undefined>) {
-  const rows = await server.queryRows(
-    `select distinct location || ': ' || expected.key as occurrence
-     from (${selectAllCells}) as cells, jsonb_each_text($2) as expected
-     where strpos(fold_text(cells.value), fold_text(expected.value)) > 0`,
-    [institutionId, valuesByName],
+/** Skips the rows of other institutions, because every fixture school uses the same names. */
+async function readAllCells(institutionId: string) {
+  const selects = tables.map(
+    ({ name }) =>
+      `select '${name}' as name, to_jsonb(table_row) as fields from ${name} as table_row`,
   );
-  return rows.map((row) => row.occurrence).sort();
+  const rows = await server.queryRows(selects.join(' union all '));
+  return rows
+    .filter(({ fields }) => (fields.institution_id ?? institutionId) === institutionId)
+    .flatMap(({ name, fields }) =>
+      Object.entries(fields).map(([column, value]) => ({
+        location: `${name}.${column}`,
+        text: foldText(JSON.stringify(value)),
+      })),
+    );
 }
 
-function getPersonalValues({ role, userId, studentId, sessionId, displayName, username }) {
-  return {
-    userId,
-    studentId,
-    sessionId,
-    displayName,
-    username,
-    ...(role === 'student' && STUDENT_TEXTS),
-  };
+/** Returns `table.column: name` for each column that contains a value of `valuesByName`. */
+async function findValues({ institutionId }, valuesByName: Record<string, string>) {
+  const cells = await readAllCells(institutionId);
+  const occurrences = Object.entries(valuesByName).flatMap(([name, value]) => {
+    const searchText = foldText(value);
+    return cells
+      .filter(({ text }) => text.includes(searchText))
+      .map(({ location }) => `${location}: ${name}`);
+  });
+  return [...new Set(occurrences)].sort();
+}
+
+function getPersonalValues({ userId, studentId, sessionId, displayName, username }) {
+  const studentValues = studentId && { studentId, ...STUDENT_TEXTS };
+  return { userId, sessionId, displayName, username, ...studentValues };
 }
 
 describe('the filled school', () => {

@@ -121,15 +121,15 @@ export const settings: typeof turkish = {
   about: {
     title: 'About',
     version: 'Version {{version}}',
-    description: 'Memorization, good character, and a line between school and family.',
+    description: 'Memorization, good character and family communication.',
     credits: 'Credits',
     sources: {
       tanzil: 'The text of the Quran',
       alQuranCloud: 'Provider of the Quran text',
       fluentEmoji: 'Pictures · © Microsoft · MIT License',
       ionicons: 'Icons · MIT License',
-      nunito: 'Typeface · SIL Open Font License 1.1',
-      scheherazade: 'Arabic typeface · SIL Open Font License 1.1',
+      nunito: 'Typeface · SIL OFL 1.1',
+      scheherazade: 'Arabic typeface · SIL OFL 1.1',
     },
   },
   privacy,

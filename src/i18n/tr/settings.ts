@@ -120,15 +120,15 @@ export const settings = {
   about: {
     title: 'Hakkında',
     version: 'Sürüm {{version}}',
-    description: 'Ezber, güzel ahlak ve okul ile aile arasında iletişim.',
+    description: 'Ezber, güzel ahlak ve okul-aile iletişimi.',
     credits: 'Kaynaklar',
     sources: {
       tanzil: "Kur'an-ı Kerim metni",
       alQuranCloud: "Kur'an metninin sağlayıcısı",
       fluentEmoji: 'Çizimler · © Microsoft · MIT Lisansı',
       ionicons: 'Simgeler · MIT Lisansı',
-      nunito: 'Yazı tipi · SIL Open Font License 1.1',
-      scheherazade: 'Arapça yazı tipi · SIL Open Font License 1.1',
+      nunito: 'Yazı tipi · SIL OFL 1.1',
+      scheherazade: 'Arapça yazı tipi · SIL OFL 1.1',
     },
   },
   privacy,

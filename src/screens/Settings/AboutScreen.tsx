@@ -1,9 +1,8 @@
 import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet } from 'react-native';
+import { Linking, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { BrandGradient } from '../../components/BrandGradient';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { ListGroup } from '../../components/ListGroup';
@@ -13,8 +12,8 @@ import { Pill } from '../../components/Pill';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
+import { makeStyles } from '../../context/ThemeContext';
 import { useToast } from '../../context/ToastContext';
-import { radii, spacing } from '../../theme';
 
 const CREDITS = [
   { key: 'tanzil', name: 'Tanzil', icon: 'book', url: 'https://tanzil.net' },
@@ -37,14 +36,15 @@ const CREDITS = [
 
 export function AboutScreen(): ReactElement {
   const { t } = useTranslation('settings');
+  const styles = useStyles();
   const toast = useToast();
 
   return (
     <Screen title={t('about.title')}>
       <Card variant="feature" style={styles.summary}>
-        <BrandGradient style={styles.logo}>
+        <View style={styles.logo}>
           <Logo size={56} />
-        </BrandGradient>
+        </View>
         <AppText variant="headline">{t('appName')}</AppText>
         <AppText color="textSecondary" align="center">
           {t('about.description')}
@@ -74,7 +74,7 @@ export function AboutScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors, radii, spacing }) => ({
   summary: { alignItems: 'center', paddingVertical: spacing.xl },
-  logo: { padding: spacing.lg, borderRadius: radii.xl },
-});
+  logo: { padding: spacing.lg, borderRadius: radii.xl, backgroundColor: colors.primary },
+}));

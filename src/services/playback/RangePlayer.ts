@@ -89,6 +89,8 @@ export class RangePlayer {
 
   private handleStatus({ positionSeconds, isPlaying, didFinish }: PlaybackStatus): void {
     const { request } = this;
+    // expo-audio resumes playback by itself when the app returns to the foreground.
+    if (!request && isPlaying) this.audio?.pause();
     if (!request || request.phase === 'seeking') return;
     if (isPlaying) request.phase = 'playing';
 
