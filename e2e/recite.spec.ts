@@ -73,7 +73,8 @@ test('the real analyzer passes synthetic speech recited through the microphone',
 
   await recordAndSend(page, seconds);
 
-  await expect(page.getByText('Asistan puanı · geçme notu 70')).toBeVisible();
+  // The first real analysis also starts the analyzer's worker processes.
+  await expect(page.getByText('Asistan puanı · geçme notu 70')).toBeVisible({ timeout: 60_000 });
   await expect(page.getByRole('heading', { name: /Güzel okudun|Maşallah, harika/ })).toBeVisible();
 });
 
