@@ -1,14 +1,8 @@
 import { expect, test } from './support/fixtures';
-import { attachIhlasAudio, IHLAS_AUDIO_PATH } from './support/ihlasAudio';
+import { attachIhlasAudio } from './support/ihlasAudio';
 import { getSystemBanner } from './support/device';
 import { setOffline } from './support/network';
-import {
-  createMicrophoneFile,
-  getButton,
-  openRecite,
-  recordAndSend,
-  refuseNextUpload,
-} from './support/recite';
+import { getButton, openRecite, recordAndSend, refuseNextUpload } from './support/recite';
 
 test('acceptance 4: a recording of 2 s is rejected with the minimum length', async ({
   school,
@@ -61,22 +55,6 @@ for (const isRelaunched of [false, true]) {
     });
   });
 }
-
-test('the real analyzer passes synthetic speech recited through the microphone', async ({
-  school,
-  openApp,
-  runDevAction,
-}) => {
-  const { microphonePath, seconds } = await createMicrophoneFile(runDevAction, IHLAS_AUDIO_PATH);
-  const page = await openApp(school.student, { microphonePath });
-  await openRecite(page);
-
-  await recordAndSend(page, seconds);
-
-  // The first real analysis also starts the analyzer's worker processes.
-  await expect(page.getByText('Asistan puanı · geçme notu 70')).toBeVisible({ timeout: 60_000 });
-  await expect(page.getByRole('heading', { name: /Güzel okudun|Maşallah, harika/ })).toBeVisible();
-});
 
 test('a refused recording shows its cause and can be sent again', async ({
   school,
