@@ -50,6 +50,7 @@ const EMOJI_NAMES = {
   hundred: 'hundred-points',
   key: 'key',
   lock: 'locked',
+  mailbox: 'open-mailbox-with-raised-flag',
   megaphone: 'megaphone',
   microphone: 'studio-microphone',
   offline: 'satellite-antenna',
@@ -59,7 +60,6 @@ const EMOJI_NAMES = {
   school: 'school',
   search: 'magnifying-glass-tilted-left',
   sparkles: 'sparkles',
-  speechBubble: 'speech-balloon',
   star: 'glowing-star',
   stopwatch: 'stopwatch',
   sun: 'sun',
@@ -68,6 +68,7 @@ const EMOJI_NAMES = {
   trophy: 'trophy',
   tulip: 'tulip',
   warning: 'warning',
+  wavingHand: 'waving-hand',
 };
 
 function buildEmojiSvg(emojiName: string): string {

@@ -17,9 +17,8 @@ type ThreadPages = InfiniteData<{ items: Schemas['ThreadSummary'][] }>;
 
 export function useThreads(
   filter: ThreadFilter,
-  searchText: string,
+  search: string,
 ): PagedQuery<Schemas['ThreadSummary']> {
-  const search = useDebouncedValue(searchText.trim());
   return usePagedQuery({
     queryKey: messageKeys.threadList(filter, search),
     fetchPage: (client, cursor) =>

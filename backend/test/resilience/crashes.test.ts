@@ -3,12 +3,14 @@ import { rmSync, utimesSync, writeFileSync } from 'node:fs';
 import { request } from 'node:http';
 import path from 'node:path';
 import { describe, expect, it } from 'vitest';
+import { createConversation } from '../../dev/fixtures/messages.js';
 import { lockStudents } from '../../src/services/access/studentAccess.js';
 import { deleteOrphanFiles } from '../../src/services/files/storedFiles.js';
 import { expireOverdueAnalyses } from '../../src/services/recitations/analyzeRecitation.js';
 import { startTestServer, waitUntil } from '../support/testServer.js';
 import {
   listFilePaths,
+  listRunningProcesses,
   RECORDING,
   startProcess,
   uploadRecording,
@@ -18,9 +20,8 @@ import {
 // Only the child processes run jobs.
 const server = await startTestServer({ config: { processRole: 'api' } });
 
-/** Sends half of an upload, and kills the server once it has begun to write the file. */
-async function killServerDuringUpload(school, id) {
-  const serverProcess = await startProcess(server, { PROCESS_ROLE: 'api' });
+/** Sends half of an upload, and calls `interrupt` once the server has begun to write the file. */
+async function interruptUpload({ url, school, id }, interrupt) {
   const form = new FormData();
   form.set('id', id);
   form.set('planItemId', school.planItemId);
@@ -29,7 +30,7 @@ async function killServerDuringUpload(school, id) {
   const body = Buffer.from(await encodedForm.arrayBuffer());
   const fileCount = listFilePaths(server, school).length;
 
-  const upload = request(`${serverProcess.url}/recitations`, {
+  const upload = request(`${url}/recitations`, {
     method: 'POST',
     headers: {
       Authorization: `Bearer ${school.student.accessToken}`,
@@ -40,7 +41,12 @@ async function killServerDuringUpload(school, id) {
   const connectionReset = new Promise((resolve) => upload.on('error', resolve));
   upload.write(body.subarray(0, body.length / 2));
   await waitUntil(() => expect(listFilePaths(server, school)).toHaveLength(fileCount + 1));
-  await Promise.all([serverProcess.stop('SIGKILL'), connectionReset]);
+  await Promise.all([interrupt(upload), connectionReset]);
+}
+
+async function killServerDuringUpload(school, id) {
+  const { url, stop } = await startProcess(server, { PROCESS_ROLE: 'api' });
+  await interruptUpload({ url, school, id }, () => stop('SIGKILL'));
 }
 
 async function listRecitationIds({ student }) {
@@ -67,6 +73,19 @@ describe('a server killed during an upload', () => {
     await deleteOrphanFiles(server.dependencies, school.institutionId);
 
     expect(listFilePaths(server, school)).toEqual([expect.stringContaining(stored.audioFile.id)]);
+  });
+});
+
+describe('an upload that the client aborts', () => {
+  it('leaves no temporary file', async () => {
+    const school = await server.createSchool();
+    const filePathsBefore = listFilePaths(server, school);
+
+    await interruptUpload({ url: server.url, school, id: randomUUID() }, (upload) =>
+      upload.destroy(),
+    );
+
+    await waitUntil(() => expect(listFilePaths(server, school)).toEqual(filePathsBefore));
   });
 });
 
@@ -103,6 +122,23 @@ describe('a worker killed during an analysis', () => {
       failureReason: 'timeout',
       isPendingReview: true,
     });
+  });
+
+  it('leaves no analyzer process', async () => {
+    const school = await server.createSchool();
+    const worker = await startProcess(server, { PROCESS_ROLE: 'worker' });
+    await waitForAnalysis(server, school, (await uploadRecording(server, school)).body.id);
+    const childPids = listRunningProcesses()
+      .filter(({ parentPid }) => parentPid === worker.pid)
+      .map(({ pid }) => pid);
+    await uploadRecording(server, school);
+
+    await worker.stop('SIGKILL');
+
+    expect(childPids).not.toEqual([]);
+    await waitUntil(() =>
+      expect(listRunningProcesses().filter(({ pid }) => childPids.includes(pid))).toEqual([]),
+    );
   });
 
   it('is covered by the scheduled sweep when the deadline job is lost too', async () => {
@@ -143,6 +179,26 @@ describe('dropped database connections', () => {
     const query = 'select points from students where id = $1';
     expect(await listRecitationIds(school)).toEqual([id]);
     expect(await server.queryRows(query, [school.student.studentId])).toEqual([{ points: 25 }]);
+  });
+
+  it('lose no acknowledged message and duplicate no retried one', async () => {
+    const { teacher, student } = await server.createSchool();
+    const conversation = { teacher, familyMember: student, studentId: student.studentId };
+    const threadId = await createConversation(server.dependencies, conversation);
+    const messagesPath = `/threads/${threadId}/messages`;
+    const serverProcess = await startProcess(server, { PGAPPNAME: 'child', PROCESS_ROLE: 'api' });
+    const socket = await serverProcess.connectSocket(student);
+    const retriedMessage = { clientId: randomUUID(), body: 'retried' };
+
+    await socket.emitWithAck('message:send', {
+      threadId,
+      clientId: randomUUID(),
+      body: 'acknowledged',
+    });
+    await sendAcrossOutage(() => serverProcess.post(student, messagesPath, retriedMessage));
+
+    const { items } = (await server.get(teacher, messagesPath)).body;
+    expect(items.map((message) => message.body)).toEqual(['acknowledged', 'retried']);
   });
 });
 

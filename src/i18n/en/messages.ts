@@ -3,7 +3,7 @@ import type { messages as turkish } from '../tr/messages';
 export const messages: typeof turkish = {
   title: 'Messages',
   newMessage: 'New message',
-  sendMessage: 'Message',
+  sendMessage: 'Send a message',
   messagePerson: 'Message {{name}}',
   deletedUser: 'Deleted user',
   parentOf: 'Parent of {{studentName}}',
@@ -36,7 +36,7 @@ export const messages: typeof turkish = {
     input: 'Message',
     placeholder: 'Write a message',
     placeholder_adult: 'Write a message',
-    newMessages: 'New messages',
+    unreadMarker: { direct: 'New messages', group: 'New announcements' },
     scrollToLatest: 'Go to the latest message',
     loadOlder: 'Load older messages',
     openStudent: 'Student summary',

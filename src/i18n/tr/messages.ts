@@ -34,7 +34,7 @@ export const messages = {
     input: 'Mesaj',
     placeholder: 'Mesaj yaz',
     placeholder_adult: 'Mesaj yazın',
-    newMessages: 'Yeni mesajlar',
+    unreadMarker: { direct: 'Yeni mesajlar', group: 'Yeni duyurular' },
     scrollToLatest: 'Son mesaja git',
     loadOlder: 'Eski mesajları yükle',
     openStudent: 'Öğrenci özeti',

@@ -18,6 +18,7 @@ import { THREAD_FILTERS, useThreads, type ThreadFilter } from '../../hooks/useTh
 import { useUnreadMessageCount } from '../../hooks/useUnreadMessageCount';
 import type { TabScreenProps } from '../../navigation/types';
 import { messageQueue, type QueuedMessage } from '../../services/queues/messageQueue';
+import { useDebouncedValue } from '../../utils/useDebouncedValue';
 import { NoAnnouncements } from './NoAnnouncements';
 import { ThreadRow } from './ThreadRow';
 
@@ -52,11 +53,13 @@ export function ThreadListScreen({ navigation }: TabScreenProps<'ThreadList'>): 
   const { role } = useCurrentUser();
   const [filter, setFilter] = useState<ThreadFilter>('all');
   const [searchText, setSearchText] = useState('');
-  const threads = useThreads(filter, searchText);
+  const search = useDebouncedValue(searchText.trim());
+  const threads = useThreads(filter, search);
   const queuedMessages = useQueueEntries(messageQueue);
   const unreadCount = useUnreadMessageCount();
   const { status: permissionStatus } = useNotificationPermission();
-  const isFiltered = filter !== 'all' || searchText !== '';
+  const isFiltered = filter !== 'all' || search !== '';
+  const isMailboxEmpty = !isFiltered && !threads.isPlaceholderData && threads.data?.length === 0;
   const hasThreads = Boolean(threads.data?.length);
 
   return (
@@ -82,14 +85,19 @@ export function ThreadListScreen({ navigation }: TabScreenProps<'ThreadList'>): 
         </>
       }
       toolbar={
-        <>
-          <SearchField label={t('list.search')} value={searchText} onChangeText={setSearchText} />
-          <ChipRow
-            options={THREAD_FILTERS.map((value) => ({ value, label: t(`list.filters.${value}`) }))}
-            value={filter}
-            onChange={setFilter}
-          />
-        </>
+        !isMailboxEmpty && (
+          <>
+            <SearchField label={t('list.search')} value={searchText} onChangeText={setSearchText} />
+            <ChipRow
+              options={THREAD_FILTERS.map((value) => ({
+                value,
+                label: t(`list.filters.${value}`),
+              }))}
+              value={filter}
+              onChange={setFilter}
+            />
+          </>
+        )
       }
     >
       <QueryList
@@ -102,7 +110,7 @@ export function ThreadListScreen({ navigation }: TabScreenProps<'ThreadList'>): 
           hasThreads && permissionStatus === 'undetermined' && <NotificationPermissionNotice />
         }
         renderItem={(thread) => <ThreadRow thread={thread} />}
-        empty={searchText ? <NoResults /> : <NoThreads filter={filter} />}
+        empty={search ? <NoResults /> : <NoThreads filter={filter} />}
       />
     </Screen>
   );
@@ -126,7 +134,7 @@ function NoThreads({ filter }: { filter: ThreadFilter }): ReactElement {
   }
   return (
     <EmptyState
-      illustration="speechBubble"
+      illustration="mailbox"
       title={t('list.emptyTitle')}
       message={t('list.emptyMessage', { context: adultRole })}
     >

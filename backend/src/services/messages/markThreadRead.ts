@@ -36,8 +36,9 @@ export async function markThreadRead(
   if (unreadCount === 0) await markTargetNotificationsRead(context, { type: 'thread', threadId });
 
   const receipt = { threadId, userId, sequence: readSequence };
-  // Students and parents never learn who else reads a group thread.
-  const observerIds = thread.counterpartId ? [thread.counterpartId] : thread.classTeacherIds;
+  // In a group thread only teachers see receipts. A counterpart who has lost access sees none.
+  const observerIds =
+    thread.counterpartId && thread.canSend ? [thread.counterpartId] : thread.classTeacherIds;
   emitToUsers(context, [userId, ...observerIds], 'thread:read', receipt);
   return receipt;
 }

@@ -5,7 +5,7 @@ const MAX_BODY_LENGTH = 4000;
 export const messageContentSchema = z.object({
   /** Chosen by the phone. Sending it again returns the stored message and delivers nothing. */
   clientId: z.uuid(),
-  body: z.string().trim().min(1).max(MAX_BODY_LENGTH),
+  body: z.string().trim().min(1).max(MAX_BODY_LENGTH, 'messageTooLong'),
 });
 
 export type MessageContent = z.infer<typeof messageContentSchema>;

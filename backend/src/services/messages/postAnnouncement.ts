@@ -89,7 +89,7 @@ export async function postAnnouncement(
 ): Promise<{ messages: Message[] }> {
   const groupThreads = await lockGroupThreads(context, input.classIds);
   const threadIds = groupThreads.map(({ threadId }) => threadId);
-  const storedMessages = await listStoredMessages(context, input.clientId);
+  const storedMessages = await listStoredMessages(context, input);
   const storedCopies = storedMessages.filter(({ threadId }) => threadIds.includes(threadId));
   const remainingThreadIds = threadIds.filter(
     (threadId) => !storedCopies.some((copy) => copy.threadId === threadId),

@@ -28,9 +28,10 @@ export async function sendMessage(
   const { id: threadId, counterpartId } = thread;
   if (counterpartId === null) throw new ApiError('threadReadOnly');
 
-  const storedMessages = await listStoredMessages(context, input.clientId);
-  const storedMessage = storedMessages.find((message) => message.threadId === threadId);
-  if (storedMessage) return storedMessage;
+  const [storedMessage] = await listStoredMessages(context, input);
+  if (storedMessage?.threadId === threadId) return storedMessage;
+  // The rate limit counts client ids, so reusing one would evade it.
+  if (storedMessage) throw new ApiError('idAlreadyUsed');
   if (!thread.canSend) throw new ApiError('recipientUnavailable');
 
   const message = requireRow(await appendMessages(context, [threadId], input));

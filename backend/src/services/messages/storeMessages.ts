@@ -25,12 +25,16 @@ const recentSendQuery = prepareQuery('recentSendCount', (db) =>
     .where(and(isFromSender, gt(messages.createdAt, sql.placeholder('windowStart')))),
 );
 
-/** What earlier attempts of the caller have stored under `clientId`. */
-export function listStoredMessages(
+/** What earlier attempts of the caller have stored under `clientId`, which must be `body`. */
+export async function listStoredMessages(
   { db, caller }: CallerContext,
-  clientId: string,
+  { clientId, body }: MessageContent,
 ): Promise<Message[]> {
-  return storedMessageQuery(db).execute({ clientId, senderId: caller.userId });
+  const rows = await storedMessageQuery(db).execute({ clientId, senderId: caller.userId });
+  // Encoding as UTF-8 replaces a lone surrogate, as storing `body` does.
+  const expectedBody = Buffer.from(body).toString();
+  if (rows.some((row) => row.body !== expectedBody)) throw new ApiError('idAlreadyUsed');
+  return rows;
 }
 
 /** The lock makes the count exact across concurrent requests and processes. */

@@ -77,7 +77,7 @@ export function MessageList({ thread, messages }: MessageListProps): ReactElemen
       >
         {startsDay && <Pill label={formatDay(message.createdAt)} style={styles.separator} />}
         {message.sequence === firstUnreadSequence && (
-          <Pill tone="blue" label={t('chat.newMessages')} style={styles.separator} />
+          <Pill tone="blue" label={t(`chat.unreadMarker.${kind}`)} style={styles.separator} />
         )}
         {kind === 'group' ? (
           <AnnouncementCard message={message} authors={authors} />
@@ -146,7 +146,7 @@ function NoMessages({ thread }: Pick<MessageListProps, 'thread'>): ReactElement 
         <NoAnnouncements />
       ) : (
         <EmptyState
-          illustration="speechBubble"
+          illustration="wavingHand"
           title={t('chat.emptyTitle', { context })}
           message={t('chat.emptyMessage', { context, name: getThreadTitle(thread) })}
         />
