@@ -6,7 +6,7 @@ export interface Page<Item> {
   nextCursor: string | null;
 }
 
-export const pageLimitSchema = z.coerce.number().int().min(1).max(200).default(30);
+export const pageLimitSchema = z.coerce.number().int().min(1).max(200, 'pageTooLarge').default(30);
 
 export function createPageSchema<Item extends z.ZodType>(
   itemSchema: Item,

@@ -31,6 +31,16 @@ describe('POST /recitations', () => {
     expect(Math.round(body.durationMs / 1000)).toBe(4);
   });
 
+  it('measures an m4a by its frames when its header states another duration', async () => {
+    const file = readFixture('tone.m4a');
+    const mediaDurationOffset = file.indexOf('mdhd') + 20;
+    file.writeUInt32BE(1000, mediaDurationOffset);
+
+    const { body } = await uploadRecitation(await server.createSchool(), file);
+
+    expect(Math.round(body.durationMs / 1000)).toBe(4);
+  });
+
   it.each([3, 300])('accepts %i seconds', async (durationSec) => {
     const response = await uploadRecitation(
       await server.createSchool(),
@@ -49,6 +59,11 @@ describe('POST /recitations', () => {
     ['a truncated wav', truncateFile(createToneWav(10)), 'audioCorrupt'],
     ['a truncated mp3', truncateFile(readFixture('tone.mp3')), 'audioCorrupt'],
     ['a truncated m4a', truncateFile(readFixture('tone.m4a')), 'audioCorrupt'],
+    [
+      'an mp3 with 5 MB that is not audio',
+      Buffer.concat([readFixture('tone.mp3')], 5e6),
+      'audioCorrupt',
+    ],
     ['60 MB and one byte', Buffer.alloc(60 * 1024 * 1024 + 1), 'fileTooLarge'],
   ])('refuses %s and stores nothing', async (_name, file, expectedCode) => {
     const school = await server.createSchool();

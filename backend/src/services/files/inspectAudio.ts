@@ -1,9 +1,7 @@
-import { createReadStream } from 'node:fs';
-import { stat } from 'node:fs/promises';
-import { buffer } from 'node:stream/consumers';
-import { fileTypeFromFile } from 'file-type';
-import { parseFile } from 'music-metadata';
+import { readFile } from 'node:fs/promises';
+import { fileTypeFromBuffer } from 'file-type';
 import { ApiError } from '../../errors/apiError.js';
+import { measureAudio } from './measureAudio.js';
 
 export const MAX_AUDIO_MEGABYTES = 60;
 const MIN_RECORDING_SECONDS = 3;
@@ -42,28 +40,25 @@ function readDeclaredByteCount(header: Buffer, extension: AudioProperties['exten
 
 /** Judges a file by its content. Throws unless it is complete audio in a supported format. */
 export async function inspectAudio(filePath: string): Promise<AudioProperties> {
-  const { size: byteCount } = await stat(filePath);
-  if (byteCount === 0) throw new ApiError('audioEmpty');
+  const bytes = await readFile(filePath);
+  if (bytes.length === 0) throw new ApiError('audioEmpty');
 
-  const supportedFormat = SUPPORTED_FORMATS[(await fileTypeFromFile(filePath))?.ext ?? ''];
+  const supportedFormat = SUPPORTED_FORMATS[(await fileTypeFromBuffer(bytes))?.ext ?? ''];
   if (!supportedFormat) throw new ApiError('audioFormatUnsupported');
   const { extension, codec } = supportedFormat;
 
-  // The parser itself rejects a truncated m4a.
-  const { format } = await parseFile(filePath, { duration: true, skipCovers: true }).catch(() => {
+  const { format, seconds } = await measureAudio(extension, bytes, filePath).catch(() => {
     throw new ApiError('audioCorrupt');
   });
-  if (format.duration === undefined || !Number.isFinite(format.duration)) {
-    throw new ApiError('audioCorrupt');
-  }
+  if (!Number.isFinite(seconds)) throw new ApiError('audioCorrupt');
   if (format.hasVideo || !codec.test(format.codec ?? '')) {
     throw new ApiError('audioFormatUnsupported');
   }
 
-  const header = await buffer(createReadStream(filePath, { end: HEADER_BYTE_COUNT }));
-  if (readDeclaredByteCount(header, extension) > byteCount) throw new ApiError('audioCorrupt');
+  const header = bytes.subarray(0, HEADER_BYTE_COUNT);
+  if (readDeclaredByteCount(header, extension) > bytes.length) throw new ApiError('audioCorrupt');
 
-  return { extension, durationMs: Math.round(format.duration * 1000) };
+  return { extension, durationMs: Math.round(seconds * 1000) };
 }
 
 /** `inspectAudio`, with the length limits of a recitation or a reference recording. */

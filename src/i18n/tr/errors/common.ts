@@ -1,8 +1,11 @@
 export const commonErrors = {
   invalidRequest: 'Girilen bilgilerde eksik ya da hatalı bir alan var.',
+  pageTooLarge: 'Bir seferde en fazla {{limit}} kayıt listelenebilir.',
+  messageTooLong: 'Mesaj çok uzun. En fazla {{limit}} karakter olabilir.',
   unauthenticated: 'Oturum sona erdi. Yeniden giriş yapmak gerekiyor.',
   forbidden: 'Bu hesabın bu işlem için yetkisi yok.',
   notFound: 'Bu kayıt bulunamadı. Silinmiş ya da taşınmış olabilir.',
+  idAlreadyUsed: 'İlk gönderim zaten kaydedilmiş. Sonraki değişiklik kaydedilmedi.',
   bodyTooLarge: 'Gönderilen içerik çok uzun. Kısaltıp yeniden göndermek gerekiyor.',
   fileTooLarge: 'Dosya çok büyük. En fazla {{maxMegabytes}} MB olabilir.',
   fileMissing: 'Dosya bulunamadı. Yeniden seçmek gerekiyor.',
@@ -10,5 +13,5 @@ export const commonErrors = {
   internalError: 'Sunucuda bir sorun oluştu. Birazdan yeniden denenebilir.',
   serviceUnavailable: 'Sunucu şu an yanıt veremiyor. Birazdan yeniden denenebilir.',
   networkUnavailable: 'Sunucuya ulaşılamıyor. İnternet bağlantısı gelince yeniden denenebilir.',
-  unknown: 'Beklenmeyen bir sorun oluştu. Yeniden denemek işe yarayabilir.',
+  unknownError: 'Beklenmeyen bir sorun oluştu. Yeniden denemek işe yarayabilir.',
 };
