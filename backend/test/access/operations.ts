@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import type { FieldPath } from './fieldPaths.js';
 
 export interface Schema {
   $ref?: string;
@@ -24,6 +25,12 @@ export interface Operation {
   inputSchema: Schema;
 }
 
+export interface Field {
+  path: FieldPath;
+  schema: Schema;
+  value: unknown;
+}
+
 interface OpenApiOperation {
   operationId: string;
   parameters?: { name: string; in: string; schema: Schema }[];
@@ -35,7 +42,7 @@ const document: {
   components: { schemas: Record<string, Schema> };
 } = JSON.parse(readFileSync(new URL('../../openapi.json', import.meta.url), 'utf8'));
 
-export function resolveSchema(schema: Schema): Schema {
+function resolveSchema(schema: Schema): Schema {
   const name = schema.$ref?.replace('#/components/schemas/', '');
   return name ? document.components.schemas[name] : schema;
 }
@@ -81,8 +88,37 @@ export const operations: Operation[] = [...httpOperations, ...socketOperations];
 
 export const writeOperations = operations.filter(({ method }) => method !== 'GET');
 
+export const httpBodyOperations = httpOperations.filter(
+  ({ inputSchema }) => inputSchema.properties.body,
+);
+
 export function getOperation(operationId: string): Operation {
   const operation = operations.find(({ id }) => id === operationId);
   if (!operation) throw new Error(`openapi.json has no operation "${operationId}"`);
   return operation;
+}
+
+/** Resolves a reference, and selects the member of a union by the `type` property of `value`. */
+function selectSchema(declaredSchema: Schema, value): Schema {
+  const schema = resolveSchema(declaredSchema);
+  return (
+    schema.oneOf?.find((member) => member.properties.type.enum.includes(value?.type)) ?? schema
+  );
+}
+
+/** Every field below `value` that `schema` declares, including optional ones that `value` omits. */
+export function listFields(schema: Schema, value: unknown, path: FieldPath = []): Field[] {
+  const childSchemas: [string | number, Schema][] = Array.isArray(value)
+    ? value.map((_, index) => [index, schema.items])
+    : Object.entries(schema.properties ?? {});
+
+  return childSchemas.flatMap(([key, childSchema]) => {
+    const childValue = value?.[key];
+    const field = {
+      path: [...path, key],
+      schema: selectSchema(childSchema, childValue),
+      value: childValue,
+    };
+    return [field, ...listFields(field.schema, field.value, field.path)];
+  });
 }
