@@ -40,6 +40,8 @@ async function authenticateSocket(dependencies: Dependencies, socket: Socket): P
 function serveSocket(dependencies: Dependencies, socket: Socket): void {
   const claims = socket.data as AccessClaims;
   void socket.join([getUserRoom(claims.userId), getSessionRoom(claims.sessionId)]);
+  // A sign-out between authentication and the join has found the session's room empty.
+  runAsCaller(dependencies, claims, () => Promise.resolve()).catch(() => socket.disconnect(true));
 
   const remainingMs = claims.expiresAt.getTime() - dependencies.clock.now().getTime();
   const expiryTimer = setTimeout(() => socket.disconnect(true), remainingMs);

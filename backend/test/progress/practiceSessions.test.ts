@@ -39,6 +39,15 @@ describe('POST /practice-sessions', () => {
     );
   });
 
+  it("does not make another grade's item recitable", async () => {
+    await server.queryRows('update plan_items set grade = 6 where id = $1', [school.planItemId]);
+
+    await reportSession({});
+
+    const query = 'select from plan_progress where plan_item_id = $1';
+    expect(await server.queryRows(query, [school.planItemId])).toEqual([]);
+  });
+
   it('counts a retried session once', async () => {
     const id = randomUUID();
 

@@ -9,7 +9,7 @@ import { devEnvironment } from '../../dev/environment.js';
 import { readConfig } from '../../src/config.js';
 import { lockStudents } from '../../src/services/access/studentAccess.js';
 import { startTestServer, waitUntil } from '../support/testServer.js';
-import { RECORDING, startProcess, uploadRecording } from './processes.js';
+import { RECORDING, startProcess, uploadRecording, waitForBlockedQuery } from './processes.js';
 
 const server = await startTestServer({ config: { processRole: 'api' } });
 const runCommand = promisify(execFile);
@@ -27,13 +27,11 @@ describe('SIGTERM', () => {
   it('lets a request in progress finish', async () => {
     const school = await server.createSchool();
     const serverProcess = await startProcess(server, { PROCESS_ROLE: 'api' });
-    const blockedQuery = `select from pg_stat_activity
-                          where datname = current_database() and wait_event_type = 'Lock'`;
 
     const { upload } = await server.runIn(school, async (context) => {
       await lockStudents(context, [school.student.studentId]);
       const upload = uploadRecording(serverProcess, school);
-      await waitUntil(async () => expect(await server.queryRows(blockedQuery)).toHaveLength(1));
+      await waitForBlockedQuery(server);
       void serverProcess.stop('SIGTERM');
       await waitUntil(() => expect(serverProcess.get(null, '/health')).rejects.toThrow());
       return { upload };

@@ -1,3 +1,4 @@
+import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
@@ -34,4 +35,19 @@ export function listFilePaths(server: TestServer, { institutionId }) {
   return readdirSync(storageDirectory, { recursive: true })
     .filter((name) => ['tmp', institutionId].includes(path.dirname(name)))
     .map((name) => path.join(storageDirectory, name));
+}
+
+export function waitForBlockedQuery(server: TestServer) {
+  const query = `select from pg_stat_activity
+    where datname = current_database() and wait_event_type = 'Lock'`;
+  return waitUntil(async () => expect(await server.queryRows(query)).toHaveLength(1));
+}
+
+/** Excludes zombies: they have exited, and only wait for a parent to collect their status. */
+export function listRunningProcesses(): { pid: number; parentPid: number }[] {
+  const output = execFileSync('ps', ['-A', '-o', 'pid=,ppid=,state='], { encoding: 'utf8' });
+  return Array.from(output.matchAll(/(\d+) +(\d+) +[^Z ]/g), ([, pid, parentPid]) => ({
+    pid: Number(pid),
+    parentPid: Number(parentPid),
+  }));
 }

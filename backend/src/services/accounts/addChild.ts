@@ -1,7 +1,9 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 import { z } from 'zod';
 import type { CallerContext } from '../../context.js';
 import { parentLinks } from '../../db/schema/classes.js';
+import { users } from '../../db/schema/users.js';
+import { requireRow } from '../../db/sqlHelpers.js';
 import { ApiError } from '../../errors/apiError.js';
 import type { StoredPin } from '../pins/findPins.js';
 import { PinRefusedError, verifyPin, type PinAttempt } from '../pins/pinGuard.js';
@@ -15,6 +17,10 @@ async function linkChild(context: CallerContext, attempt: PinAttempt): Promise<S
   if (pin.role !== 'parent') throw new ApiError('parentPinRequired');
 
   await redeemPin(context, pin, async () => {
+    // The account may have been deleted since the transaction began.
+    const isOpenAccount = and(eq(users.id, caller.userId), isNull(users.deletedAt));
+    requireRow(await db.select({ id: users.id }).from(users).where(isOpenAccount).for('share'));
+
     const { rowCount } = await db
       .insert(parentLinks)
       .values({ parentUserId: caller.userId, studentId: pin.holderId, createdAt: now })

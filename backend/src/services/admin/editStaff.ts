@@ -41,7 +41,7 @@ export async function updateStaffMember(
   return getStaffMember(context, userId);
 }
 
-/** Adds a user without credentials. A retry with the same `id` updates that user. */
+/** Adds a user without credentials. A retry with the same `id` updates all but their role. */
 export async function createStaffMember(
   context: TenantContext,
   { id, role, ...fields }: z.infer<typeof newStaffMemberSchema>,
@@ -51,6 +51,7 @@ export async function createStaffMember(
     .insert(users)
     .values({ id, role, displayName: fields.displayName, createdAt: context.now })
     .onConflictDoNothing();
+  if ((await getStaffMember(context, id)).role !== role) throw new ApiError('idAlreadyUsed');
   return updateStaffMember(context, id, fields);
 }
 

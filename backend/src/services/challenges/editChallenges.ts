@@ -34,7 +34,7 @@ export const challengeInputSchema = z
 
 export const newChallengeSchema = z.object({
   ...challengeInputSchema.shape,
-  /** Chosen by the phone. Sending the same id again returns the stored challenge. */
+  /** Chosen by the phone. Sending the same id again corrects the stored challenge. */
   id: z.uuid(),
   classId: z.uuid(),
 });
@@ -121,10 +121,15 @@ export async function createChallenge(
 ): Promise<ChallengeDetail> {
   await requireTaughtClass(context, classId);
   await validateChallenge(context, classId, input);
-  await context.db
+  const { rowCount } = await context.db
     .insert(challenges)
     .values({ ...toChallengeColumns(input), id, classId, createdAt: context.now })
     .onConflictDoNothing();
+  if (rowCount === 0) {
+    if ((await getChallenge(context, id)).classId !== classId) throw new ApiError('idAlreadyUsed');
+    return updateChallenge(context, id, input);
+  }
+
   await emitChallengeChange(context, [classId]);
   return getChallenge(context, id);
 }

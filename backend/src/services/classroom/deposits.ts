@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, isNull, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { CallerContext } from '../../context.js';
 import { characterDeposits } from '../../db/schema/journey.js';
@@ -13,7 +13,7 @@ import { publishActivity } from '../progress/publishActivity.js';
 import { lockTaughtStudents } from './lockTaughtStudents.js';
 
 export const newDepositSchema = z.object({
-  /** Chosen by the phone. Sending the same id again pays no student twice. */
+  /** Chosen by the phone. Sending the same id again corrects the deposit and pays nobody twice. */
   id: z.uuid(),
   studentIds: z.array(z.uuid()).min(1).max(200),
   virtue: virtueSchema,
@@ -83,23 +83,24 @@ export async function createDeposits(
     studentId,
   }));
 
-  const sharedColumns = {
-    virtue,
-    points,
-    note: input.note || null,
-    teacherId: context.caller.userId,
-    createdAt: context.now,
-  };
-  const insertedDeposits = await context.db
+  const content = { virtue, points, note: input.note || null };
+  const sharedColumns = { ...content, teacherId: context.caller.userId, createdAt: context.now };
+  const isCorrection = and(
+    eq(characterDeposits.teacherId, context.caller.userId),
+    isNull(characterDeposits.voidedAt),
+    sql`(character_deposits.virtue, character_deposits.points, character_deposits.note)
+      is distinct from (excluded.virtue, excluded.points, excluded.note)`,
+  );
+  const writtenDeposits = await context.db
     .insert(characterDeposits)
     .values(deposits.map((deposit) => ({ ...deposit, ...sharedColumns })))
-    .onConflictDoNothing()
+    .onConflictDoUpdate({ target: characterDeposits.id, set: content, setWhere: isCorrection })
     .returning({ id: characterDeposits.id, studentId: characterDeposits.studentId });
-  for (const { id, studentId } of insertedDeposits) {
+  for (const { id, studentId } of writtenDeposits) {
     await setSourcePoints(context, { studentId, source: 'deposit', sourceId: id, points });
   }
 
-  const paidStudentIds = insertedDeposits.map((deposit) => deposit.studentId);
+  const paidStudentIds = writtenDeposits.map((deposit) => deposit.studentId);
   const audiences = await publishActivity(context, paidStudentIds);
   const notifications = audiences.flatMap((audience) => buildDepositNotifications(input, audience));
   await sendNotifications(context, notifications);

@@ -14,46 +14,63 @@ import { publishActivity } from '../progress/publishActivity.js';
 export const MAX_CO_STUDIES_PER_DAY = 3;
 
 export const newCoStudySchema = z.object({
-  /** Chosen by the phone; sending it again changes nothing. */
+  /** Chosen by the phone; sending it again corrects that entry and adds none. */
   id: z.uuid(),
   studentId: z.uuid(),
   planItemId: z.uuid(),
   minutes: z.int().min(5).max(180),
 });
 
+async function checkDailyLimit(context: CallerContext, studentId: string): Promise<void> {
+  const todayCount = await context.db.$count(
+    coStudies,
+    and(
+      eq(coStudies.studentId, studentId),
+      eq(coStudies.date, getToday(context)),
+      isNull(coStudies.voidedAt),
+    ),
+  );
+  if (todayCount >= MAX_CO_STUDIES_PER_DAY) {
+    throw new ApiError('dailyCoStudyLimitReached', { maxCount: MAX_CO_STUDIES_PER_DAY });
+  }
+}
+
 export async function recordCoStudy(
   context: CallerContext,
   input: z.infer<typeof newCoStudySchema>,
 ): Promise<void> {
   const { db, caller, now } = context;
+  const { planItemId, minutes } = input;
   const student = await lockAccessibleStudent(context, input.studentId);
-  const isOfStudent = eq(coStudies.studentId, student.id);
-  const isRetry = (await db.$count(coStudies, and(isOfStudent, eq(coStudies.id, input.id)))) > 0;
-  if (isRetry) return;
+  const isThisEntry = and(
+    eq(coStudies.id, input.id),
+    eq(coStudies.studentId, student.id),
+    eq(coStudies.parentUserId, caller.userId),
+  );
+  const [stored] = await db.select().from(coStudies).where(isThisEntry);
+  if (stored?.planItemId === planItemId && stored.minutes === minutes) return;
 
   const isAssignedItem = and(
-    eq(planItems.id, input.planItemId),
+    eq(planItems.id, planItemId),
     isAssignedToClass(student.classId, student.grade),
   );
-  requireRow(await db.select({ id: planItems.id }).from(planItems).where(isAssignedItem));
-
-  const date = getToday(context);
-  const todayCount = await db.$count(
-    coStudies,
-    and(isOfStudent, eq(coStudies.date, date), isNull(coStudies.voidedAt)),
-  );
-  if (todayCount >= MAX_CO_STUDIES_PER_DAY) {
-    throw new ApiError('dailyCoStudyLimitReached', { maxCount: MAX_CO_STUDIES_PER_DAY });
-  }
-
-  // No row comes back if `id` belongs to another student's entry.
   requireRow(
-    await db
-      .insert(coStudies)
-      .values({ ...input, parentUserId: caller.userId, date, createdAt: now })
-      .onConflictDoNothing()
-      .returning({ id: coStudies.id }),
+    await db.select({ id: planItems.id }).from(planItems).where(isAssignedItem).for('key share'),
   );
+
+  if (stored) {
+    await db.update(coStudies).set({ planItemId, minutes }).where(isThisEntry);
+  } else {
+    await checkDailyLimit(context, student.id);
+    // No row comes back if `id` belongs to another parent's or student's entry.
+    requireRow(
+      await db
+        .insert(coStudies)
+        .values({ ...input, parentUserId: caller.userId, date: getToday(context), createdAt: now })
+        .onConflictDoNothing()
+        .returning({ id: coStudies.id }),
+    );
+  }
   await publishActivity(context, [student.id]);
 }
 

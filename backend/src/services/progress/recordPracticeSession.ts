@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { CallerContext } from '../../context.js';
 import { planItems } from '../../db/schema/plans.js';
 import { planProgress, practiceSessions } from '../../db/schema/recitations.js';
+import { requireRow } from '../../db/sqlHelpers.js';
 import { toCalendarDate } from '../../utils/calendar.js';
 import { getOwnStudentId, lockAccessibleStudent } from '../access/studentAccess.js';
 import { publishActivity } from './publishActivity.js';
@@ -10,10 +11,12 @@ import { publishActivity } from './publishActivity.js';
 const MAX_COUNTED_SECONDS_PER_DAY = 180 * 60;
 
 export const practiceSessionSchema = z.object({
-  /** Chosen by the phone; sending it again changes nothing. */
+  /** Chosen by the phone; sending it again replaces that session. */
   id: z.uuid(),
   planItemId: z.uuid(),
-  startedAt: z.iso.datetime({ offset: true }),
+  startedAt: z.iso
+    .datetime({ offset: true })
+    .refine((time) => Date.parse(time) >= 0, 'startedAt must be 1970-01-01 or later'),
   durationSec: z.int().min(1).max(86_400),
 });
 
@@ -22,7 +25,10 @@ export async function recordPracticeSession(
   session: z.infer<typeof practiceSessionSchema>,
 ): Promise<void> {
   const { db, now } = context;
-  const { id: studentId } = await lockAccessibleStudent(context, getOwnStudentId(context));
+  const { id: studentId, grade } = await lockAccessibleStudent(context, getOwnStudentId(context));
+  await db
+    .delete(practiceSessions)
+    .where(and(eq(practiceSessions.id, session.id), eq(practiceSessions.studentId, studentId)));
 
   // A phone whose clock is ahead cannot date practice in the future.
   const startedAt = new Date(Math.min(Date.parse(session.startedAt), now.getTime()));
@@ -34,16 +40,25 @@ export async function recordPracticeSession(
   const remainingSeconds = MAX_COUNTED_SECONDS_PER_DAY - (day?.countedSeconds ?? 0);
   const countedSeconds = Math.min(session.durationSec, remainingSeconds);
 
-  await db
-    .insert(practiceSessions)
-    .values({ id: session.id, studentId, date, startedAt, countedSeconds })
-    .onConflictDoNothing();
+  // No row comes back if `id` belongs to another student's session.
+  requireRow(
+    await db
+      .insert(practiceSessions)
+      .values({ id: session.id, studentId, date, startedAt, countedSeconds })
+      .onConflictDoNothing()
+      .returning({ id: practiceSessions.id }),
+  );
 
   // The time counts even if the item was deleted while the session waited in the phone's queue.
-  if (await db.$count(planItems, eq(planItems.id, session.planItemId))) {
+  const [item] = await db
+    .select({ id: planItems.id })
+    .from(planItems)
+    .where(and(eq(planItems.id, session.planItemId), eq(planItems.grade, grade)))
+    .for('key share');
+  if (item) {
     await db
       .insert(planProgress)
-      .values({ studentId, planItemId: session.planItemId, status: 'practicing', updatedAt: now })
+      .values({ studentId, planItemId: item.id, status: 'practicing', updatedAt: now })
       .onConflictDoNothing();
   }
   await publishActivity(context, [studentId]);

@@ -5,6 +5,7 @@ import { classes } from '../../db/schema/classes.js';
 import { radarAlerts, radarRuns } from '../../db/schema/radar.js';
 import { RADAR_ALERT_TYPES, type RadarAlertType } from '../../radar/evidence.js';
 import { addCalendarDays, getToday, type CalendarDate } from '../../utils/calendar.js';
+import { lockRoster } from '../roster/lockRoster.js';
 import { isInAlertClass } from './currentFlags.js';
 import { notifyTeachersOfRun } from './notifyTeachers.js';
 import { listNewFindings, type Finding } from './radarRules.js';
@@ -80,8 +81,8 @@ async function insertAlerts({ db, now }: TenantContext, alerts: NewAlert[]): Pro
 export async function runRadar(context: TenantContext): Promise<number> {
   const { db } = context;
   const today = getToday(context);
-  const lockName = `radar:${context.institutionId}`;
-  await db.execute(sql`select pg_advisory_xact_lock(hashtextextended(${lockName}, 0))`);
+  // Also waits for an account deletion, whose moods must not be copied into a new flag.
+  await lockRoster(context);
 
   const dueClasses = await db
     .select({ id: classes.id, lastRunDate: radarRuns.date })

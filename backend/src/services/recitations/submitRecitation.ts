@@ -1,3 +1,4 @@
+import { stat } from 'node:fs/promises';
 import { and, eq, gte, isNotNull } from 'drizzle-orm';
 import { z } from 'zod';
 import type { CallerContext } from '../../context.js';
@@ -64,6 +65,20 @@ async function checkDailyUploadLimit(context: CallerContext, studentId: string):
   }
 }
 
+/** Refuses another recording under a stored `id`, so that the phone does not discard it as sent. */
+async function getRetriedRecitation(
+  context: CallerContext,
+  { id, planItemId }: z.infer<typeof submissionSchema>,
+  temporaryAudioPath: string,
+): Promise<RecitationDetail> {
+  const stored = await getRecitation(context, id);
+  const { size: byteCount } = await stat(temporaryAudioPath);
+  if (stored.planItemId !== planItemId || stored.audioFile?.byteCount !== byteCount) {
+    throw new ApiError('idAlreadyUsed');
+  }
+  return stored;
+}
+
 export async function submitRecitation(
   context: CallerContext,
   { id, planItemId }: z.infer<typeof submissionSchema>,
@@ -72,7 +87,9 @@ export async function submitRecitation(
   const { db } = context;
   const { extension, durationMs } = await inspectRecording(temporaryAudioPath);
   const student = await lockAccessibleStudent(context, getOwnStudentId(context));
-  if (await db.$count(recitations, eq(recitations.id, id))) return getRecitation(context, id);
+  if (await db.$count(recitations, eq(recitations.id, id))) {
+    return getRetriedRecitation(context, { id, planItemId }, temporaryAudioPath);
+  }
 
   await requireRecitableItem(context, student, planItemId);
   await checkDailyUploadLimit(context, student.id);
