@@ -1,4 +1,5 @@
 import type { Request, Response } from 'express';
+import pLimit from 'p-limit';
 import type { z } from 'zod';
 import type { CallerContext, Dependencies } from '../context.js';
 import type { Role } from '../db/schema/users.js';
@@ -65,8 +66,13 @@ export function defineRoute<
     async serve(dependencies, request, response) {
       const claims = authorizeRequest(dependencies, request, route.roles);
       const input = parseRequest(route, request);
-      const result = await runAsCaller(dependencies, claims, (context) =>
-        route.handle(context, input),
+      const result = await runAsCaller(
+        dependencies,
+        claims,
+        (context) => route.handle(context, input),
+        {
+          usesGenericPlans: route.method === 'get',
+        },
       );
       sendResult(response, route.response, result);
     },
@@ -90,6 +96,12 @@ export function definePublicRoute<
     },
   };
 }
+
+/**
+ * An upload's transaction reads the file and flushes it to disk. Without a limit, a class that
+ * uploads at once would hold every pooled connection, and other requests would wait.
+ */
+const queueUploadTransaction = pLimit(2);
 
 /** A multipart route with one part named `file`; `body` describes the text fields. */
 export function defineUploadRoute<
@@ -122,7 +134,9 @@ export function defineUploadRoute<
           file,
           parsedFile: (await route.parseFile?.(file)) as ParsedFile,
         };
-        return runAsCaller(dependencies, claims, (context) => route.handle(context, input));
+        return queueUploadTransaction(() =>
+          runAsCaller(dependencies, claims, (context) => route.handle(context, input)),
+        );
       });
       sendResult(response, route.response, result);
     },
@@ -145,8 +159,13 @@ export function defineDownloadRoute<
     async serve(dependencies, request, response) {
       const claims = authorizeRequest(dependencies, request, route.roles);
       const input = parseRequest(route, request);
-      const download = await runAsCaller(dependencies, claims, (context) =>
-        route.handle(context, input),
+      const download = await runAsCaller(
+        dependencies,
+        claims,
+        (context) => route.handle(context, input),
+        {
+          usesGenericPlans: route.method === 'get',
+        },
       );
       sendDownload(response, download);
     },

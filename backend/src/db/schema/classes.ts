@@ -19,6 +19,11 @@ export const classes = pgTable(
     declareTenantKey(table),
     unique('classes_name_unique').on(table.institutionId, table.name),
     unique().on(table.institutionId, table.k12ExternalId),
+    index('classes_name_order_index').on(
+      table.institutionId,
+      table.grade,
+      sql`name collate "tr-x-icu"`,
+    ),
     check('classes_grade_range', sql`${table.grade} between 1 and 12`),
     check('classes_passing_grade_range', sql`${table.passingGrade} between 0 and 100`),
   ],
@@ -59,6 +64,9 @@ export const students = pgTable(
     referenceTenantRow(table, table.classId, classes),
     unique().on(table.institutionId, table.k12ExternalId),
     index().on(table.classId),
+    index('students_inactive_index')
+      .on(table.institutionId)
+      .where(sql`not is_active`),
     index('students_name_order_index').on(
       table.institutionId,
       sql`display_name collate "tr-x-icu"`,
@@ -80,6 +88,6 @@ export const parentLinks = pgTable(
     referenceTenantRow(table, table.parentUserId, users),
     referenceTenantRow(table, table.studentId, students),
     unique().on(table.parentUserId, table.studentId),
-    index().on(table.studentId),
+    index().on(table.institutionId, table.studentId),
   ],
 );

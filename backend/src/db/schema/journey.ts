@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import {
   boolean,
   date,
@@ -77,6 +78,9 @@ export const characterDeposits = pgTable(
     referenceTenantRow(table, table.studentId, students),
     referenceTenantRow(table, table.teacherId, users),
     index().on(table.studentId, table.createdAt, table.id),
+    index('character_deposits_totals_index')
+      .on(table.studentId, table.institutionId, table.virtue, table.createdAt, table.points)
+      .where(sql`voided_at is null`),
   ],
 );
 

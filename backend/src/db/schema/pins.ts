@@ -38,7 +38,7 @@ export const registrationPins = pgTable(
       .on(table.userId)
       .where(sql`user_id is not null`),
     index('registration_pins_active_index')
-      .on(table.institutionId, table.expiresAt)
+      .on(table.institutionId, table.studentId, table.expiresAt)
       .where(sql`used_at is null and revoked_at is null and locked_at is null`),
     index('registration_pins_locked_index')
       .on(table.institutionId)

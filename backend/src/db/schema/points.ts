@@ -29,6 +29,13 @@ export const pointEntries = pgTable(
     isolateTenant(),
     referenceTenantRow(table, table.studentId, students),
     index().on(table.studentId, table.sourceId),
-    index().on(table.studentId, table.createdAt, table.id),
+    index('point_entries_history_index').on(
+      table.studentId,
+      table.createdAt,
+      table.id,
+      table.institutionId,
+      table.source,
+      table.points,
+    ),
   ],
 );

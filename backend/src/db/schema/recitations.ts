@@ -137,6 +137,11 @@ export const practiceSessions = pgTable(
   (table) => [
     isolateTenant(),
     referenceTenantRow(table, table.studentId, students),
-    index().on(table.studentId, table.date),
+    index('practice_sessions_totals_index').on(
+      table.studentId,
+      table.date,
+      table.institutionId,
+      table.countedSeconds,
+    ),
   ],
 );

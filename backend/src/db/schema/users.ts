@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { index, pgEnum, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { timestamptz } from '../columns.js';
 import { declareTenantKey, isolateTenant, referenceTenantRow, tenantColumns } from '../tenancy.js';
@@ -16,6 +17,9 @@ export const notificationCategoryEnum = pgEnum('notification_category', [
 export type Role = (typeof roleEnum.enumValues)[number];
 export type Language = (typeof languageEnum.enumValues)[number];
 export type NotificationCategory = (typeof notificationCategoryEnum.enumValues)[number];
+
+/** A condition on `users`. A query that includes it can use `users_current_staff_index`. */
+export const isCurrentStaff = sql`role in ('teacher', 'admin') and deleted_at is null`;
 
 /**
  * Staff have a row, without credentials, from the moment an admin adds them. A deleted account
@@ -41,7 +45,10 @@ export const users = pgTable(
     isolateTenant(),
     declareTenantKey(table),
     unique('users_username_unique').on(table.institutionId, table.usernameKey),
-    index().on(table.institutionId, table.role),
+    // Row-level security keeps a comparison of enums out of index conditions, but not predicates.
+    index('users_current_staff_index')
+      .on(table.institutionId, sql`display_name collate "tr-x-icu"`, table.id)
+      .where(isCurrentStaff),
   ],
 );
 

@@ -1,4 +1,4 @@
-import { and, eq, inArray, notExists, or, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNull, notExists, or, sql } from 'drizzle-orm';
 import type { TenantContext } from '../../context.js';
 import { challengeEntries } from '../../db/schema/challenges.js';
 import { students } from '../../db/schema/classes.js';
@@ -50,9 +50,12 @@ async function deleteNotificationsByTarget(
   await db
     .delete(notifications)
     .where(
-      or(
-        eq(sql`${notifications.target} ->> 'studentId'`, studentId),
-        inArray(sql`(${notifications.target} ->> 'recitationId')::uuid`, recitationIds),
+      and(
+        isNull(notifications.subjectUserId),
+        or(
+          eq(sql`${notifications.target} ->> 'studentId'`, studentId),
+          inArray(sql`(${notifications.target} ->> 'recitationId')::uuid`, recitationIds),
+        ),
       ),
     );
 }

@@ -34,9 +34,11 @@ const overviewQuery = prepareQuery('institutionOverview', (db) =>
         activeCount: count(),
         registeredCount: count(students.userId),
       },
-      unassignedClassCount: sql<number>`count(distinct class_id) filter (
-        where class_id not in (select class_id from class_teachers)
-      )::integer`,
+      unassignedClassCount: sql<number>`(
+        select count(*)::integer from classes
+        where id not in (select class_id from class_teachers)
+          and (select count(*) from students where class_id = classes.id and is_active) > 0
+      )`,
       classCount: sql<number>`(select count(*)::integer from classes)`,
       teacherCount: sql<number>`(select count(*)::integer from users where ${isTeacher})`,
       classes: sql<AdminClass[]>`array(

@@ -1,8 +1,8 @@
-import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { TenantContext } from '../../context.js';
 import { prepareQuery } from '../../db/database.js';
-import { users } from '../../db/schema/users.js';
+import { isCurrentStaff, users } from '../../db/schema/users.js';
 import { collateTurkish, containsText, requireRow } from '../../db/sqlHelpers.js';
 import { offsetPageQuerySchema, toOffsetPage, type Page } from '../../utils/paging.js';
 import { searchTextSchema } from './inputSchemas.js';
@@ -41,13 +41,7 @@ const staffMemberQuery = prepareQuery('adminStaffMember', (db) =>
   db
     .select({ member: staffMemberJson })
     .from(users)
-    .where(
-      and(
-        eq(users.id, sql.placeholder('userId')),
-        inArray(users.role, staffRoleSchema.options),
-        isNull(users.deletedAt),
-      ),
-    ),
+    .where(and(eq(users.id, sql.placeholder('userId')), isCurrentStaff)),
 );
 
 const staffPageQuery = prepareQuery('adminStaffPage', (db) =>
@@ -56,8 +50,8 @@ const staffPageQuery = prepareQuery('adminStaffPage', (db) =>
     .from(users)
     .where(
       and(
+        isCurrentStaff,
         eq(users.role, sql.placeholder('role')),
-        isNull(users.deletedAt),
         containsText(users.displayName, sql.placeholder('search')),
       ),
     )

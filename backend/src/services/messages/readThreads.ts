@@ -99,7 +99,7 @@ const summaryColumns = {
   kind: threads.kind,
   classId: threads.classId,
   className: sql<string | null>`(
-    select name from classes where id = coalesce(${threads.classId}, ${students.classId})
+    select name from classes where id = any(array[${threads.classId}, ${students.classId}])
   )`,
   studentId: threads.studentId,
   studentName: students.displayName,

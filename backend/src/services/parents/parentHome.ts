@@ -13,7 +13,7 @@ import { isCountedCoStudy } from '../coStudies/readCoStudies.js';
 import { MAX_CO_STUDIES_PER_DAY } from '../coStudies/recordCoStudy.js';
 import { selectKumbaraTotal } from '../kumbara/readDeposits.js';
 import { moodHistorySchema, selectSharedMoodEntries } from '../moods/moodHistory.js';
-import { listPlanEntries, planEntrySchema } from '../plans/studentPlan.js';
+import { planEntrySchema, selectPlanEntries } from '../plans/studentPlan.js';
 import { getRankProgress, rankProgressSchema } from '../points/ranks.js';
 import { filterActiveEntries } from '../showcase/activeEntries.js';
 import {
@@ -64,9 +64,7 @@ const childrenQuery = prepareQuery('parentHomeChildren', (db) =>
       id: students.id,
       displayName: students.displayName,
       points: students.points,
-      classId: classes.id,
       className: classes.name,
-      grade: classes.grade,
       moodVisibleToParents: classes.moodVisibleToParents,
     })
     .from(parentLinks)
@@ -79,6 +77,7 @@ const childrenQuery = prepareQuery('parentHomeChildren', (db) =>
 const childActivityQuery = prepareQuery('childActivity', (db) =>
   db
     .select({
+      planEntries: selectPlanEntries(),
       kumbaraTotal: selectKumbaraTotal(),
       week: weekActivityColumns,
       events: selectTimelineEvents(),
@@ -96,16 +95,16 @@ const childActivityQuery = prepareQuery('childActivity', (db) =>
       `),
     })
     .from(students)
+    .innerJoin(classes, eq(classes.id, students.classId))
     .where(eq(students.id, sql.placeholder('studentId'))),
 );
 
 async function loadChildOverview(
   context: CallerContext,
-  child: Omit<AccessibleStudent, 'userId' | 'passingGrade'>,
+  child: Omit<AccessibleStudent, 'userId' | 'classId' | 'grade' | 'passingGrade'>,
 ): Promise<z.infer<typeof childOverviewSchema>> {
   const today = getToday(context);
   const weekStartDate = getWeekStartDate(today);
-  const planEntries = await listPlanEntries(context, child);
   const activity = requireRow(
     await childActivityQuery(context.db).execute({
       studentId: child.id,
@@ -122,8 +121,8 @@ async function loadChildOverview(
     rankProgress: getRankProgress(child.points),
     kumbaraTotal: activity.kumbaraTotal,
     week: buildStudyWeek(weekStartDate, activity.week),
-    planEntries,
-    activeEntries: filterActiveEntries(planEntries),
+    planEntries: activity.planEntries,
+    activeEntries: filterActiveEntries(activity.planEntries),
     coStudyLimit: { todayCount: activity.todayCoStudyCount, maxCount: MAX_CO_STUDIES_PER_DAY },
     recentEvents: activity.events.slice(0, RECENT_EVENT_COUNT),
     moodHistory: child.moodVisibleToParents ? { today, entries: activity.moodEntries } : null,

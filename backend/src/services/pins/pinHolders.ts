@@ -1,10 +1,11 @@
-import { and, eq, inArray, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { TenantContext } from '../../context.js';
+import { prepareQuery } from '../../db/database.js';
 import { classes, students } from '../../db/schema/classes.js';
 import { registrationPins } from '../../db/schema/pins.js';
-import { users, type Role } from '../../db/schema/users.js';
-import { collateTurkish, isAnyId, requireRow } from '../../db/sqlHelpers.js';
+import { isCurrentStaff, users, type Role } from '../../db/schema/users.js';
+import { collateTurkish, requireRow } from '../../db/sqlHelpers.js';
 import { toOffsetPage, type OffsetPageQuery, type Page } from '../../utils/paging.js';
 import { roleSchema } from '../sessions/currentUser.js';
 import { pinHolderId } from './findPins.js';
@@ -36,77 +37,114 @@ export const pinHolderSchema = z
 export type PinHolder = z.infer<typeof pinHolderSchema>;
 type PinTarget = { studentId: string } | { userId: string };
 
+type Person = Omit<PinHolder, 'pins'>;
+
+function preparePinQuery(holderColumn: 'studentId' | 'userId') {
+  return prepareQuery(`pinsBy:${holderColumn}`, (db) =>
+    db
+      .select({
+        holderId: pinHolderId,
+        id: registrationPins.id,
+        role: registrationPins.role,
+        state: selectPinState(sql.placeholder('now')),
+        expiresAt: registrationPins.expiresAt,
+        usedAt: registrationPins.usedAt,
+      })
+      .from(registrationPins)
+      .where(sql`${registrationPins[holderColumn]} = any(${sql.placeholder('holderIds')})`)
+      .orderBy(registrationPins.role, registrationPins.createdAt, registrationPins.id),
+  );
+}
+
+function prepareStudentQuery(name: string, condition?: SQL) {
+  return prepareQuery(name, (db) =>
+    db
+      .select({
+        id: students.id,
+        role: sql<Role>`'student'`,
+        displayName: students.displayName,
+        className: classes.name,
+        isRegistered: sql<boolean>`${students.userId} is not null`,
+        parentCount: sql<number>`(select count(*)::int from parent_links where student_id = students.id)`,
+      })
+      .from(students)
+      .innerJoin(classes, eq(classes.id, students.classId))
+      .where(and(students.isActive, condition))
+      .orderBy(
+        classes.grade,
+        collateTurkish(classes.name),
+        collateTurkish(students.displayName),
+        students.id,
+      )
+      .offset(sql.placeholder('offset'))
+      .limit(sql.placeholder('rowLimit')),
+  );
+}
+
+function prepareStaffQuery(name: string, condition?: SQL) {
+  return prepareQuery(name, (db) =>
+    db
+      .select({
+        id: users.id,
+        role: users.role,
+        displayName: users.displayName,
+        className: sql<null>`null`,
+        isRegistered: sql<boolean>`${users.registeredAt} is not null`,
+        parentCount: sql<number>`0`,
+      })
+      .from(users)
+      .where(and(isCurrentStaff, condition))
+      .orderBy(collateTurkish(users.displayName), users.id)
+      .offset(sql.placeholder('offset'))
+      .limit(sql.placeholder('rowLimit')),
+  );
+}
+
+const studentPinsQuery = preparePinQuery('studentId');
+const staffPinsQuery = preparePinQuery('userId');
+const allStudentsQuery = prepareStudentQuery('allStudentHolders');
+const classStudentsQuery = prepareStudentQuery(
+  'classHolders',
+  eq(students.classId, sql.placeholder('classId')),
+);
+const studentQuery = prepareStudentQuery(
+  'studentHolder',
+  eq(students.id, sql.placeholder('studentId')),
+);
+const allStaffQuery = prepareStaffQuery('allStaffHolders');
+const staffMemberQuery = prepareStaffQuery('staffHolder', eq(users.id, sql.placeholder('userId')));
+
+/** One page and the row that follows it, or without `page` every row. */
+function toRangeParameters(page?: OffsetPageQuery): { offset: number; rowLimit: number | null } {
+  return page ? { offset: page.cursor, rowLimit: page.limit + 1 } : { offset: 0, rowLimit: null };
+}
+
 async function attachPins(
   { db, now }: TenantContext,
-  people: Omit<PinHolder, 'pins'>[],
-  holderColumn: 'studentId' | 'userId',
+  people: Person[],
+  pinQuery: ReturnType<typeof preparePinQuery>,
 ): Promise<PinHolder[]> {
   const holderById = new Map<string, PinHolder>(
     people.map((person) => [person.id, { ...person, pins: [] }]),
   );
-  const pins = await db
-    .select({
-      holderId: pinHolderId,
-      id: registrationPins.id,
-      role: registrationPins.role,
-      state: selectPinState(now),
-      expiresAt: registrationPins.expiresAt,
-      usedAt: registrationPins.usedAt,
-    })
-    .from(registrationPins)
-    .where(isAnyId(registrationPins[holderColumn], [...holderById.keys()]))
-    .orderBy(registrationPins.role, registrationPins.createdAt, registrationPins.id);
+  const pins = await pinQuery(db).execute({ holderIds: [...holderById.keys()], now });
   for (const { holderId, ...pin } of pins) holderById.get(holderId)?.pins.push(pin);
   return [...holderById.values()];
 }
 
-/** Active students in print order. With `page`, one page and the row that follows it. */
-export async function listStudentHolders(
-  context: TenantContext,
-  condition?: SQL,
-  page?: OffsetPageQuery,
-): Promise<PinHolder[]> {
-  const query = context.db
-    .select({
-      id: students.id,
-      role: sql<Role>`'student'`,
-      displayName: students.displayName,
-      className: classes.name,
-      isRegistered: sql<boolean>`${students.userId} is not null`,
-      parentCount: sql<number>`(select count(*)::int from parent_links where student_id = students.id)`,
-    })
-    .from(students)
-    .innerJoin(classes, eq(classes.id, students.classId))
-    .where(and(eq(students.isActive, true), condition))
-    .orderBy(
-      classes.grade,
-      collateTurkish(classes.name),
-      collateTurkish(students.displayName),
-      students.id,
-    );
-  const people = await (page ? query.offset(page.cursor).limit(page.limit + 1) : query);
-  return attachPins(context, people, 'studentId');
+/** Every active student, in print order. */
+export async function listStudentHolders(context: TenantContext): Promise<PinHolder[]> {
+  const people = await allStudentsQuery(context.db).execute(toRangeParameters());
+  return attachPins(context, people, studentPinsQuery);
 }
 
-/** Teachers and admins by name. With `page`, one page and the row that follows it. */
+/** Teachers and admins by name. */
 export async function listStaffHolders(
   context: TenantContext,
-  condition?: SQL,
   page?: OffsetPageQuery,
 ): Promise<PinHolder[]> {
-  const query = context.db
-    .select({
-      id: users.id,
-      role: users.role,
-      displayName: users.displayName,
-      isRegistered: sql<boolean>`${users.registeredAt} is not null`,
-    })
-    .from(users)
-    .where(and(inArray(users.role, ['teacher', 'admin']), isNull(users.deletedAt), condition))
-    .orderBy(collateTurkish(users.displayName), users.id);
-  const rows = await (page ? query.offset(page.cursor).limit(page.limit + 1) : query);
-  const people = rows.map((row) => ({ ...row, className: null, parentCount: 0 }));
-  return attachPins(context, people, 'userId');
+  const people = await allStaffQuery(context.db).execute(toRangeParameters(page));
+  return attachPins(context, people, staffPinsQuery);
 }
 
 export async function listClassHolders(
@@ -114,11 +152,14 @@ export async function listClassHolders(
   classId: string,
   page?: OffsetPageQuery,
 ): Promise<PinHolder[]> {
-  const holders = await listStudentHolders(context, eq(students.classId, classId), page);
-  if (holders.length === 0) {
+  const people = await classStudentsQuery(context.db).execute({
+    classId,
+    ...toRangeParameters(page),
+  });
+  if (people.length === 0) {
     requireRow(await context.db.select().from(classes).where(eq(classes.id, classId)));
   }
-  return holders;
+  return attachPins(context, people, studentPinsQuery);
 }
 
 /** The students of `classId`, or without it the staff. */
@@ -128,14 +169,13 @@ export async function listPinHolders(
 ): Promise<Page<PinHolder>> {
   const holders = classId
     ? await listClassHolders(context, classId, page)
-    : await listStaffHolders(context, undefined, page);
+    : await listStaffHolders(context, page);
   return toOffsetPage(holders, page);
 }
 
 export async function getPinHolder(context: TenantContext, target: PinTarget): Promise<PinHolder> {
-  return requireRow(
-    'studentId' in target
-      ? await listStudentHolders(context, eq(students.id, target.studentId))
-      : await listStaffHolders(context, eq(users.id, target.userId)),
-  );
+  const [personQuery, pinQuery] =
+    'studentId' in target ? [studentQuery, studentPinsQuery] : [staffMemberQuery, staffPinsQuery];
+  const people = await personQuery(context.db).execute({ ...target, ...toRangeParameters() });
+  return requireRow(await attachPins(context, people, pinQuery));
 }

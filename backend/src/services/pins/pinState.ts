@@ -1,4 +1,4 @@
-import { sql, type SQL } from 'drizzle-orm';
+import { sql, type Placeholder, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { TenantContext } from '../../context.js';
 import { institutions } from '../../db/schema/institutions.js';
@@ -13,7 +13,7 @@ export const pinStateSchema = z
 
 export type PinState = z.infer<typeof pinStateSchema>;
 
-export function selectPinState(now: Date): SQL<PinState> {
+export function selectPinState(now: Date | Placeholder): SQL<PinState> {
   return sql<PinState>`case
     when ${usedAt} is not null then 'used'
     when ${revokedAt} is not null then 'revoked'
@@ -24,7 +24,7 @@ export function selectPinState(now: Date): SQL<PinState> {
 }
 
 /** Matches `registration_pins_active_index`. */
-export function isPinActive(now: Date): SQL {
+export function isPinActive(now: Date | Placeholder): SQL {
   return sql`(${usedAt} is null and ${revokedAt} is null and ${lockedAt} is null and ${expiresAt} > ${now})`;
 }
 

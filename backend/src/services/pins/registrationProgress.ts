@@ -1,7 +1,10 @@
-import { sql } from 'drizzle-orm';
+import { count, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { TenantContext } from '../../context.js';
-import { requireRow } from '../../db/sqlHelpers.js';
+import { prepareQuery } from '../../db/database.js';
+import { classes, students } from '../../db/schema/classes.js';
+import { isCurrentStaff } from '../../db/schema/users.js';
+import { collateTurkish, requireRow } from '../../db/sqlHelpers.js';
 import { toOffsetPage, type OffsetPageQuery, type Page } from '../../utils/paging.js';
 import { findPins, pinHolderId } from './findPins.js';
 import { isPinActive, isPinLocked, selectPinState } from './pinState.js';
@@ -36,25 +39,66 @@ export const classRegistrationSchema = z
 type RegistrationSummary = z.infer<typeof registrationSummarySchema>;
 type ClassRegistration = z.infer<typeof classRegistrationSchema>;
 
-export async function getRegistrationSummary(context: TenantContext): Promise<RegistrationSummary> {
-  const { rows } = await context.db.execute<Omit<RegistrationSummary, 'lockedHolders'>>(sql`
-    select student_counts.*, staff_counts.*,
-      (select count(*)::int from registration_pins where ${isPinActive(context.now)})
-        as "activePinCount",
-      (select count(distinct ${pinHolderId})::int from registration_pins where ${isPinLocked()})
-        as "lockedHolderCount"
-    from (
-      select count(*)::int as "studentCount",
-        count(user_id)::int as "registeredStudentCount",
-        count(*) filter (where id in (select student_id from parent_links))::int
-          as "linkedStudentCount"
-      from students where is_active
-    ) student_counts, (
-      select count(*)::int as "staffCount", count(registered_at)::int as "registeredStaffCount"
-      from users where role in ('teacher', 'admin') and deleted_at is null
-    ) staff_counts`);
-  const counts = requireRow(rows);
+const isActiveNow = isPinActive(sql.placeholder('now'));
 
+const summaryCountsQuery = prepareQuery('registrationSummary', (db) =>
+  db
+    .select({
+      studentCount: count(),
+      registeredStudentCount: count(students.userId),
+      // Few students are inactive, so excluding them is cheaper than a join to the active ones.
+      linkedStudentCount: sql<number>`(
+        select count(*)::int from (select distinct student_id from parent_links) links
+        where student_id not in (select id from students where not is_active)
+      )`,
+      staffCount: sql<number>`(select count(*)::int from users where ${isCurrentStaff})`,
+      registeredStaffCount: sql<number>`(
+        select count(registered_at)::int from users where ${isCurrentStaff}
+      )`,
+      activePinCount: sql<number>`(select count(*)::int from registration_pins where ${isActiveNow})`,
+      lockedHolderCount: sql<number>`(
+        select count(distinct ${pinHolderId})::int from registration_pins where ${isPinLocked()}
+      )`,
+    })
+    .from(students)
+    .where(sql`${students.isActive}`),
+);
+
+const classPageQuery = prepareQuery('classRegistrationPage', (db) => {
+  const page = db
+    .select({ id: classes.id, name: classes.name, grade: classes.grade })
+    .from(classes)
+    .orderBy(classes.grade, collateTurkish(classes.name))
+    .offset(sql.placeholder('offset'))
+    .limit(sql.placeholder('rowLimit'))
+    .as('page');
+  const roster = sql`(
+    select count(*)::int as student_count, count(user_id)::int as registered_count,
+      array_agg(id) as student_ids
+    from students where class_id = page.id and is_active
+  ) roster`;
+  return db
+    .select({
+      id: page.id,
+      name: page.name,
+      studentCount: sql<number>`roster.student_count`,
+      registeredStudentCount: sql<number>`roster.registered_count`,
+      linkedStudentCount: sql<number>`(
+        select count(distinct student_id)::int from parent_links
+        where student_id = any(roster.student_ids)
+      )`,
+      activePinCount: sql<number>`(
+        select count(*)::int from registration_pins
+        where student_id = any(roster.student_ids) and ${isActiveNow}
+      )`,
+    })
+    .from(page)
+    .crossJoinLateral(roster)
+    .orderBy(page.grade, collateTurkish(page.name));
+});
+
+export async function getRegistrationSummary(context: TenantContext): Promise<RegistrationSummary> {
+  const counts = requireRow(await summaryCountsQuery(context.db).execute({ now: context.now }));
   const lockedPins = counts.lockedHolderCount > 0 ? await findPins(context, isPinLocked()) : [];
   const lockedHolders = [...new Map(lockedPins.map((pin) => [pin.holderId, pin])).values()];
   return { ...counts, lockedHolders: lockedHolders.slice(0, MAX_LISTED_HOLDER_COUNT) };
@@ -64,23 +108,10 @@ export async function listClassRegistrations(
   { db, now }: TenantContext,
   page: OffsetPageQuery,
 ): Promise<Page<ClassRegistration>> {
-  const { rows } = await db.execute<ClassRegistration>(sql`
-    select page.id, page.name, counts.*
-    from (
-      select id, name, grade from classes
-      order by grade, name collate "tr-x-icu" offset ${page.cursor} limit ${page.limit + 1}
-    ) page, lateral (
-      select count(*)::int as "studentCount",
-        count(user_id)::int as "registeredStudentCount",
-        count(*) filter (
-          where exists (select from parent_links where student_id = students.id)
-        )::int as "linkedStudentCount",
-        coalesce(sum((
-          select count(*) from registration_pins
-          where student_id = students.id and ${selectPinState(now)} = 'active'
-        )), 0)::int as "activePinCount"
-      from students where class_id = page.id and is_active
-    ) counts
-    order by page.grade, page.name collate "tr-x-icu"`);
+  const rows = await classPageQuery(db).execute({
+    now,
+    offset: page.cursor,
+    rowLimit: page.limit + 1,
+  });
   return toOffsetPage(rows, page);
 }

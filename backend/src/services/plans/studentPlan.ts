@@ -1,16 +1,15 @@
 import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { z } from 'zod';
 import { PLAN_ITEM_KINDS } from '../../catalog/planItemContent.js';
-import type { CallerContext, TenantContext } from '../../context.js';
+import type { CallerContext } from '../../context.js';
 import { prepareQuery } from '../../db/database.js';
+import { buildJsonObject, selectJsonArray } from '../../db/jsonSelect.js';
+import { classes, students } from '../../db/schema/classes.js';
 import { disabledPlanItems, planItems } from '../../db/schema/plans.js';
-import {
-  planProgress,
-  progressStatusEnum,
-  type ProgressStatus,
-} from '../../db/schema/recitations.js';
+import { planProgress, progressStatusEnum } from '../../db/schema/recitations.js';
+import { requireRow } from '../../db/sqlHelpers.js';
 import { getToday } from '../../utils/calendar.js';
-import { requireStudentAccess, type AccessibleStudent } from '../access/studentAccess.js';
+import { isStudentVisibleTo } from '../access/studentAccess.js';
 
 export const planItemKindSchema = z.enum(PLAN_ITEM_KINDS).meta({ id: 'PlanItemKind' });
 export const progressStatusSchema = z
@@ -54,44 +53,50 @@ export function isAssignedToClass(classId: string | SQLWrapper, grade: number | 
   )`;
 }
 
-const planEntriesQuery = prepareQuery('planEntries', (db) =>
+const planEntryObject = buildJsonObject({
+  planItemId: planItems.id,
+  kind: planItems.kind,
+  title: planItems.title,
+  verseCount: sql`${planItems.lastVerse} - ${planItems.firstVerse} + 1`,
+  status: sql`coalesce(${planProgress.status}, 'notStarted')`,
+  bestScore: planProgress.bestScore,
+  isAwaitingTeacher: sql`${planProgress.pendingSince} is not null`,
+  isReviewDue: sql`(${planProgress.reviewDueDate} <= ${sql.placeholder('today')}) is true`,
+});
+
+/** A student's plan, for a query on `students` with `classes` joined. Placeholder: `today`. */
+export function selectPlanEntries(): SQL<PlanEntry[]> {
+  return selectJsonArray(sql`
+    select ${planEntryObject}
+    from ${planItems} left join ${planProgress}
+      on ${planProgress.planItemId} = ${planItems.id} and ${planProgress.studentId} = ${students.id}
+    where ${isAssignedToClass(classes.id, classes.grade)}
+    order by ${planItems.sortOrder}
+  `);
+}
+
+const studentPlanQuery = prepareQuery('studentPlan', (db) =>
   db
     .select({
-      planItemId: planItems.id,
-      kind: planItems.kind,
-      title: planItems.title,
-      verseCount: sql<number | null>`${planItems.lastVerse} - ${planItems.firstVerse} + 1`,
-      status: sql<ProgressStatus>`coalesce(${planProgress.status}, 'notStarted')`,
-      bestScore: planProgress.bestScore,
-      isAwaitingTeacher: sql<boolean>`${planProgress.pendingSince} is not null`,
-      isReviewDue: sql<boolean>`(${planProgress.reviewDueDate} <= ${sql.placeholder('today')}) is true`,
+      studentName: students.displayName,
+      grade: classes.grade,
+      passingGrade: classes.passingGrade,
+      entries: selectPlanEntries(),
     })
-    .from(planItems)
-    .leftJoin(
-      planProgress,
+    .from(students)
+    .innerJoin(classes, eq(classes.id, students.classId))
+    .where(
       and(
-        eq(planProgress.planItemId, planItems.id),
-        eq(planProgress.studentId, sql.placeholder('studentId')),
+        eq(students.id, sql.placeholder('studentId')),
+        isStudentVisibleTo(sql.placeholder('userId')),
       ),
-    )
-    .where(isAssignedToClass(sql.placeholder('classId'), sql.placeholder('grade')))
-    .orderBy(planItems.sortOrder),
+    ),
 );
-
-export function listPlanEntries(
-  context: TenantContext,
-  { id: studentId, classId, grade }: Pick<AccessibleStudent, 'id' | 'classId' | 'grade'>,
-): Promise<PlanEntry[]> {
-  const today = getToday(context);
-  return planEntriesQuery(context.db).execute({ studentId, classId, grade, today });
-}
 
 export async function getStudentPlan(
   context: CallerContext,
   studentId: string,
 ): Promise<z.infer<typeof studentPlanSchema>> {
-  const student = await requireStudentAccess(context, studentId);
-  const entries = await listPlanEntries(context, student);
-  const { displayName: studentName, grade, passingGrade } = student;
-  return { studentName, grade, passingGrade, entries };
+  const parameters = { studentId, userId: context.caller.userId, today: getToday(context) };
+  return requireRow(await studentPlanQuery(context.db).execute(parameters));
 }

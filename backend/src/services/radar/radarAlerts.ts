@@ -3,7 +3,6 @@ import { z } from 'zod';
 import type { CallerContext } from '../../context.js';
 import { prepareQuery } from '../../db/database.js';
 import { radarAlerts } from '../../db/schema/radar.js';
-import { users } from '../../db/schema/users.js';
 import { requireRow } from '../../db/sqlHelpers.js';
 import { composeReason, STUDENT_PLACEHOLDER } from '../../radar/composeReason.js';
 import { RADAR_ALERT_TYPES } from '../../radar/evidence.js';
@@ -40,31 +39,48 @@ export const radarAlertSchema = z
   })
   .meta({ id: 'RadarAlert' });
 
-const alertPageQuery = prepareQuery('radarAlertPage', (db) =>
-  db
-    .select({
-      alert: radarAlerts,
-      students: flaggedStudents,
-      handledByName: sql<string | null>`nullif(${users.displayName}, '')`,
-    })
+const alertPageQuery = prepareQuery('radarAlertPage', (db) => {
+  // Sorting first lets the check for flagged students stop after one page.
+  const alerts = db
+    .select()
     .from(radarAlerts)
-    .leftJoin(users, eq(users.id, radarAlerts.handledByUserId))
     .where(
       and(
         isTaughtBy(radarAlerts.classId, sql.placeholder('userId')),
         sql`(${radarAlerts.classId} = ${sql.placeholder('classId')}) is not false`,
         sql`(${radarAlerts.handledAt} is null) = ${sql.placeholder('isOpen')}`,
-        hasFlaggedStudents,
       ),
     )
     .orderBy(desc(radarAlerts.createdAt), radarAlerts.type, radarAlerts.id)
+    .as('radar_alerts');
+  return db
+    .select({
+      id: alerts.id,
+      classId: alerts.classId,
+      type: alerts.type,
+      reason: alerts.reason,
+      reasonStudentCount: alerts.reasonStudentCount,
+      createdAt: alerts.createdAt,
+      handledAt: alerts.handledAt,
+      students: flaggedStudents,
+      handledByName: sql<string | null>`(
+        select nullif(display_name, '') from users where users.id = radar_alerts.handled_by_user_id
+      )`,
+    })
+    .from(alerts)
+    .where(hasFlaggedStudents)
+    .orderBy(desc(alerts.createdAt), alerts.type, alerts.id)
     .offset(sql.placeholder('offset'))
-    .limit(sql.placeholder('rowLimit')),
-);
+    .limit(sql.placeholder('rowLimit'));
+});
 
 /** Composes the reason if none is stored yet, or if the stored one counts a student who has left. */
 function getCardReason(
-  { type, reason, reasonStudentCount }: typeof radarAlerts.$inferSelect,
+  {
+    type,
+    reason,
+    reasonStudentCount,
+  }: Pick<typeof radarAlerts.$inferSelect, 'type' | 'reason' | 'reasonStudentCount'>,
   students: FlaggedStudent[],
 ): RadarReason {
   const { source, text } =
@@ -89,11 +105,9 @@ export async function listRadarAlerts(
     offset: query.cursor,
     rowLimit: query.limit + 1,
   });
-  const alerts = rows.map(({ alert, students, handledByName }) => ({
+  const alerts = rows.map((alert) => ({
     ...alert,
-    students,
-    handledByName,
-    reason: getCardReason(alert, students),
+    reason: getCardReason(alert, alert.students),
     date: toCalendarDate(alert.createdAt, context.timeZone),
   }));
   return toOffsetPage(alerts, query);

@@ -2,7 +2,6 @@ import { and, eq, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { CallerContext } from '../../context.js';
 import { prepareQuery } from '../../db/database.js';
-import { selectJsonArray } from '../../db/jsonSelect.js';
 import { students } from '../../db/schema/classes.js';
 import { planItems } from '../../db/schema/plans.js';
 import { collateTurkish } from '../../db/sqlHelpers.js';
@@ -49,13 +48,13 @@ const studentsQuery = prepareQuery('progressGridStudents', (db) =>
     .select({
       id: students.id,
       displayName: students.displayName,
-      startedCells: selectJsonArray<Cell>(sql`
+      startedCells: sql<Cell[]>`array_to_json(array(
         select json_build_object(
           'planItemId', plan_item_id, 'status', status, 'bestScore', best_score,
           'isAwaitingTeacher', pending_since is not null
         )
         from plan_progress where student_id = students.id
-      `),
+      ))`,
     })
     .from(students)
     .where(and(eq(students.classId, sql.placeholder('classId')), students.isActive))

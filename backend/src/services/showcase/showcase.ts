@@ -17,7 +17,7 @@ import {
 import { awardSchema, findBadgeAward } from '../awards/readAwards.js';
 import { depositSchema, selectKumbaraTotal, selectLatestDeposit } from '../kumbara/readDeposits.js';
 import { moodEntryColumns, moodEntrySchema, type MoodEntry } from '../moods/moodHistory.js';
-import { listPlanEntries, planEntrySchema } from '../plans/studentPlan.js';
+import { planEntrySchema, selectPlanEntries } from '../plans/studentPlan.js';
 import { getRankProgress, rankProgressSchema } from '../points/ranks.js';
 import { filterActiveEntries } from './activeEntries.js';
 
@@ -44,9 +44,7 @@ const showcaseQuery = prepareQuery('showcase', (db) =>
   db
     .select({
       ...rewardStateColumns,
-      id: students.id,
-      classId: classes.id,
-      grade: classes.grade,
+      planEntries: selectPlanEntries(),
       moodVisibleToParents: classes.moodVisibleToParents,
       kumbaraTotal: selectKumbaraTotal(),
       latestDeposit: selectLatestDeposit(),
@@ -64,15 +62,14 @@ const showcaseQuery = prepareQuery('showcase', (db) =>
 export async function getShowcase(context: CallerContext): Promise<z.infer<typeof showcaseSchema>> {
   const parameters = { studentId: getOwnStudentId(context), today: getToday(context) };
   const student = requireRow(await showcaseQuery(context.db).execute(parameters));
-  const entries = await listPlanEntries(context, student);
   const unearnedBadges = BADGES.filter(({ key }) => !findBadgeAward(student.awards, key));
 
   return {
     rankProgress: getRankProgress(student.points),
     todayMood: student.todayMood,
     moodVisibleToParents: student.moodVisibleToParents,
-    planItemCount: entries.length,
-    activeEntries: filterActiveEntries(entries),
+    planItemCount: student.planEntries.length,
+    activeEntries: filterActiveEntries(student.planEntries),
     kumbaraTotal: student.kumbaraTotal,
     latestDeposit: student.latestDeposit,
     recentAwards: student.awards.slice(0, AWARD_TILE_COUNT),
