@@ -7,7 +7,7 @@ import { requireRow } from '../../db/sqlHelpers.js';
 import { composeReason, STUDENT_PLACEHOLDER } from '../../radar/composeReason.js';
 import { RADAR_ALERT_TYPES } from '../../radar/evidence.js';
 import { radarReasonSchema, type RadarReason } from '../../radar/reasonGenerator.js';
-import { toCalendarDate } from '../../utils/calendar.js';
+import type { CalendarDate } from '../../utils/calendar.js';
 import { offsetPageQuerySchema, toOffsetPage, type Page } from '../../utils/paging.js';
 import { isTaughtBy, requireTaughtClass } from '../access/classAccess.js';
 import {
@@ -60,7 +60,7 @@ const alertPageQuery = prepareQuery('radarAlertPage', (db) => {
       type: alerts.type,
       reason: alerts.reason,
       reasonStudentCount: alerts.reasonStudentCount,
-      createdAt: alerts.createdAt,
+      date: sql<CalendarDate>`(${alerts.createdAt} at time zone ${sql.placeholder('timeZone')})::date`,
       handledAt: alerts.handledAt,
       students: flaggedStudents,
       handledByName: sql<string | null>`(
@@ -101,6 +101,7 @@ export async function listRadarAlerts(
   const rows = await alertPageQuery(context.db).execute({
     userId: context.caller.userId,
     classId: query.classId ?? null,
+    timeZone: context.timeZone,
     isOpen: query.status === 'open',
     offset: query.cursor,
     rowLimit: query.limit + 1,
@@ -108,7 +109,6 @@ export async function listRadarAlerts(
   const alerts = rows.map((alert) => ({
     ...alert,
     reason: getCardReason(alert, alert.students),
-    date: toCalendarDate(alert.createdAt, context.timeZone),
   }));
   return toOffsetPage(alerts, query);
 }

@@ -1,7 +1,7 @@
 import type { CallerContext } from '../../context.js';
 import { virtueEnum } from '../../db/schema/journey.js';
 import type { recitations } from '../../db/schema/recitations.js';
-import { addCalendarDays, getStartOfDay, toCalendarDate } from '../../utils/calendar.js';
+import { addCalendarDays, getStartOfDay, type CalendarDate } from '../../utils/calendar.js';
 import { requireTaughtClass } from '../access/classAccess.js';
 import {
   decidingAttemptsQuery,
@@ -10,9 +10,9 @@ import {
 } from './termReportQueries.js';
 import type { ReportItem, ReportRange, StudentReport, TermReport } from './termReportSchema.js';
 
-type DecidingAttempt = { attemptCount: number } & Pick<
+type DecidingAttempt = { attemptCount: number; date: CalendarDate } & Pick<
   typeof recitations.$inferSelect,
-  'planItemId' | 'passed' | 'aiScore' | 'teacherGrade' | 'teacherComment' | 'createdAt'
+  'planItemId' | 'passed' | 'aiScore' | 'teacherGrade' | 'teacherComment'
 >;
 
 function getOutcome(attempt: DecidingAttempt | undefined): Pick<ReportItem, 'result' | 'score'> {
@@ -27,7 +27,6 @@ function getOutcome(attempt: DecidingAttempt | undefined): Pick<ReportItem, 'res
 function buildReportItems(
   items: { id: string; title: string; isAssigned: boolean }[],
   attempts: DecidingAttempt[],
-  timeZone: string,
 ): ReportItem[] {
   return items.flatMap(({ id, title, isAssigned }) => {
     const attempt = attempts.find(({ planItemId }) => planItemId === id);
@@ -37,7 +36,7 @@ function buildReportItems(
       planItemId: id,
       title,
       ...getOutcome(attempt),
-      date: attempt ? toCalendarDate(attempt.createdAt, timeZone) : null,
+      date: attempt?.date ?? null,
       teacherComment: attempt?.teacherComment ?? null,
       attemptCount,
     };
@@ -71,6 +70,7 @@ export async function getTermReport(
     classId,
     startDate,
     endDate,
+    timeZone,
     startTime: getStartOfDay(startDate, timeZone),
     endTime: getStartOfDay(addCalendarDays(endDate, 1), timeZone),
   };
@@ -81,7 +81,7 @@ export async function getTermReport(
 
   const students = rows.map(({ pointsByVirtue, ...student }) => {
     const ownAttempts = attempts.filter((attempt) => attempt.studentId === student.id);
-    const items = buildReportItems(classItems, ownAttempts, timeZone);
+    const items = buildReportItems(classItems, ownAttempts);
     const virtues = virtueEnum.enumValues.map((virtue) => ({
       virtue,
       points: pointsByVirtue?.[virtue] ?? 0,

@@ -4,6 +4,7 @@ import { students } from '../../db/schema/classes.js';
 import { planItems } from '../../db/schema/plans.js';
 import { recitations } from '../../db/schema/recitations.js';
 import { collateTurkish } from '../../db/sqlHelpers.js';
+import type { CalendarDate } from '../../utils/calendar.js';
 import { isAssignedToClass } from '../plans/studentPlan.js';
 
 const startTime = sql`${sql.placeholder('startTime')}::timestamptz`;
@@ -56,7 +57,7 @@ export const decidingAttemptsQuery = prepareQuery('termReportAttempts', (db) =>
       aiScore: recitations.aiScore,
       teacherGrade: recitations.teacherGrade,
       teacherComment: recitations.teacherComment,
-      createdAt: recitations.createdAt,
+      date: sql<CalendarDate>`(${recitations.createdAt} at time zone ${sql.placeholder('timeZone')})::date`,
       attemptCount: sql<number>`(
         count(*) filter (where ${isTimeInRange(sql`${recitations.createdAt}`)})
         over (partition by ${recitations.studentId}, ${recitations.planItemId})
