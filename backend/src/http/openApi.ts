@@ -17,7 +17,8 @@ const binarySchema = z.string().meta({ format: 'binary' });
 function describeRequestBody({ body, maxFileMegabytes }: Route): RequestBody {
   if (maxFileMegabytes) {
     const fields = body instanceof z.ZodObject ? body : z.object({});
-    const schema = fields.safeExtend({ file: binarySchema });
+    const file = binarySchema.meta({ 'x-max-megabytes': maxFileMegabytes });
+    const schema = fields.safeExtend({ file });
     return {
       required: true,
       description: `file is at most ${maxFileMegabytes} MB.`,
