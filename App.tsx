@@ -10,7 +10,7 @@ import { useRestoredSession } from './src/hooks/useRestoredSession';
 import { NavigationProvider } from './src/navigation/NavigationProvider';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { SignedInOverlays } from './src/navigation/SignedInOverlays';
-import { AppLockGate } from './src/screens/Settings/appLock/AppLockGate';
+import { AppLockGate } from './src/screens/Settings/AppLock/AppLockGate';
 import type { PlatformServices } from './src/services/platformServices';
 import { fontAssets } from './src/theme/fonts';
 

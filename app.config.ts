@@ -1,5 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 
+import packageJson from './package.json';
+
 const APPLICATION_ID = 'app.rahle.mobile';
 const BRAND_COLOR = '#EA580C';
 
@@ -25,7 +27,7 @@ export default function createAppConfig(): ExpoConfig {
   return {
     name: 'Rahle',
     slug: 'rahle',
-    version: '0.1.0',
+    version: packageJson.version,
     platforms: ['ios', 'android'],
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',
@@ -64,7 +66,8 @@ export default function createAppConfig(): ExpoConfig {
         { microphonePermission: MICROPHONE_USAGE.tr, enableBackgroundPlayback: false },
       ],
       ['expo-build-properties', { ios: { enableSceneSupport: true } }],
-      ['expo-localization', { supportedLocales: ['tr', 'en'] }],
+      // A mirrored layout on an Arabic phone would reverse the words of every verse.
+      ['expo-localization', { supportedLocales: ['tr', 'en'], supportsRTL: false }],
       ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],
       ['expo-secure-store', { faceIDPermission: false }],
       [

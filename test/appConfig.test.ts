@@ -40,3 +40,10 @@ it.each(['SYSTEM_ALERT_WINDOW', 'READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE
     expect(createAppConfig().android?.blockedPermissions).toContain(`android.permission.${name}`);
   },
 );
+
+it('keeps the layout left to right on a phone with a right-to-left language', () => {
+  expect(createAppConfig().plugins).toContainEqual([
+    'expo-localization',
+    expect.objectContaining({ supportsRTL: false }),
+  ]);
+});

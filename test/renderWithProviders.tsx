@@ -12,12 +12,12 @@ import { ConfirmProvider } from '../src/context/ConfirmContext';
 import { DeviceProviders } from '../src/context/DeviceProviders';
 import { SessionProvider } from '../src/context/SessionContext';
 import { NavigationProvider } from '../src/navigation/NavigationProvider';
-import { AppLockGate } from '../src/screens/Settings/appLock/AppLockGate';
+import { AppLockGate } from '../src/screens/Settings/AppLock/AppLockGate';
 import type { FakePlatform } from './createFakePlatform';
 import { createFakeServer, type Routes } from './createFakeServer';
 import { createAuthSession, createUser, launchSession } from './sessionFixtures';
 
-export interface RenderOptions {
+interface RenderOptions {
   /** Overrides for the signed-in student, or null to render signed out. */
   user?: Partial<Schemas['CurrentUser']> | null;
   routes?: Routes;

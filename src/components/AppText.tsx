@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
 import { getForegroundColor, maxFontScale, type ForegroundColor, type TextVariant } from '../theme';
 
@@ -27,9 +27,15 @@ export function AppText({
       style={[
         theme.typography[variant],
         { color: getForegroundColor(theme, color), textAlign: align },
+        textProps.adjustsFontSizeToFit && styles.fitted,
         style,
       ]}
       {...textProps}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // Only the font shrinks, so iOS can reduce it to the minimum without a fixed line ever fitting.
+  fitted: { lineHeight: undefined },
+});

@@ -23,8 +23,8 @@ export function BrandGradient({ children, style }: BrandGradientProps): ReactEle
   return (
     <LinearGradient
       colors={gradients.home}
-      // White text has 4.5:1 contrast only near the first colour, so that colour covers the text.
-      locations={[0.45, 0.85, 1]}
+      // White text has 4.5:1 contrast only near the first colour or under a darker circle.
+      locations={[0.62, 0.92, 1]}
       start={{ x: 0, y: 0.2 }}
       end={{ x: 1, y: 0.8 }}
       style={[styles.gradient, style]}

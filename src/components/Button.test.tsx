@@ -13,3 +13,14 @@ it.each([
 
   expect(onPress).toHaveBeenCalledTimes(callCount);
 });
+
+it('ignores a second press that arrives before the first has rendered', async () => {
+  const onPress = jest.fn();
+  await renderWithProviders(<Button label="Kaydet" onPress={onPress} />);
+  const button = screen.getByRole('button', { name: 'Kaydet' });
+
+  fireEvent.press(button);
+  fireEvent.press(button);
+
+  expect(onPress).toHaveBeenCalledTimes(1);
+});

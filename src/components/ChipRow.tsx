@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../theme';
 import { Chip } from './Chip';
 import type { IconName } from './Icon';
@@ -12,15 +12,26 @@ interface ChipRowProps<Value> {
   children?: ReactNode;
 }
 
-/** A single choice among chips that scroll sideways, across the screen's gutters. */
+/** A single choice among chips that scroll sideways, and keep the selected one in view. */
 export function ChipRow<Value extends string | number | null | undefined>({
   options,
   value,
   onChange,
   children,
 }: ChipRowProps<Value>): ReactElement {
+  const scrollRef = useRef<ScrollView>(null);
+  const windowWidth = useWindowDimensions().width;
+  const [chipCenters, setChipCenters] = useState<Record<string, number>>({});
+  const selectedCenter = chipCenters[String(value)];
+
+  useEffect(() => {
+    if (selectedCenter === undefined) return;
+    scrollRef.current?.scrollTo({ x: Math.max(0, selectedCenter - windowWidth / 2) });
+  }, [selectedCenter, windowWidth]);
+
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
@@ -28,13 +39,22 @@ export function ChipRow<Value extends string | number | null | undefined>({
       contentContainerStyle={styles.content}
     >
       {options.map((option) => (
-        <Chip
+        <View
           key={String(option.value)}
-          label={option.label}
-          icon={option.icon}
-          selected={option.value === value}
-          onPress={() => onChange(option.value)}
-        />
+          onLayout={({ nativeEvent: { layout } }) =>
+            setChipCenters((centers) => ({
+              ...centers,
+              [String(option.value)]: layout.x + layout.width / 2,
+            }))
+          }
+        >
+          <Chip
+            label={option.label}
+            icon={option.icon}
+            selected={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        </View>
       ))}
       {children}
     </ScrollView>

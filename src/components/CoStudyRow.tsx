@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../api/types';
-import { useConfirm } from '../context/ConfirmContext';
 import { useCurrentUser } from '../context/SessionContext';
-import { useToast } from '../context/ToastContext';
 import { useVoidCoStudy } from '../hooks/useCoStudies';
 import { useFormatters } from '../utils/useFormatters';
 import { IconButton } from './IconButton';
 import { ListRow } from './ListRow';
+import { useConfirmedAction } from './useConfirmedAction';
 
 interface CoStudyRowProps {
   coStudy: Schemas['CoStudy'];
@@ -37,23 +36,18 @@ export function CoStudyRow({ coStudy, card }: CoStudyRowProps): ReactElement {
 
 function VoidButton({ coStudy }: CoStudyRowProps) {
   const { t } = useTranslation('parent');
-  const confirm = useConfirm();
-  const toast = useToast();
+  const runConfirmedAction = useConfirmedAction();
   const voidCoStudy = useVoidCoStudy();
   const { id: coStudyId, planItemTitle: title, minutes } = coStudy;
 
-  async function confirmAndVoid(): Promise<void> {
-    const isConfirmed = await confirm({
+  function confirmAndVoid(): Promise<boolean> {
+    return runConfirmedAction({
       title: t('coStudy.voidTitle'),
       message: t('coStudy.voidMessage', { title, minutes }),
       confirmLabel: t('coStudy.voidAction'),
-      destructive: true,
+      successMessage: t('coStudy.voided'),
+      execute: () => voidCoStudy.mutateAsync({ params: { path: { coStudyId } } }),
     });
-    if (!isConfirmed) return;
-    // The row can unmount before the response arrives, and `mutate` would then drop its callbacks.
-    await voidCoStudy
-      .mutateAsync({ params: { path: { coStudyId } } })
-      .then(() => toast.showSuccess(t('coStudy.voided')), toast.showError);
   }
 
   return (

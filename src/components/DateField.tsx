@@ -1,10 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, Platform } from 'react-native';
 import { usePlatform } from '../context/PlatformContext';
 import { useTheme } from '../context/ThemeContext';
 import { toCalendarDate } from '../utils/calendarDate';
 import { useFormatters } from '../utils/useFormatters';
+import { Button } from './Button';
 import type { FieldProps } from './FieldFrame';
 import { PickerField } from './PickerField';
 
@@ -26,11 +27,17 @@ export function DateField({
   maximumDate,
   ...fieldProps
 }: DateFieldProps): ReactElement {
-  const { i18n } = useTranslation();
+  const { t, i18n } = useTranslation();
   const { DatePicker } = usePlatform();
   const { colors, isDark } = useTheme();
   const { formatFullDate } = useFormatters();
   const [isOpen, setIsOpen] = useState(false);
+  const highlightedDate = value ?? minimumDate ?? toCalendarDate(new Date());
+
+  function selectDate(date: string): void {
+    setIsOpen(false);
+    onChange(date);
+  }
 
   return (
     <>
@@ -46,18 +53,23 @@ export function DateField({
       />
       {isOpen && (
         <DatePicker
-          value={value ?? minimumDate ?? toCalendarDate(new Date())}
+          value={highlightedDate}
           minimumDate={minimumDate}
           maximumDate={maximumDate}
           locale={i18n.language}
           colorScheme={isDark ? 'dark' : 'light'}
           accentColor={colors.accent}
           accessibilityLabel={fieldProps.label}
-          onSelect={(date) => {
-            setIsOpen(false);
-            onChange(date);
-          }}
+          onSelect={selectDate}
           onDismiss={() => setIsOpen(false)}
+        />
+      )}
+      {/* The iOS calendar reports no tap on the day that it already highlights. */}
+      {isOpen && Platform.OS === 'ios' && (
+        <Button
+          variant="text"
+          label={t('actions.done')}
+          onPress={() => selectDate(highlightedDate)}
         />
       )}
     </>

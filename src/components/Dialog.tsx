@@ -1,7 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
 import { useIsAppLocked } from '../context/AppLockContext';
 import { makeStyles } from '../context/ThemeContext';
+import { useOverlay } from './overlayStack';
+import { useScreenReaderAnnouncement } from './useScreenReaderAnnouncement';
+
+const FADE_DURATION_MS = 150;
 
 interface DialogProps {
   /** The accessible name. */
@@ -13,41 +18,43 @@ interface DialogProps {
   children: ReactNode;
 }
 
-/** A centred modal card, shown while it is mounted. */
-export function Dialog({ label, onClose, overlay, children }: DialogProps): ReactElement | null {
+/**
+ * A centred modal card over its parent, which must fill the screen. It is not a native `Modal`,
+ * because iOS drops one that is presented while another modal or the file picker is still closing.
+ */
+export function Dialog(props: DialogProps): ReactElement | null {
+  // Behind the lock screen it would be announced, and would take Android's back button.
+  return useIsAppLocked() ? null : <PresentedDialog {...props} />;
+}
+
+function PresentedDialog({ label, onClose, overlay, children }: DialogProps): ReactElement {
   const styles = useStyles();
-  const isAppLocked = useIsAppLocked();
-  // A modal would draw above the lock screen, and iOS cannot present a second one to cover it.
-  if (isAppLocked) return null;
+  const overlayProps = useOverlay('dialog', onClose);
+  useScreenReaderAnnouncement(label);
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={label}
-      onRequestClose={onClose}
-    >
-      <ScrollView
-        bounces={false}
-        keyboardShouldPersistTaps="handled"
-        style={styles.backdrop}
-        contentContainerStyle={styles.content}
-      >
-        <View style={styles.card}>{children}</View>
-      </ScrollView>
+    <Animated.View entering={FadeIn.duration(FADE_DURATION_MS)} style={styles.backdrop}>
+      <View role="dialog" aria-modal aria-label={label} style={styles.dialog} {...overlayProps}>
+        <ScrollView
+          bounces={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
+          <View style={styles.card}>{children}</View>
+        </ScrollView>
+      </View>
       {overlay ? (
         <View aria-hidden style={styles.overlay}>
           {overlay}
         </View>
       ) : null}
-    </Modal>
+    </Animated.View>
   );
 }
 
 const useStyles = makeStyles(({ colors, radii, shadows, spacing }) => ({
-  backdrop: { backgroundColor: colors.backdrop },
+  backdrop: { position: 'absolute', inset: 0, backgroundColor: colors.backdrop },
+  dialog: { flex: 1 },
   content: {
     flexGrow: 1,
     alignItems: 'center',

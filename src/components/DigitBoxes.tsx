@@ -4,6 +4,7 @@ import { makeStyles } from '../context/ThemeContext';
 import { AppText } from './AppText';
 import { AppTextInput } from './AppTextInput';
 import { Row } from './Row';
+import { useScreenReaderAnnouncement } from './useScreenReaderAnnouncement';
 
 interface DigitBoxesProps {
   /** The accessible name. */
@@ -34,6 +35,7 @@ export function DigitBoxes({
 }: DigitBoxesProps): ReactElement {
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
+  useScreenReaderAnnouncement(error);
 
   function handleChangeText(text: string): void {
     const digits = text.replace(/\D/g, '').slice(0, length);
@@ -79,7 +81,7 @@ export function DigitBoxes({
         />
       </View>
       {error ? (
-        <AppText role="alert" aria-live="polite" variant="label" color="red" align="center">
+        <AppText role="alert" variant="label" color="red" align="center">
           {error}
         </AppText>
       ) : null}

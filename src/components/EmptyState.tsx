@@ -3,6 +3,9 @@ import { View } from 'react-native';
 import { makeStyles } from '../context/ThemeContext';
 import { AppText } from './AppText';
 import { Illustration, type IllustrationName } from './Illustration';
+import { useIsShortScreen } from './useIsShortScreen';
+
+const CIRCLE_SIZES = { compact: 76, short: 88, regular: 148 };
 
 interface EmptyStateProps {
   illustration: IllustrationName;
@@ -23,10 +26,11 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactElement {
   const styles = useStyles();
-  const circleSize = compact ? 76 : 148;
+  const screenSize = useIsShortScreen() ? 'short' : 'regular';
+  const circleSize = CIRCLE_SIZES[compact ? 'compact' : screenSize];
 
   return (
-    <View style={[styles.container, !compact && styles.fullSize]}>
+    <View style={[styles.container, !compact && styles[screenSize]]}>
       <View style={[styles.circle, { width: circleSize, height: circleSize }]}>
         <Illustration name={illustration} size={circleSize * 0.6} />
       </View>
@@ -50,7 +54,8 @@ const useStyles = makeStyles(({ radii, spacing, tones }) => ({
     gap: spacing.xs,
     padding: spacing.lg,
   },
-  fullSize: { flexGrow: 1, gap: spacing.md, paddingVertical: spacing.xxl },
+  short: { flexGrow: 1, paddingVertical: spacing.sm },
+  regular: { flexGrow: 1, gap: spacing.md, paddingVertical: spacing.xxl },
   circle: {
     alignItems: 'center',
     justifyContent: 'center',

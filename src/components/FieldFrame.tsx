@@ -3,6 +3,7 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { makeStyles } from '../context/ThemeContext';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { useScreenReaderAnnouncement } from './useScreenReaderAnnouncement';
 
 /** The props that all form fields share. */
 export interface FieldProps {
@@ -21,6 +22,12 @@ interface FieldFrameProps extends Omit<FieldProps, 'label'> {
   children: ReactNode;
 }
 
+/** The colour of a field's icon and floating label. */
+export function getFieldColor(isActive: boolean, error?: string): 'red' | 'accent' | 'textMuted' {
+  if (!isActive) return 'textMuted';
+  return error ? 'red' : 'accent';
+}
+
 /** The border of a form field, and the error, hint and counter below it. */
 export function FieldFrame({
   icon,
@@ -34,6 +41,7 @@ export function FieldFrame({
 }: FieldFrameProps): ReactElement {
   const styles = useStyles();
   const message = error || hint;
+  useScreenReaderAnnouncement(error);
 
   return (
     <View style={style}>
@@ -46,12 +54,7 @@ export function FieldFrame({
         ]}
       >
         {icon && (
-          <Icon
-            name={icon}
-            size={20}
-            color={isActive ? 'accent' : 'textMuted'}
-            style={styles.icon}
-          />
+          <Icon name={icon} size={20} color={getFieldColor(isActive, error)} style={styles.icon} />
         )}
         {children}
       </View>
@@ -59,7 +62,7 @@ export function FieldFrame({
         <View style={styles.footer}>
           <AppText
             role={error ? 'alert' : undefined}
-            aria-live="polite"
+
             variant="caption"
             color={error ? 'red' : 'textSecondary'}
             style={styles.message}

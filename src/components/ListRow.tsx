@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View, type AccessibilityProps } from 'react-native';
 import { makeStyles } from '../context/ThemeContext';
 import type { Tone } from '../theme';
+import { insertNoBreakSpaces } from '../utils/text';
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -70,7 +71,7 @@ export function ListRow({
           </AppText>
           {subtitle ? (
             <AppText variant="caption" color="textSecondary" numberOfLines={subtitleLineCount}>
-              {subtitle}
+              {insertNoBreakSpaces(subtitle)}
             </AppText>
           ) : null}
         </View>

@@ -5,6 +5,7 @@ import { fontFamilies, radii, sizes, spacing, type Tone } from '../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
+import { useScreenReaderAnnouncement } from './useScreenReaderAnnouncement';
 
 const DEFAULT_ICONS: Partial<Record<Tone, IconName>> = {
   green: 'checkmark-circle',
@@ -29,11 +30,13 @@ export function Notice({
   action,
 }: NoticeProps): ReactElement {
   const backgroundColor = useTheme().tones[tone].tint;
+  const isError = tone === 'red';
+  useScreenReaderAnnouncement(isError ? message : undefined);
 
   return (
     <View
-      role={tone === 'red' ? 'alert' : undefined}
-      aria-live="polite"
+      role={isError ? 'alert' : undefined}
+      aria-live={isError ? undefined : 'polite'}
       style={[styles.notice, { backgroundColor }]}
     >
       <Icon name={icon} size={20} color={tone} />

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Schemas } from '../api/types';
 import { useReaderContext } from '../i18n/useReaderContext';
-import { spacing } from '../theme';
+import { spacing, typography } from '../theme';
 import { useFormatters } from '../utils/useFormatters';
 import { AppText } from './AppText';
 import { useIsOnGradient } from './BrandGradient';
@@ -27,7 +27,7 @@ export function RankSummary({ progress }: { progress: Schemas['RankProgress'] })
       <View style={styles.details}>
         <AppText variant="display" color={color} style={styles.total}>
           {formatNumber(points)}
-          <AppText variant="bodyStrong" color={color}>
+          <AppText variant="bodyStrong" color={color} style={styles.unit}>
             {` ${t('showcase.pointsAndRank', { count: points, rank: t(`ranks.${rank.key}`) })}`}
           </AppText>
         </AppText>
@@ -49,4 +49,6 @@ export function RankSummary({ progress }: { progress: Schemas['RankProgress'] })
 const styles = StyleSheet.create({
   details: { flex: 1, gap: spacing.xs },
   total: { marginVertical: -spacing.xs },
+  // Android applies the line height of nested text to the whole line, which would clip the total.
+  unit: { lineHeight: typography.display.lineHeight },
 });

@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { View } from 'react-native';
+import { View, type ScrollViewProps } from 'react-native';
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
@@ -19,6 +19,7 @@ interface ScreenProps extends ScreenHeaderProps {
   /** False gives an unpadded body for content that scrolls by itself, such as a `QueryList`. */
   scroll?: boolean;
   scrollRef?: Ref<KeyboardAwareScrollViewRef>;
+  scrollHandlers?: Pick<ScrollViewProps, 'onScroll' | 'onScrollBeginDrag'>;
   /** Enables pull to refresh on the scrolling body. */
   onRefresh?: () => Promise<unknown>;
   /** Controls fixed below the header, such as a `SegmentedControl` or a `SearchField`. */
@@ -32,6 +33,7 @@ interface ScreenProps extends ScreenHeaderProps {
 export function Screen({
   scroll = true,
   scrollRef,
+  scrollHandlers,
   onRefresh,
   toolbar,
   footer,
@@ -55,6 +57,7 @@ export function Screen({
         <>
           <KeyboardAwareScrollView
             ref={scrollRef}
+            {...scrollHandlers}
             bottomOffset={(footer ? footerHeight : 0) + spacing.xxl}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}

@@ -1,5 +1,6 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { BackHandler, Text } from 'react-native';
+import { pressButton } from '../../test/pressButton';
 import { renderWithProviders } from '../../test/renderWithProviders';
 import { Sheet } from './Sheet';
 
@@ -11,10 +12,6 @@ async function renderSheet({ visible = true, hasUnsavedChanges = false } = {}) {
     </Sheet>,
   );
   return onClose;
-}
-
-async function pressButton(name: string) {
-  await act(async () => fireEvent.press(screen.getByRole('button', { name })));
 }
 
 it('mounts no content while it is hidden', async () => {
@@ -48,4 +45,12 @@ it('closes when the user discards unsaved changes', async () => {
   await pressButton('Kaydetmeden çık');
 
   expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+it('is hidden from screen readers while a dialog covers it', async () => {
+  await renderSheet({ hasUnsavedChanges: true });
+
+  await pressButton('Kapat');
+
+  expect(screen.getByText('İçerik', { includeHiddenElements: true })).not.toBeVisible();
 });

@@ -5,8 +5,10 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
+import { NavigationContext } from '@react-navigation/native';
 import {
   useCallback,
+  useContext,
   useEffect,
   useLayoutEffect,
   useRef,
@@ -15,7 +17,7 @@ import {
   type ReactNode,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles } from '../context/ThemeContext';
 import { useStore } from '../hooks/useStore';
@@ -26,6 +28,7 @@ import { AppText } from './AppText';
 import { IsInSheetContext } from './AppTextInput';
 import { Button } from './Button';
 import { IconButton } from './IconButton';
+import { useOverlay } from './overlayStack';
 import { Row } from './Row';
 import { useConfirmDiscard } from './useDiscardGuard';
 
@@ -67,6 +70,7 @@ function PresentedSheet({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const navigation = useContext(NavigationContext);
   const confirmDiscard = useConfirmDiscard();
   const modalRef = useRef<BottomSheetModal>(null);
   const isMounted = useRef(false);
@@ -89,7 +93,6 @@ function PresentedSheet({
   useLayoutEffect(() => {
     const modal = modalRef.current;
     isMounted.current = true;
-    Keyboard.dismiss();
     modal?.present();
     return () => {
       isMounted.current = false;
@@ -98,13 +101,10 @@ function PresentedSheet({
     };
   }, []);
 
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      requestClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [requestClose]);
+  const overlayProps = useOverlay('sheet', requestClose);
+
+  // A tapped notification can open another screen, which the sheet would otherwise cover.
+  useEffect(() => navigation?.addListener('blur', requestClose), [navigation, requestClose]);
 
   const renderBackdrop = useCallback(
     (backdropProps: BottomSheetBackdropProps) => (
@@ -150,7 +150,7 @@ function PresentedSheet({
         role="dialog"
         aria-modal
         aria-label={title}
-        onAccessibilityEscape={requestClose}
+        {...overlayProps}
         stickyHeaderIndices={[0]}
         keyboardShouldPersistTaps="handled"
       >

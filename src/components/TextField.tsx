@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { maxFontScale, sizes, spacing, typography } from '../theme';
 import { AppText } from './AppText';
 import { AppTextInput, type AppTextInputProps } from './AppTextInput';
-import { FieldFrame, type FieldProps } from './FieldFrame';
+import { FieldFrame, getFieldColor, type FieldProps } from './FieldFrame';
 import { IconButton } from './IconButton';
 
 export interface TextFieldProps extends FieldProps, Omit<AppTextInputProps, 'style'> {
@@ -54,7 +54,7 @@ export function TextField({
         <View aria-hidden style={[styles.label, isLabelFloating && styles.floatingLabel]}>
           <AppText
             variant={isLabelFloating ? 'small' : 'body'}
-            color={isFocused ? 'accent' : 'textMuted'}
+            color={getFieldColor(isFocused, error)}
             numberOfLines={1}
           >
             {label}

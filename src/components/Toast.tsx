@@ -8,7 +8,6 @@ import { IconTile } from './IconTile';
 
 const TOAST_ICONS = {
   success: { icon: 'checkmark', tone: 'green' },
-  info: { icon: 'information', tone: 'blue' },
   error: { icon: 'alert', tone: 'red' },
 } as const;
 

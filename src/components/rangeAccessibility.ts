@@ -28,7 +28,8 @@ export function getSliderProps(
   width: number,
 ): ViewProps {
   return {
-    role: 'slider',
+    // iOS derives no adjustable trait from `role: 'slider'`, so VoiceOver could not seek.
+    accessibilityRole: 'adjustable',
     ...getRangeAccessibilityProps(label, progress),
     accessibilityActions: [{ name: 'increment' }, { name: 'decrement' }],
     onAccessibilityAction: ({ nativeEvent }) => {

@@ -53,7 +53,7 @@ export function useConfirm(): Confirm {
   return confirm;
 }
 
-/** For a dialog that opens by itself and must wait, because iOS presents one modal at a time. */
+/** For a dialog that opens by itself and must wait for the answer. */
 export function useIsConfirmOpen(): boolean {
   return useContext(IsConfirmOpenContext);
 }

@@ -12,7 +12,7 @@ import {
 import { DEFAULT_LANGUAGE, i18n, isLanguage, type Language } from '../i18n';
 
 export const THEME_PREFERENCES = ['light', 'dark', 'system'] as const;
-export type ThemePreference = (typeof THEME_PREFERENCES)[number];
+type ThemePreference = (typeof THEME_PREFERENCES)[number];
 
 /** Settings of the device, shared by all of its accounts. */
 interface Preferences {

@@ -12,13 +12,14 @@ import { Toast, type ToastProps } from '../components/Toast';
 import { useErrorMessage } from '../i18n/useErrorMessage';
 import { usePlatform } from './PlatformContext';
 
-const TOAST_DURATIONS_MS = { success: 3000, info: 4000, error: 6000 };
+const TOAST_DURATIONS_MS = { success: 3000, error: 6000 };
 
 interface ToastActions {
   showSuccess: (message: string) => void;
-  showInfo: (message: string) => void;
   /** Takes a thrown error, which it translates, or a message that is already translated. */
   showError: (error: unknown) => void;
+  /** While suppressed, toasts are discarded without being drawn or announced. */
+  setSuppressed: (isSuppressed: boolean) => void;
 }
 
 const ToastContext = createContext<ToastActions | null>(null);
@@ -26,12 +27,14 @@ const ToastContext = createContext<ToastActions | null>(null);
 export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   const { triggerHaptic } = usePlatform();
   const getErrorMessage = useErrorMessage();
-  const [toast, setToast] = useState<ToastProps | null>(null);
+  const [latestToast, setToast] = useState<ToastProps | null>(null);
+  const [isSuppressed, setIsSuppressed] = useState(false);
+  const toast = isSuppressed ? null : latestToast;
 
   useEffect(() => {
     if (!toast) return;
     AccessibilityInfo.announceForAccessibility(toast.message);
-    if (toast.kind !== 'info') triggerHaptic(toast.kind);
+    triggerHaptic(toast.kind);
     const timeout = setTimeout(() => setToast(null), TOAST_DURATIONS_MS[toast.kind]);
     return () => clearTimeout(timeout);
   }, [toast, triggerHaptic]);
@@ -39,12 +42,15 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   const actions = useMemo<ToastActions>(
     () => ({
       showSuccess: (message) => setToast({ kind: 'success', message }),
-      showInfo: (message) => setToast({ kind: 'info', message }),
       showError: (error) =>
         setToast({
           kind: 'error',
           message: typeof error === 'string' ? error : getErrorMessage(error),
         }),
+      setSuppressed(shouldSuppress) {
+        setIsSuppressed(shouldSuppress);
+        setToast(null);
+      },
     }),
     [getErrorMessage],
   );

@@ -11,6 +11,7 @@ import { RangePlayer } from '../services/playback/RangePlayer';
 import { findWordIndexAt } from '../services/playback/wordTimings';
 import { useDownloadedFile } from './useDownloadedFile';
 import { useStore } from './useStore';
+import { useWakeLock } from './useWakeLock';
 
 /** `positionMs` is a store, so that only the components that show it render on every update. */
 export interface AudioPlayback extends Pick<
@@ -49,6 +50,8 @@ export function useAudioPlayback(source: RemoteFile | string | null): AudioPlayb
   const [retryCount, setRetryCount] = useState(0);
   const [rate, setRate] = useState(1);
   const isAppLocked = useIsAppLocked();
+  const isPlaying = useStore(player.isPlaying);
+  useWakeLock(isPlaying);
 
   useEffect(() => {
     if (path === undefined) return;
@@ -90,7 +93,7 @@ export function useAudioPlayback(source: RemoteFile | string | null): AudioPlayb
   return {
     isLoading: source !== null && !audio && !error,
     isReady: audio !== undefined,
-    isPlaying: useStore(player.isPlaying),
+    isPlaying,
     error,
     durationMs: (audio?.durationSeconds ?? 0) * 1000,
     positionMs: player.positionMs,

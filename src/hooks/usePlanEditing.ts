@@ -3,8 +3,6 @@ import type { Schemas } from '../api/types';
 import { useApi, type ApiMutation, type ApiQuery } from './useApi';
 import { useAwaitedRefetch } from './useAwaitedRefetch';
 
-export const MAX_ITEM_TITLE_LENGTH = 80;
-
 const CLASS_SETTINGS_PATH = '/classes/{classId}/settings';
 const ITEM_SETTINGS_PATH = '/classes/{classId}/plan-items/{planItemId}';
 

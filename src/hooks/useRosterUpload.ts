@@ -1,12 +1,10 @@
 import { useState } from 'react';
 
-import { ApiError } from '../api/ApiError';
+import inputLimits from '../api/inputLimits.json';
 import type { Schemas } from '../api/types';
 import { usePlatform } from '../context/PlatformContext';
+import { assertFileSize } from './useFilePicker';
 import { useUpload } from './useUpload';
-
-const MAX_FILE_MEGABYTES = 20;
-const BYTES_PER_MEGABYTE = 1024 * 1024;
 
 interface RosterUpload {
   pickFile: () => Promise<void>;
@@ -32,11 +30,7 @@ export function useRosterUpload(
     if (!file) return;
     setFileName(file.name);
     setPickError(null);
-    if (file.sizeBytes > MAX_FILE_MEGABYTES * BYTES_PER_MEGABYTE) {
-      throw new ApiError('fileTooLarge', undefined, {
-        details: { maxMegabytes: MAX_FILE_MEGABYTES },
-      });
-    }
+    assertFileSize(file, inputLimits.previewRosterFile.file.maxMegabytes);
     upload.mutate(
       { method: 'POST', urlPath: '/roster-imports', path: file.path },
       { onSuccess: ({ id }) => onUploaded({ rosterImportId: id, fileName: file.name }) },

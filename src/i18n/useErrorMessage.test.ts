@@ -15,9 +15,11 @@ it('interpolates the details of a server error', () => {
 });
 
 it('shows the generic message for an error code that this app version lacks', () => {
-  expect(getErrorMessage(new ApiError('addedLater' as ApiErrorCode))).toBe(commonErrors.unknown);
+  expect(getErrorMessage(new ApiError('addedLater' as ApiErrorCode))).toBe(
+    commonErrors.unknownError,
+  );
 });
 
 it('hides the technical message of any other error', () => {
-  expect(getErrorMessage(new TypeError('value is undefined'))).toBe(commonErrors.unknown);
+  expect(getErrorMessage(new TypeError('value is undefined'))).toBe(commonErrors.unknownError);
 });

@@ -8,7 +8,7 @@ export function useErrorMessage(): (error: unknown) => string {
 
   return useCallback(
     (error) => {
-      const defaultValue = t('unknown');
+      const defaultValue = t('unknownError');
       if (!(error instanceof ApiError)) return defaultValue;
       return t(error.code, { defaultValue, replace: error.details });
     },

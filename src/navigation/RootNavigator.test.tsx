@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { renderWithProviders } from '../../test/renderWithProviders';
+import { Sheet } from '../components/Sheet';
 import { RootNavigator } from './RootNavigator';
 
 // The navigators update their state from animation timers.
@@ -38,4 +39,17 @@ it('returns to the active account when adding another is cancelled', async () =>
   fireEvent.press(await screen.findByLabelText('Geri'));
 
   expect(await screen.findByLabelText('Vitrin')).toBeSelected();
+});
+
+it('hides the screens from screen readers while a sheet is open', async () => {
+  await renderWithProviders(
+    <>
+      <RootNavigator />
+      <Sheet visible title="Hedef" onClose={jest.fn()}>
+        {null}
+      </Sheet>
+    </>,
+  );
+
+  expect(screen.getByLabelText('Vitrin', { includeHiddenElements: true })).not.toBeVisible();
 });

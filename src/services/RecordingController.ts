@@ -66,6 +66,7 @@ export class RecordingController {
   };
 
   readonly stop = async (): Promise<void> => {
+    if (this.hasStatus('starting')) return this.cancel();
     const { session } = this;
     if (!session) return;
     this.session = null;

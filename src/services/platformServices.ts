@@ -7,7 +7,7 @@ export type Unsubscribe = () => void;
 /** `undetermined`: the system prompt can be shown. `denied`: only the system settings can grant it. */
 export type PermissionStatus = 'granted' | 'undetermined' | 'denied';
 
-export interface Permission {
+interface Permission {
   getPermission: () => Promise<PermissionStatus>;
   requestPermission: () => Promise<PermissionStatus>;
 }
@@ -151,6 +151,8 @@ export interface Notifications extends Permission {
   /** Creates or renames the Android channel. Call it before requesting the permission. */
   configureChannel: (channelName: string) => Promise<void>;
   show: (notification: LocalNotification) => Promise<void>;
+  /** Removes the delivered notifications whose `data.userId` is `userId` from the tray. */
+  dismissForUser: (userId: string) => Promise<void>;
   /** The first listener also receives the tap that launched the app. */
   subscribeToTaps: (listener: (data: NotificationData) => void) => Unsubscribe;
 }

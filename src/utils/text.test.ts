@@ -1,4 +1,10 @@
-import { getInitials, matchesSearch } from './text';
+import {
+  abbreviateName,
+  getGivenName,
+  getInitials,
+  insertNoBreakSpaces,
+  matchesSearch,
+} from './text';
 
 it.each([
   ['irem ışık', 'İI'],
@@ -20,4 +26,30 @@ it.each([
 
 it('requires every word of the query', () => {
   expect(matchesSearch('İrem Işık', 'irem kaya')).toBe(false);
+});
+
+describe('getGivenName', () => {
+  it.each([
+    ['Zeynep Nur Demir', 'Zeynep Nur'],
+    ['Zeynep', 'Zeynep'],
+    ['IŞIL İREM ÇELİK', 'Işıl İrem'],
+    ['M.ALİ KOÇ', 'M.Ali'],
+    ['AbdulKadir Kaya', 'AbdulKadir'],
+  ])('converts %s to %s', (name, expected) => {
+    expect(getGivenName(name)).toBe(expected);
+  });
+});
+
+describe('abbreviateName', () => {
+  it.each([
+    ['Zeynep Nur Demir', 'Zeynep Nur Demir'],
+    ['Abdurrahman Karahisarlıoğlu', 'Abdurrahman Karahisarlıoğlu'],
+    ['MUHAMMED MUSTAFA KARAHİSARLIOĞLU', 'M. Mustafa Karahisarlıoğlu'],
+  ])('converts %s to %s', (name, expected) => {
+    expect(abbreviateName(name)).toBe(expected);
+  });
+});
+
+it('allows a line break only after the separator of two quantities', () => {
+  expect(insertNoBreakSpaces('15 dakika · 8 Ocak').split(' ')).toHaveLength(2);
 });

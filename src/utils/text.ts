@@ -1,3 +1,5 @@
+const MAX_UNABBREVIATED_NAME_LENGTH = 20;
+
 function splitWords(text: string): string[] {
   return text.split(/\s+/).filter(Boolean);
 }
@@ -12,7 +14,7 @@ export function getInitials(name: string): string {
 }
 
 /** Removes case, diacritics and apostrophes, so that "isik" equals "IŞIK" and "ihlas" "İhlâs". */
-export function foldSearchText(text: string): string {
+function foldSearchText(text: string): string {
   return text
     .normalize('NFD')
     .toLowerCase()
@@ -26,7 +28,25 @@ export function matchesSearch(text: string, query: string): boolean {
   return splitWords(foldSearchText(query)).every((word) => foldedText.includes(word));
 }
 
+/** Converts an all-capitals name, as e-Okul exports it, to Turkish title case. */
+function normalizeNameCase(name: string): string {
+  if (name !== name.toLocaleUpperCase('tr-TR')) return name;
+  return name.replace(/[^\s.-]+/g, (word) => word[0] + word.slice(1).toLocaleLowerCase('tr-TR'));
+}
+
+/** Shortens a long name the Turkish way: "Muhammed Mustafa Karaca" becomes "M. Mustafa Karaca". */
+export function abbreviateName(name: string): string {
+  const words = splitWords(normalizeNameCase(name));
+  const initialCount = name.length > MAX_UNABBREVIATED_NAME_LENGTH ? words.length - 2 : 0;
+  return words.map((word, index) => (index < initialCount ? `${word[0]}.` : word)).join(' ');
+}
+
+/** Prevents a line break between a number and its unit or month, and before a "·" separator. */
+export function insertNoBreakSpaces(text: string): string {
+  return text.replace(/(\d\.?) (?=\D)/g, '$1\u00A0').replace(/ ·/g, '\u00A0·');
+}
+
 /** Returns `name` without its last word, since a Turkish name often has two given names. */
 export function getGivenName(name: string): string {
-  return splitWords(name).slice(0, -1).join(' ') || name;
+  return normalizeNameCase(splitWords(name).slice(0, -1).join(' ') || name);
 }

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
@@ -11,6 +11,8 @@ import type { ArabicToken } from './types';
 
 const NO_BREAK_SPACE = '\u00A0';
 const UNDERLINE_WIDTH = 2;
+/** A phone clips text to its box, and a pause mark is wider than the space that carries it. */
+const PAUSE_MARK_WIDTH_EM = 0.7;
 
 /** Each mark has a dash pattern of its own, so that colour is not its only distinction. */
 const DASH_PATTERNS = { missedWord: [6, 4], tajweed: undefined, style: [2, 3] };
@@ -22,6 +24,7 @@ interface ArabicWordProps {
   isActive: boolean;
   isInActiveVerse: boolean;
   isHidden: boolean;
+  activeWordRef: Ref<View> | undefined;
   onPress: ((wordIndex: number) => void) | undefined;
 }
 
@@ -33,6 +36,7 @@ export const ArabicWord = memo(function ArabicWord({
   isActive,
   isInActiveVerse,
   isHidden,
+  activeWordRef,
   onPress,
 }: ArabicWordProps): ReactElement {
   const { t } = useTranslation();
@@ -41,6 +45,11 @@ export const ArabicWord = memo(function ArabicWord({
   const markTone = underline && wordMarkTones[underline];
   const inactiveColor = markTone ?? (isInActiveVerse ? 'brand' : 'text');
   const label = underline && `${text}, ${t(`wordMarks.${underline}`)}`;
+
+  const pauseMarkStyle = {
+    minWidth: PAUSE_MARK_WIDTH_EM * arabicTypography[size].fontSize,
+    paddingHorizontal: 0,
+  };
 
   const word = (
     <View aria-hidden={isHidden}>
@@ -58,13 +67,21 @@ export const ArabicWord = memo(function ArabicWord({
           </Svg>
         </View>
       )}
-      {isActive && !isHidden && <View style={[styles.highlight, styles.active]} />}
+      {isActive && !isHidden && (
+        <View ref={activeWordRef} style={[styles.highlight, styles.active]} />
+      )}
       {isHidden && wordIndex !== null && <View style={[styles.mask, isActive && styles.active]} />}
       <AppText
         compact
         accessibilityLanguage="ar"
+        align="center"
         color={isActive ? 'onPrimary' : inactiveColor}
-        style={[arabicTypography[size], styles.text, isHidden && styles.hiddenText]}
+        style={[
+          arabicTypography[size],
+          styles.text,
+          wordIndex === null && pauseMarkStyle,
+          isHidden && styles.hiddenText,
+        ]}
       >
         {/* A pause mark is a combining character; without a base it is drawn on a dotted circle. */}
         {wordIndex === null ? NO_BREAK_SPACE + text : text}

@@ -14,6 +14,10 @@ interface VerseLineProps extends VerseWordsProps {
   onLayout: (verseIndex: number, offsetY: number) => void;
 }
 
+function getSpokenText({ transliteration, tokens }: VerseWordsProps['verse']): string {
+  return transliteration ?? tokens.map(({ text }) => text).join(' ');
+}
+
 /** A verse that starts on a line of its own, above its transliteration. */
 export const VerseLine = memo(function VerseLine({
   verseIndex,
@@ -48,7 +52,13 @@ export const VerseLine = memo(function VerseLine({
       ? t('lineNumber', { number: verseIndex + 1 })
       : t('verseNumber', { number: verse.number });
   return (
-    <AppPressable aria-label={label} onPress={() => onPress(verseIndex)} {...lineProps}>
+    <AppPressable
+      aria-label={label}
+      // The label replaces the children for a screen reader.
+      accessibilityHint={visibility === 'all' ? getSpokenText(verse) : undefined}
+      onPress={() => onPress(verseIndex)}
+      {...lineProps}
+    >
       {content}
     </AppPressable>
   );

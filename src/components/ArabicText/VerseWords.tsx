@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, type Ref } from 'react';
 import { View } from 'react-native';
 import { makeStyles } from '../../context/ThemeContext';
 import type { ArabicTextSize } from '../../theme';
@@ -17,6 +17,7 @@ export interface VerseWordsProps {
   isLastVerse: boolean;
   /** Set only for the verse that contains the word, so that the other verses skip rendering. */
   activeWordIndex: number | undefined;
+  activeWordRef: Ref<View> | undefined;
   onPressWord: ((wordIndex: number) => void) | undefined;
 }
 
@@ -40,6 +41,7 @@ export const VerseWords = memo(function VerseWords({
   isActive,
   isLastVerse,
   activeWordIndex,
+  activeWordRef,
   onPressWord,
 }: VerseWordsProps): ReactElement[] {
   const styles = useStyles();
@@ -67,6 +69,7 @@ export const VerseWords = memo(function VerseWords({
             isActive={token.wordIndex === activeWordIndex}
             isInActiveVerse={isActive}
             isHidden={!isTokenVisible(token)}
+            activeWordRef={activeWordRef}
             onPress={onPressWord}
           />
         ))}

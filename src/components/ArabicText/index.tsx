@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactElement, type Ref } from 'react';
 import { View } from 'react-native';
 import { arabicTypography, type ArabicTextSize } from '../../theme';
 import { useStableCallback } from '../../utils/useStableCallback';
@@ -24,6 +24,8 @@ interface ArabicTextProps {
   /** An index into `verses`. */
   activeVerseIndex?: number | null;
   activeWordIndex?: number | null;
+  /** Attached to the highlight of each word as it becomes active. */
+  activeWordRef?: Ref<View>;
   marks?: readonly WordMark[];
   onPressWord?: (wordIndex: number) => void;
   /** Applies to the `lines` layout without `onPressWord`, since controls do not nest. */
@@ -45,6 +47,7 @@ export function ArabicText({
   showTransliteration = false,
   activeVerseIndex,
   activeWordIndex,
+  activeWordRef,
   marks,
   onPressWord,
   onPressVerse,
@@ -65,6 +68,7 @@ export function ArabicText({
       isActive: verseIndex === activeVerseIndex,
       isLastVerse: verseIndex === verses.length - 1,
       activeWordIndex: activeToken?.wordIndex ?? undefined,
+      activeWordRef,
       onPressWord: onPressWord && handlePressWord,
     };
   }

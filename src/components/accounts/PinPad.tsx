@@ -1,6 +1,6 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { usePlatform } from '../../context/PlatformContext';
 import { makeStyles } from '../../context/ThemeContext';
 import { useToast } from '../../context/ToastContext';
@@ -9,6 +9,7 @@ import { AppPressable } from '../AppPressable';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { Row } from '../Row';
+import { useScreenReaderAnnouncement } from '../useScreenReaderAnnouncement';
 
 const DIGITS = ['1', '2', '3', '4', '5', '6', '7', '8', '9', '0'];
 const KEY_SIZE = { width: 80, height: 56 };
@@ -29,9 +30,7 @@ export function PinPad({ title, error, onComplete }: PinPadProps): ReactElement 
   const [pin, setPin] = useState('');
   const visibleError = pin === '' ? error : undefined;
 
-  useEffect(() => {
-    if (visibleError) AccessibilityInfo.announceForAccessibility(visibleError);
-  }, [visibleError]);
+  useScreenReaderAnnouncement(visibleError);
 
   function appendDigit(digit: string): void {
     if (pin.length === LOCK_PIN_LENGTH) return;

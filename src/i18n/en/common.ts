@@ -23,7 +23,6 @@ export const common: typeof turkish = {
     search: 'Search',
     seeAll: 'See all',
     send: 'Send',
-    share: 'Share',
   },
   all: 'All',
   states: {
@@ -33,8 +32,7 @@ export const common: typeof turkish = {
     errorTitle: 'Could not load',
     offlineBanner: 'Offline · Showing saved information',
     offlineTitle: 'No connection',
-    offlineMessage:
-      'This page is not saved on the phone yet. It will open by itself once you are online.',
+    offlineMessage: 'This page is not saved on the phone. It will open once you are online.',
     noResultsTitle: 'No results',
     noResultsMessage: 'Try searching for another word.',
     crashTitle: 'Something went wrong',

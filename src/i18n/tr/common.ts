@@ -22,7 +22,6 @@ export const common = {
     search: 'Ara',
     seeAll: 'Tümü',
     send: 'Gönder',
-    share: 'Paylaş',
   },
   all: 'Tümü',
   states: {

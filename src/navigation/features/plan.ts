@@ -1,12 +1,12 @@
 import type { Schemas } from '../../api/types';
-import { AddVersesScreen } from '../../screens/Teacher/plan/AddVersesScreen';
-import { ClassSettingsScreen } from '../../screens/Teacher/plan/ClassSettingsScreen';
-import { EditVersesScreen } from '../../screens/Teacher/plan/EditVersesScreen';
-import { PlanItemSettingsScreen } from '../../screens/Teacher/plan/PlanItemSettingsScreen';
-import { PlanOrderScreen } from '../../screens/Teacher/plan/PlanOrderScreen';
-import { PrayerCatalogScreen } from '../../screens/Teacher/plan/PrayerCatalogScreen';
-import { PrayerFormScreen } from '../../screens/Teacher/plan/PrayerFormScreen';
-import { ReferenceRecorderScreen } from '../../screens/Teacher/plan/ReferenceRecorderScreen';
+import { AddVersesScreen } from '../../screens/Teacher/Plan/AddVersesScreen';
+import { ClassSettingsScreen } from '../../screens/Teacher/Plan/ClassSettingsScreen';
+import { EditVersesScreen } from '../../screens/Teacher/Plan/EditVersesScreen';
+import { PlanItemSettingsScreen } from '../../screens/Teacher/Plan/PlanItemSettingsScreen';
+import { PlanOrderScreen } from '../../screens/Teacher/Plan/PlanOrderScreen';
+import { PrayerCatalogScreen } from '../../screens/Teacher/Plan/PrayerCatalogScreen';
+import { PrayerFormScreen } from '../../screens/Teacher/Plan/PrayerFormScreen';
+import { ReferenceRecorderScreen } from '../../screens/Teacher/Plan/ReferenceRecorderScreen';
 import type { FeatureScreens } from '../screenConfig';
 
 /** A form takes its initial values as a param, so that a refetch cannot replace the input. */

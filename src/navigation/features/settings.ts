@@ -1,6 +1,6 @@
 import { AboutScreen } from '../../screens/Settings/AboutScreen';
 import { AccountDeletionScreen } from '../../screens/Settings/AccountDeletionScreen';
-import { AppLockSettingsScreen } from '../../screens/Settings/appLock/AppLockSettingsScreen';
+import { AppLockSettingsScreen } from '../../screens/Settings/AppLock/AppLockSettingsScreen';
 import { ChangePasswordScreen } from '../../screens/Settings/ChangePasswordScreen';
 import { NotificationSettingsScreen } from '../../screens/Settings/NotificationSettingsScreen';
 import { PasswordResetsScreen } from '../../screens/Settings/PasswordResetsScreen';

@@ -6,6 +6,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { HomeActions } from '../../components/HomeActions';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
+import { SkeletonList } from '../../components/SkeletonList';
 import { useCurrentUser } from '../../context/SessionContext';
 import { useInstitutionOverview } from '../../hooks/useInstitutionOverview';
 import type { TabScreenProps } from '../../navigation/types';
@@ -27,7 +28,7 @@ export function InstitutionScreen({ navigation }: TabScreenProps<'Institution'>)
       actions={<HomeActions />}
       onRefresh={query.refetch}
     >
-      <QueryState query={query}>
+      <QueryState query={query} skeleton={<SkeletonList featureCard />}>
         {(overview) =>
           overview.classCount > 0 ? (
             <InstitutionDashboard overview={overview} />

@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import inputLimits from '../../api/inputLimits.json';
 import { FormTextField } from '../../components/FormTextField';
-
-const MAX_NAME_LENGTH = 100;
 
 export function PersonNameField<Values extends FieldValues>(props: {
   control: Control<Values>;
@@ -18,7 +17,7 @@ export function PersonNameField<Values extends FieldValues>(props: {
       icon="person-outline"
       autoCapitalize="words"
       autoCorrect={false}
-      maxLength={MAX_NAME_LENGTH}
+      maxLength={inputLimits.createStudent.displayName.maxLength}
       required
     />
   );

@@ -65,7 +65,7 @@ export function TeachersScreen(): ReactElement {
             <NoResults />
           ) : (
             <EmptyState
-              illustration="graduationCap"
+              illustration="books"
               title={t('staff.emptyTitle')}
               message={t('staff.emptyMessage')}
             >

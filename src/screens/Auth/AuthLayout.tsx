@@ -1,7 +1,7 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -11,6 +11,7 @@ import { IconButton } from '../../components/IconButton';
 import { LightStatusBar } from '../../components/LightStatusBar';
 import { Logo } from '../../components/Logo';
 import { StepDots } from '../../components/StepDots';
+import { useBackButton } from '../../components/useBackButton';
 import { makeStyles } from '../../context/ThemeContext';
 import { sizes, spacing } from '../../theme';
 
@@ -43,16 +44,7 @@ export function AuthLayout({
   const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
   const [isScrolled, setIsScrolled] = useState(false);
 
-  useFocusEffect(
-    useCallback(() => {
-      if (!onBack) return undefined;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        onBack();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [onBack]),
-  );
+  useBackButton(useIsFocused() ? onBack : undefined);
 
   return (
     <View style={styles.screen}>

@@ -3,6 +3,7 @@ import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { ApiError } from '../../api/ApiError';
+import inputLimits from '../../api/inputLimits.json';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { FormTextField } from '../../components/FormTextField';
 import { useDiscardGuard } from '../../components/useDiscardGuard';
@@ -13,9 +14,6 @@ import type { ScreenProps } from '../../navigation/types';
 import { AuthLayout } from './AuthLayout';
 import { EMPTY_ACCOUNT, NewAccountFields } from './NewAccountFields';
 import { SubmitButton } from './SubmitButton';
-
-const MAX_SETUP_CODE_LENGTH = 40;
-const MAX_INSTITUTION_NAME_LENGTH = 120;
 
 export function CreateInstitutionScreen({
   navigation,
@@ -75,7 +73,7 @@ export function CreateInstitutionScreen({
             label={t('createInstitution.setupCode')}
             placeholder="XXXX-XXXX-XXXX"
             icon="key-outline"
-            maxLength={MAX_SETUP_CODE_LENGTH}
+            maxLength={inputLimits.createInstitution.setupCode.maxLength}
             autoCapitalize="characters"
             autoCorrect={false}
             returnKeyType="next"
@@ -88,7 +86,7 @@ export function CreateInstitutionScreen({
             name="institutionName"
             label={t('createInstitution.name')}
             icon="school-outline"
-            maxLength={MAX_INSTITUTION_NAME_LENGTH}
+            maxLength={inputLimits.createInstitution.institutionName.maxLength}
             autoCapitalize="words"
             returnKeyType="next"
             onSubmitEditing={() => void submitStep()}

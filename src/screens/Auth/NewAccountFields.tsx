@@ -2,11 +2,10 @@ import type { ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import inputLimits from '../../api/inputLimits.json';
 import { FormTextField } from '../../components/FormTextField';
 import { NewPasswordField } from './NewPasswordField';
 import { UsernameField } from './UsernameField';
-
-const MAX_DISPLAY_NAME_LENGTH = 100;
 
 export const EMPTY_ACCOUNT = { displayName: '', username: '', password: '' };
 
@@ -32,7 +31,7 @@ export function NewAccountFields({
           name="displayName"
           label={t('fields.displayName')}
           icon="id-card-outline"
-          maxLength={MAX_DISPLAY_NAME_LENGTH}
+          maxLength={inputLimits.registerUser.displayName.maxLength}
           autoCapitalize="words"
           autoComplete="name"
           returnKeyType="next"

@@ -2,10 +2,11 @@ import type { ReactElement } from 'react';
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import inputLimits from '../../api/inputLimits.json';
 import { FormTextField } from '../../components/FormTextField';
 
-const MIN_PASSWORD_LENGTH = 8;
-const MAX_PASSWORD_LENGTH = 200;
+const MIN_PASSWORD_LENGTH = inputLimits.registerUser.password.minLength;
+const MAX_PASSWORD_LENGTH = inputLimits.registerUser.password.maxLength;
 
 interface NewPasswordFieldProps<Values extends FieldValues> {
   control: Control<Values>;

@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import inputLimits from '../../api/inputLimits.json';
 import { FormTextField } from '../../components/FormTextField';
-
-const MAX_SLIP_NAME_LENGTH = 300;
 
 interface SlipNameFieldProps<Values extends FieldValues> {
   control: Control<Values>;
@@ -24,7 +23,7 @@ export function SlipNameField<Values extends FieldValues>(
       autoFocus
       label={t('fields.slipName')}
       icon="id-card-outline"
-      maxLength={MAX_SLIP_NAME_LENGTH}
+      maxLength={inputLimits.registerUser.slipName.maxLength}
       autoCapitalize="words"
       autoComplete="off"
       autoCorrect={false}

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import inputLimits from '../../api/inputLimits.json';
 import { FormTextField } from '../../components/FormTextField';
 
-/** The server trims the username, so a space that a keyboard appends is accepted. */
-const USERNAME_PATTERN = /^\s*[A-Za-z0-9ÇĞİÖŞÜÂÎÛçğıöşüâîû._-]{3,30}\s*$/;
+const USERNAME_PATTERN = new RegExp(inputLimits.registerUser.username.pattern);
 
 interface UsernameFieldProps<Values extends FieldValues> {
   control: Control<Values>;
@@ -21,6 +21,8 @@ export function UsernameField<Values extends FieldValues>({
 }: UsernameFieldProps<Values>): ReactElement {
   const { t } = useTranslation('auth');
   const message = t('fields.usernameRule');
+  // The server trims the username, so a space that a keyboard appends is accepted.
+  const validate = (username: string) => USERNAME_PATTERN.test(username.trim()) || message;
 
   return (
     <FormTextField
@@ -28,7 +30,7 @@ export function UsernameField<Values extends FieldValues>({
       label={t('fields.username')}
       icon="person-outline"
       hint={isNew ? message : undefined}
-      rules={isNew ? { pattern: { value: USERNAME_PATTERN, message } } : undefined}
+      rules={isNew ? { validate } : undefined}
       autoCapitalize="none"
       autoComplete="username"
       autoCorrect={false}

@@ -11,7 +11,7 @@ import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SkeletonList } from '../../components/SkeletonList';
-import { useConfirm } from '../../context/ConfirmContext';
+import { useConfirmedAction } from '../../components/useConfirmedAction';
 import { useCurrentUser } from '../../context/SessionContext';
 import { useToast } from '../../context/ToastContext';
 import { useChallenge, useDeleteChallenge, useJoinChallenge } from '../../hooks/useChallenges';
@@ -84,27 +84,19 @@ function JoinButton({ challengeId }: { challengeId: string }): ReactElement {
 function TeacherActions({ challenge }: { challenge: Schemas['ChallengeDetail'] }): ReactElement {
   const { t } = useTranslation('challenges');
   const navigation = useNavigation();
-  const confirm = useConfirm();
-  const toast = useToast();
+  const runConfirmedAction = useConfirmedAction();
   const deleteChallenge = useDeleteChallenge();
   const challengeId = challenge.id;
 
   async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await confirm({
+    const isDeleted = await runConfirmedAction({
       title: t('delete.title'),
       message: t('delete.message'),
       confirmLabel: t('actions.delete'),
-      destructive: true,
+      successMessage: t('states.deleted'),
+      execute: () => deleteChallenge.mutateAsync({ params: { path: { challengeId } } }),
     });
-    if (!isConfirmed) return;
-    // The refetch that follows can unmount this component, which drops `mutate`'s callbacks.
-    try {
-      await deleteChallenge.mutateAsync({ params: { path: { challengeId } } });
-      toast.showSuccess(t('states.deleted'));
-      navigation.goBack();
-    } catch (error) {
-      toast.showError(error);
-    }
+    if (isDeleted && navigation.isFocused()) navigation.goBack();
   }
 
   return (

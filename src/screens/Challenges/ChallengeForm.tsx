@@ -1,7 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useController, useForm, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import inputLimits from '../../api/inputLimits.json';
 import type { Schemas } from '../../api/types';
 import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
@@ -16,8 +16,7 @@ import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { SelectField } from '../../components/SelectField';
-import { useDiscardGuard } from '../../components/useDiscardGuard';
-import { useToast } from '../../context/ToastContext';
+import { useFormExit } from '../../components/useFormExit';
 import { useTaughtStudents } from '../../hooks/useTaughtStudents';
 import { useTaughtClass } from '../../hooks/useTeacherHome';
 import { toCalendarDate } from '../../utils/calendarDate';
@@ -25,7 +24,6 @@ import { toCalendarDate } from '../../utils/calendarDate';
 type Metric = Schemas['ChallengeMetric'];
 
 const METRICS: Metric[] = ['itemsPassed', 'practiceMinutes', 'recitations'];
-const MAX_TARGET = 10_000;
 
 export const TARGET_SETTINGS: Record<Metric, { initial: number; step: number; presets: number[] }> =
   {
@@ -63,8 +61,6 @@ export function ChallengeForm({
   onSubmit,
 }: ChallengeFormProps): ReactElement {
   const { t } = useTranslation('challenges');
-  const navigation = useNavigation();
-  const toast = useToast();
   const className = useTaughtClass(classId).data?.name;
   const { control, handleSubmit, formState } = useForm<FormValues>({
     defaultValues: {
@@ -73,13 +69,7 @@ export function ChallengeForm({
       studentIds: initialInput.studentIds ?? [],
     },
   });
-  const { allowLeave } = useDiscardGuard(formState.isDirty);
-
-  function onSuccess(): void {
-    toast.showSuccess(successMessage);
-    allowLeave();
-    navigation.goBack();
-  }
+  const onSuccess = useFormExit(formState.isDirty, successMessage);
 
   const submitForm = handleSubmit(({ isGroup, studentIds, ...values }) =>
     onSubmit({ ...values, studentIds: isGroup ? studentIds : undefined }, { onSuccess }),
@@ -101,7 +91,7 @@ export function ChallengeForm({
         name="title"
         label={t('editor.title')}
         required
-        maxLength={80}
+        maxLength={inputLimits.createChallenge.title.maxLength}
       />
       <SectionHeader title={t('editor.metric')} />
       <TargetFields control={control} />
@@ -141,7 +131,7 @@ function TargetFields({ control }: FieldsProps): ReactElement {
         label={t('editor.target')}
         unit={t('editor.targetUnit', { unit })}
         min={step}
-        max={MAX_TARGET}
+        max={inputLimits.createChallenge.target.max}
         step={step}
         presets={presets}
         value={target.value}

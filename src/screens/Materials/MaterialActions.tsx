@@ -6,8 +6,7 @@ import type { Schemas } from '../../api/types';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Row';
-import { useConfirm } from '../../context/ConfirmContext';
-import { useToast } from '../../context/ToastContext';
+import { useConfirmedAction } from '../../components/useConfirmedAction';
 import { useDeleteMaterial } from '../../hooks/useMaterials';
 import { sizes } from '../../theme';
 import { PlanItemPickerSheet } from './PlanItemPickerSheet';
@@ -20,29 +19,19 @@ export function MaterialActions({
 }): ReactElement {
   const { t } = useTranslation('materials');
   const navigation = useNavigation();
-  const confirm = useConfirm();
-  const toast = useToast();
+  const runConfirmedAction = useConfirmedAction();
   const deletion = useDeleteMaterial();
   const [isAttaching, setIsAttaching] = useState(false);
 
   async function deleteMaterial(): Promise<void> {
-    const isConfirmed = await confirm({
+    const isDeleted = await runConfirmedAction({
       title: t('detail.deleteTitle'),
       message: t('detail.deleteMessage', { title: material.title }),
       confirmLabel: t('actions.delete'),
-      destructive: true,
+      successMessage: t('states.deleted'),
+      execute: () => deletion.mutateAsync({ params: { path: { materialId: material.id } } }),
     });
-    if (!isConfirmed) return;
-    deletion.mutate(
-      { params: { path: { materialId: material.id } } },
-      {
-        onError: toast.showError,
-        onSuccess() {
-          toast.showSuccess(t('states.deleted'));
-          navigation.goBack();
-        },
-      },
-    );
+    if (isDeleted && navigation.isFocused()) navigation.goBack();
   }
 
   return (

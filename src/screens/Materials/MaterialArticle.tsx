@@ -6,7 +6,6 @@ import { AppText } from '../../components/AppText';
 import { AudioPlayerCard } from '../../components/AudioPlayerCard';
 import { Card } from '../../components/Card';
 import { Illustration } from '../../components/Illustration';
-import { KeepAwake } from '../../components/KeepAwake';
 import { CATEGORY_APPEARANCE } from '../../components/materialAppearance';
 import { useTheme } from '../../context/ThemeContext';
 import { useAudioPlayback } from '../../hooks/useAudioPlayback';
@@ -46,7 +45,6 @@ export function MaterialArticle({
           <MaterialBody body={material.body} />
         </Card>
       ) : null}
-      {playback.isPlaying && <KeepAwake />}
     </>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import inputLimits from '../../api/inputLimits.json';
 import type { Schemas } from '../../api/types';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
@@ -8,7 +9,7 @@ import { useFilePicker } from '../../hooks/useFilePicker';
 import type { PickedDocument } from '../../services/platformServices';
 import { useFormatters } from '../../utils/useFormatters';
 
-const MAX_FILE_MEGABYTES = 50;
+const MAX_FILE_MEGABYTES = inputLimits.saveMaterialWithFile.file.maxMegabytes;
 
 /** `stored` keeps the file that the material already has. */
 export type MaterialFileValue = PickedDocument | 'stored' | null;

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import inputLimits from '../../api/inputLimits.json';
 import type { Schemas } from '../../api/types';
 import { Button } from '../../components/Button';
 import { ErrorNotice } from '../../components/ErrorNotice';
@@ -18,8 +19,7 @@ import { buildMaterialUpload, useSaveMaterial } from '../../hooks/useMaterials';
 import type { ScreenProps } from '../../navigation/types';
 import { MaterialFileField, type MaterialFileValue } from './MaterialFileField';
 
-const MAX_TITLE_LENGTH = 120;
-const MAX_BODY_LENGTH = 20_000;
+const MAX_BODY_LENGTH = inputLimits.saveMaterial.body.maxLength;
 
 interface MaterialValues {
   category: Schemas['MaterialCategory'];
@@ -95,7 +95,7 @@ export function MaterialFormScreen({ route }: ScreenProps<'MaterialForm'>): Reac
         name="title"
         label={t('editor.title')}
         required
-        maxLength={MAX_TITLE_LENGTH}
+        maxLength={inputLimits.saveMaterial.title.maxLength}
         disabled={upload.isPending}
       />
       <FormTextField

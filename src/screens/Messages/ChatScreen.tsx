@@ -12,11 +12,11 @@ import { useCurrentUser, useUserServices } from '../../context/SessionContext';
 import { useMessages, useQueuedMessages } from '../../hooks/useMessages';
 import { useThread, useThreadId } from '../../hooks/useThreads';
 import type { ScreenProps } from '../../navigation/types';
-import { ChatFooter } from './chat/ChatFooter';
-import { toQueuedChatMessage } from './chat/chatItems';
-import { ChatSkeleton } from './chat/ChatSkeleton';
-import { MessageBubble } from './chat/MessageBubble';
-import { MessageList } from './chat/MessageList';
+import { ChatFooter } from './Chat/ChatFooter';
+import { toQueuedChatMessage } from './Chat/chatItems';
+import { ChatSkeleton } from './Chat/ChatSkeleton';
+import { MessageBubble } from './Chat/MessageBubble';
+import { MessageList } from './Chat/MessageList';
 import { useThreadLabels } from './useThreadLabels';
 
 export function ChatScreen({ route }: ScreenProps<'Chat'>): ReactElement {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, type IconName } from '../../components/Icon';
 import type { ForegroundColor } from '../../theme';
-import type { DeliveryStatus } from './chat/chatItems';
+import type { DeliveryStatus } from './Chat/chatItems';
 
 const APPEARANCE_BY_STATUS: Record<DeliveryStatus, { name: IconName; color: ForegroundColor }> = {
   sending: { name: 'time-outline', color: 'textSecondary' },

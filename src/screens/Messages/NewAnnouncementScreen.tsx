@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import inputLimits from '../../api/inputLimits.json';
 import type { Schemas } from '../../api/types';
 import { Button } from '../../components/Button';
 import { ErrorNotice } from '../../components/ErrorNotice';
@@ -15,7 +16,6 @@ import { useFormExit } from '../../components/useFormExit';
 import { useTeacherHome } from '../../hooks/useTeacherHome';
 import { usePostAnnouncement } from '../../hooks/useThreads';
 import type { ScreenProps } from '../../navigation/types';
-import { MAX_MESSAGE_LENGTH } from '../../services/messages/messageCache';
 
 export function NewAnnouncementScreen({ route }: ScreenProps<'NewAnnouncement'>): ReactElement {
   const { t } = useTranslation('messages');
@@ -95,7 +95,7 @@ function AnnouncementForm({ classes, classId }: AnnouncementFormProps): ReactEle
         control={control}
         name="body"
         label={t('announcements.body')}
-        maxLength={MAX_MESSAGE_LENGTH}
+        maxLength={inputLimits.postAnnouncement.body.maxLength}
         inputStyle={styles.bodyInput}
       />
       <Notice message={t('announcements.audience')} />

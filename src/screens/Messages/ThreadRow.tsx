@@ -12,7 +12,7 @@ import { useMessageDraft } from '../../hooks/useMessageDraft';
 import { useQueuedMessages } from '../../hooks/useMessages';
 import { fontFamilies, spacing } from '../../theme';
 import { useFormatters } from '../../utils/useFormatters';
-import { getQueuedStatus, getSentStatus, type DeliveryStatus } from './chat/chatItems';
+import { getQueuedStatus, getSentStatus, type DeliveryStatus } from './Chat/chatItems';
 import { DeliveryIcon } from './DeliveryIcon';
 import { ThreadAvatar } from './ThreadAvatar';
 import { useThreadLabels } from './useThreadLabels';

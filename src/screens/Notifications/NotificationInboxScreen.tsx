@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import type { Schemas } from '../../api/types';
 import { AppText } from '../../components/AppText';
 import { EmptyState } from '../../components/EmptyState';
-import type { IconName } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
+import { NOTIFICATION_APPEARANCE } from '../../components/notificationAppearance';
 import { NotificationPermissionNotice } from '../../components/NotificationPermissionNotice';
 import { QueryList } from '../../components/QueryList';
 import { Screen } from '../../components/Screen';
@@ -19,21 +19,8 @@ import {
   useNotifications,
   useUnreadCounts,
 } from '../../hooks/useNotifications';
-import type { Tone } from '../../theme';
 import { useFormatters } from '../../utils/useFormatters';
 import { useOpenNotification } from './useOpenNotification';
-
-const APPEARANCE_BY_CATEGORY: Record<
-  Schemas['NotificationCategory'],
-  { icon: IconName; tone: Tone }
-> = {
-  message: { icon: 'chatbubble-ellipses', tone: 'brand' },
-  announcement: { icon: 'megaphone', tone: 'violet' },
-  grade: { icon: 'ribbon', tone: 'green' },
-  deposit: { icon: 'heart', tone: 'violet' },
-  radar: { icon: 'radio', tone: 'red' },
-  security: { icon: 'key', tone: 'amber' },
-};
 
 export function NotificationInboxScreen(): ReactElement {
   const { t } = useTranslation('notifications');
@@ -99,7 +86,7 @@ function NotificationRow({ notification, onPress }: NotificationRowProps): React
   return (
     <ListRow
       card
-      {...APPEARANCE_BY_CATEGORY[notification.category]}
+      {...NOTIFICATION_APPEARANCE[notification.category]}
       title={notification.title}
       subtitle={notification.body}
       onPress={onPress}

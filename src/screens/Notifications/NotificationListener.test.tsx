@@ -38,6 +38,14 @@ it.each([
   expect(mockNavigation.navigate.mock.calls).toEqual([expectedArguments]);
 });
 
+it('removes the delivered notifications of an account that signs out', async () => {
+  const { platform, sessionManager } = await renderWithProviders(<></>, { user: { id: USER_ID } });
+
+  await act(() => sessionManager.signOut(USER_ID));
+
+  expect(platform.notifications.dismissForUser.mock.calls).toEqual([[USER_ID]]);
+});
+
 it("ignores a tap on another account's notification", async () => {
   const { platform } = await renderListener();
   const data = { userId: 'user-2', id: '1', target: { type: 'thread', threadId: '7' } };

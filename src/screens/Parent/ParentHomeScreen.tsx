@@ -13,7 +13,7 @@ import { useCurrentUser } from '../../context/SessionContext';
 import { useParentHome } from '../../hooks/useParentHome';
 import type { TabScreenProps } from '../../navigation/types';
 import { getGivenName } from '../../utils/text';
-import { ChildOverview } from './home/ChildOverview';
+import { ChildOverview } from './Home/ChildOverview';
 
 export function ParentHomeScreen({
   navigation,

@@ -7,6 +7,7 @@ import { KumbaraCard } from '../../components/KumbaraCard';
 import { QueryList } from '../../components/QueryList';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
+import { SkeletonList } from '../../components/SkeletonList';
 import { VoidDepositButton } from '../../components/VoidDepositButton';
 import { useCurrentUser } from '../../context/SessionContext';
 import { useRefetchActiveQueries } from '../../hooks/useRefetchActiveQueries';
@@ -40,6 +41,7 @@ export function PiggyBankScreen({ route }: ScreenProps<'PiggyBank'>): ReactEleme
             action={isTeacher && <VoidDepositButton key={deposit.id} deposit={deposit} />}
           />
         )}
+        skeleton={<SkeletonList featureCard={!kumbara} />}
         header={
           kumbara && (
             <>

@@ -11,6 +11,7 @@ import { QueryList } from '../../components/QueryList';
 import { RankSummary } from '../../components/RankSummary';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
+import { SkeletonList } from '../../components/SkeletonList';
 import { useRefetchActiveQueries } from '../../hooks/useRefetchActiveQueries';
 import { usePointEntries, useStudentRank } from '../../hooks/useRewards';
 import { useReaderContext } from '../../i18n/useReaderContext';
@@ -41,6 +42,7 @@ export function PointHistoryScreen({ route }: ScreenProps<'PointHistory'>): Reac
         getItems={(items) => items}
         getKey={(entry) => entry.id}
         renderItem={(entry) => <PointEntryRow {...entry} />}
+        skeleton={<SkeletonList featureCard={!studentRank} />}
         header={
           studentRank && (
             <>

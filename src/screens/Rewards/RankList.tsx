@@ -37,6 +37,6 @@ export function RankList({ ranks, progress }: Schemas['StudentRank']): ReactElem
 
 const styles = StyleSheet.create({
   ranks: { flexDirection: 'row', marginTop: spacing.xs, marginHorizontal: -spacing.sm },
-  rank: { flex: 1, alignItems: 'center' },
+  rank: { flexGrow: 1, flexShrink: 1, alignItems: 'center' },
   name: { marginTop: spacing.xs },
 });

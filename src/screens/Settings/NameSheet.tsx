@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import inputLimits from '../../api/inputLimits.json';
 import { Button } from '../../components/Button';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { FormTextField } from '../../components/FormTextField';
@@ -8,8 +9,6 @@ import { Sheet } from '../../components/Sheet';
 import { useCurrentUser } from '../../context/SessionContext';
 import { useToast } from '../../context/ToastContext';
 import { useSetDisplayName } from '../../hooks/useProfile';
-
-const MAX_NAME_LENGTH = 100;
 
 export function NameSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation('settings');
@@ -45,7 +44,7 @@ export function NameSheet({ onClose }: { onClose: () => void }): ReactElement {
         icon="person-outline"
         autoComplete="name"
         autoCapitalize="words"
-        maxLength={MAX_NAME_LENGTH}
+        maxLength={inputLimits.setOwnDisplayName.displayName.maxLength}
       />
       <ErrorNotice error={setDisplayName.error} />
       <Button label={t('actions.save')} busy={setDisplayName.isPending} onPress={saveName} />

@@ -2,27 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
 import { AppText } from '../../components/AppText';
-import type { IconName } from '../../components/Icon';
 import { ListGroup } from '../../components/ListGroup';
+import { NOTIFICATION_APPEARANCE } from '../../components/notificationAppearance';
 import { NotificationPermissionNotice } from '../../components/NotificationPermissionNotice';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useToast } from '../../context/ToastContext';
 import { useProfile, useSaveNotificationSetting } from '../../hooks/useProfile';
-import type { Tone } from '../../theme';
-
-const APPEARANCE_BY_CATEGORY: Record<
-  Schemas['NotificationCategory'],
-  { icon: IconName; tone: Tone }
-> = {
-  message: { icon: 'chatbubble', tone: 'blue' },
-  announcement: { icon: 'megaphone', tone: 'brand' },
-  grade: { icon: 'ribbon', tone: 'green' },
-  deposit: { icon: 'heart', tone: 'violet' },
-  radar: { icon: 'radio', tone: 'red' },
-  security: { icon: 'shield-checkmark', tone: 'amber' },
-};
 
 export function NotificationSettingsScreen(): ReactElement {
   const { t } = useTranslation('settings');
@@ -61,7 +48,7 @@ function CategorySwitch({ category, isEnabled }: Schemas['NotificationSetting'])
 
   return (
     <SwitchRow
-      {...APPEARANCE_BY_CATEGORY[category]}
+      {...NOTIFICATION_APPEARANCE[category]}
       title={t(`notifications.categories.${category}.title`)}
       subtitle={t(`notifications.categories.${category}.hint`)}
       value={saveSetting.isPending ? saveSetting.variables.body.isEnabled : isEnabled}

@@ -2,13 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
+import { Skeleton } from '../../components/Skeleton';
 import { SkeletonList } from '../../components/SkeletonList';
 import { StudentChallenges } from '../../components/StudentChallenges';
 import { useDevelopmentRoom } from '../../hooks/useDevelopmentRoom';
 import { useRefetchActiveQueries } from '../../hooks/useRefetchActiveQueries';
-import { GoalsSection } from './developmentRoom/GoalsSection';
-import { MentorshipSection } from './developmentRoom/MentorshipSection';
-import { MoodSection } from './developmentRoom/MoodSection';
+import { GoalsSection } from './DevelopmentRoom/GoalsSection';
+import { MentorshipSection } from './DevelopmentRoom/MentorshipSection';
+import { MoodSection } from './DevelopmentRoom/MoodSection';
 
 export function DevelopmentRoomScreen(): ReactElement {
   const { t } = useTranslation('journey');
@@ -20,7 +21,15 @@ export function DevelopmentRoomScreen(): ReactElement {
 
   return (
     <Screen title={t('room.title')} subtitle={subtitle} onRefresh={refetchActiveQueries}>
-      <QueryState query={query} skeleton={<SkeletonList featureCard />}>
+      <QueryState
+        query={query}
+        skeleton={
+          <>
+            <Skeleton height={220} radius="lg" />
+            <SkeletonList rowCount={3} />
+          </>
+        }
+      >
         {(room) => (
           <>
             <MoodSection room={room} />

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
 import { Notice } from '../../components/Notice';
+import { PassageSkeleton } from '../../components/PassageSkeleton';
 import { QueryState } from '../../components/QueryState';
 import { SkeletonList } from '../../components/SkeletonList';
 import { useCurrentUser } from '../../context/SessionContext';
@@ -9,14 +10,14 @@ import { useQueuedRecordings } from '../../hooks/useQueuedRecordings';
 import { useRecitation } from '../../hooks/useRecitations';
 import { useReaderContext } from '../../i18n/useReaderContext';
 import type { ScreenProps } from '../../navigation/types';
-import { AttemptTrend } from './feedback/AttemptTrend';
-import { FeedbackActions } from './feedback/FeedbackActions';
-import { FeedbackLayout } from './feedback/FeedbackLayout';
-import { QueuedFeedback } from './feedback/QueuedFeedback';
-import { RecitationReplay } from './feedback/RecitationReplay';
-import { ScoreCard } from './feedback/ScoreCard';
-import { StatusCard } from './feedback/StatusCard';
-import { TeacherComment } from './feedback/TeacherComment';
+import { AttemptTrend } from './Feedback/AttemptTrend';
+import { FeedbackActions } from './Feedback/FeedbackActions';
+import { FeedbackLayout } from './Feedback/FeedbackLayout';
+import { QueuedFeedback } from './Feedback/QueuedFeedback';
+import { RecitationReplay } from './Feedback/RecitationReplay';
+import { ScoreCard } from './Feedback/ScoreCard';
+import { StatusCard } from './Feedback/StatusCard';
+import { TeacherComment } from './Feedback/TeacherComment';
 
 type Recitation = Schemas['RecitationDetail'];
 
@@ -69,7 +70,15 @@ export function FeedbackScreen({ route, navigation }: ScreenProps<'Feedback'>): 
         query.data && <FeedbackActions recitation={query.data} navigation={navigation} />
       }
     >
-      <QueryState query={query} skeleton={<SkeletonList featureCard rowCount={3} />}>
+      <QueryState
+        query={query}
+        skeleton={
+          <>
+            <SkeletonList featureCard rowCount={1} />
+            <PassageSkeleton />
+          </>
+        }
+      >
         {(recitation) => <RecitationResult key={recitation.id} recitation={recitation} />}
       </QueryState>
     </FeedbackLayout>

@@ -7,8 +7,8 @@ import { useCurrentUser } from '../../context/SessionContext';
 import { usePlan } from '../../hooks/usePlan';
 import { useQueuedRecordings } from '../../hooks/useQueuedRecordings';
 import type { TabScreenProps } from '../../navigation/types';
-import { useRefusalCause } from './feedback/useRefusalCause';
-import { PlanOverview } from './plan/PlanOverview';
+import { useRefusalCause } from './Feedback/useRefusalCause';
+import { PlanOverview } from './Plan/PlanOverview';
 
 export function PlanScreen({ navigation }: TabScreenProps<'Plan'>): ReactElement {
   const { t } = useTranslation('practice');

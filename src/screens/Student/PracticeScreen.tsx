@@ -1,16 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Card } from '../../components/Card';
 import { ErrorState } from '../../components/ErrorState';
+import { PassageSkeleton } from '../../components/PassageSkeleton';
 import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
 import { usePlanItem } from '../../hooks/usePlan';
 import type { ScreenProps } from '../../navigation/types';
-import { sizes, spacing } from '../../theme';
-import { PracticeSteps } from './practice/PracticeSteps';
-
-const SKELETON_LINE_WIDTHS = ['55%', '75%', '50%', '70%', '85%'] as const;
+import { sizes } from '../../theme';
+import { PracticeSteps } from './Practice/PracticeSteps';
 
 export function PracticeScreen(screenProps: ScreenProps<'Practice'>): ReactElement {
   const { t } = useTranslation('practice');
@@ -24,17 +21,9 @@ export function PracticeScreen(screenProps: ScreenProps<'Practice'>): ReactEleme
       ) : (
         <>
           <Skeleton height={sizes.touchTarget} radius="md" />
-          <Card variant="paper" style={styles.paper}>
-            {SKELETON_LINE_WIDTHS.map((width) => (
-              <Skeleton key={width} width={width} height={spacing.xxl} radius="md" />
-            ))}
-          </Card>
+          <PassageSkeleton fill />
         </>
       )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  paper: { flexGrow: 1, alignItems: 'center', gap: spacing.xxl, paddingTop: spacing.xxl },
-});

@@ -10,7 +10,7 @@ import { useQueuedRecordings } from '../../hooks/useQueuedRecordings';
 import { useRecitations } from '../../hooks/useRecitations';
 import { useReaderContext } from '../../i18n/useReaderContext';
 import type { ScreenProps } from '../../navigation/types';
-import { QueuedRecordingRow } from './plan/QueuedRecordingRow';
+import { QueuedRecordingRow } from './Plan/QueuedRecordingRow';
 
 export function RecitationHistoryScreen({ route }: ScreenProps<'RecitationHistory'>): ReactElement {
   const { studentId, planItemId } = route.params;

@@ -18,10 +18,10 @@ import { useRecorder } from '../../hooks/useRecorder';
 import type { ScreenProps } from '../../navigation/types';
 import type { Recording } from '../../services/platformServices';
 import { AUTO_STOP_SECONDS } from '../../services/RecordingController';
-import { RecordButton } from './recite/RecordButton';
-import { RecordingActions } from './recite/RecordingActions';
-import { RecordingMonitor } from './recite/RecordingMonitor';
-import { useConfirmDiscardRecording } from './recite/useConfirmDiscardRecording';
+import { RecordButton } from './Recite/RecordButton';
+import { RecordingActions } from './Recite/RecordingActions';
+import { RecordingMonitor } from './Recite/RecordingMonitor';
+import { useConfirmDiscardRecording } from './Recite/useConfirmDiscardRecording';
 
 const COUNTDOWN_SECONDS = 30;
 

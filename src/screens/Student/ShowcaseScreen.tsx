@@ -13,9 +13,9 @@ import { useShowcase } from '../../hooks/useShowcase';
 import type { TabScreenProps } from '../../navigation/types';
 import { getGivenName } from '../../utils/text';
 import { useFormatters } from '../../utils/useFormatters';
-import { ActivePlanSection } from './showcase/ActivePlanSection';
-import { AwardTiles } from './showcase/AwardTiles';
-import { MoodPrompt } from './showcase/MoodPrompt';
+import { ActivePlanSection } from './Showcase/ActivePlanSection';
+import { AwardTiles } from './Showcase/AwardTiles';
+import { MoodPrompt } from './Showcase/MoodPrompt';
 
 export function ShowcaseScreen({ navigation }: TabScreenProps<'Showcase'>): ReactElement {
   const { t } = useTranslation('journey');

@@ -5,7 +5,7 @@ import { useCurrentUser } from '../../context/SessionContext';
 import { usePlan } from '../../hooks/usePlan';
 import { useReaderContext } from '../../i18n/useReaderContext';
 import type { ScreenProps } from '../../navigation/types';
-import { PlanOverview } from './plan/PlanOverview';
+import { PlanOverview } from './Plan/PlanOverview';
 
 export function StudentPlanScreen({ route, navigation }: ScreenProps<'StudentPlan'>): ReactElement {
   const { studentId } = route.params;

@@ -8,18 +8,20 @@ import { EmptyState } from '../../components/EmptyState';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
+import { PassageSkeleton } from '../../components/PassageSkeleton';
 import { ProgressBar } from '../../components/ProgressBar';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SelectField } from '../../components/SelectField';
+import { SkeletonList } from '../../components/SkeletonList';
 import { useMissedWords, useProgressGrid } from '../../hooks/useClassProgress';
 import type { ScreenProps } from '../../navigation/types';
 import { arabicTypography } from '../../theme';
 import { useFormatters } from '../../utils/useFormatters';
 import { useVerseLabel } from '../../utils/useVerseLabel';
 import { findVerseIndex } from '../../utils/verses';
-import { EmptyPlanState } from './progressGrid/EmptyPlanState';
+import { EmptyPlanState } from './ProgressGrid/EmptyPlanState';
 
 /** The item that the class is working on: the first one with the most pending recitations. */
 function findCurrentItemId({ items, students }: Schemas['ProgressGrid']): string | undefined {
@@ -128,7 +130,15 @@ export function MissedWordsScreen({ route }: ScreenProps<'MissedWords'>): ReactE
                 value={planItemId}
                 onChange={(itemId: string) => setPlanItemId(itemId)}
               />
-              <QueryState query={missedWords}>
+              <QueryState
+                query={missedWords}
+                skeleton={
+                  <>
+                    <PassageSkeleton />
+                    <SkeletonList rowCount={2} />
+                  </>
+                }
+              >
                 {(data) => <MissedWordRanking {...data} />}
               </QueryState>
             </>

@@ -5,9 +5,10 @@ import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { useProgressGrid } from '../../hooks/useClassProgress';
 import type { ScreenProps } from '../../navigation/types';
-import { EmptyPlanState } from './progressGrid/EmptyPlanState';
-import { GridTable, type GridSelection } from './progressGrid/GridTable';
-import { InClassGradeSheet } from './progressGrid/InClassGradeSheet';
+import { EmptyPlanState } from './ProgressGrid/EmptyPlanState';
+import { GridSkeleton } from './ProgressGrid/GridSkeleton';
+import { GridTable, type GridSelection } from './ProgressGrid/GridTable';
+import { InClassGradeSheet } from './ProgressGrid/InClassGradeSheet';
 
 export function ProgressGridScreen({
   route,
@@ -29,7 +30,7 @@ export function ProgressGridScreen({
   if (!grid || grid.students.length === 0 || grid.items.length === 0) {
     return (
       <Screen title={t('grid.title')} subtitle={subtitle} onRefresh={query.refetch}>
-        <QueryState query={query}>
+        <QueryState query={query} skeleton={<GridSkeleton />}>
           {({ students }) =>
             students.length === 0 ? (
               <EmptyState

@@ -4,9 +4,9 @@ import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { usePendingReviewCount, type QueueFilter } from '../../hooks/useReviewQueue';
 import type { TabScreenProps } from '../../navigation/types';
-import { GradedList } from './reviewQueue/GradedList';
-import { PendingList } from './reviewQueue/PendingList';
-import { QueueFilters } from './reviewQueue/QueueFilters';
+import { GradedList } from './ReviewQueue/GradedList';
+import { PendingList } from './ReviewQueue/PendingList';
+import { QueueFilters } from './ReviewQueue/QueueFilters';
 
 const EMPTY_FILTER: QueueFilter = {
   classId: undefined,

@@ -3,14 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
+import { PassageSkeleton } from '../../components/PassageSkeleton';
 import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
 import { SkeletonList } from '../../components/SkeletonList';
 import { useRecitation } from '../../hooks/useRecitations';
+import { useStoredChoice } from '../../hooks/useStoredChoice';
 import type { ScreenProps } from '../../navigation/types';
-import { RecitationReview } from './review/RecitationReview';
-import { useQueueRun } from './review/useQueueRun';
-import { useReviewRate } from './review/useReviewRate';
+import { RecitationReview } from './Review/RecitationReview';
+import { useQueueRun } from './Review/useQueueRun';
 
 /** Opened with `queueFilter`, saving moves on through the queue. Without it, saving goes back. */
 export function ReviewScreen({ route, navigation }: ScreenProps<'Review'>): ReactElement {
@@ -18,7 +19,7 @@ export function ReviewScreen({ route, navigation }: ScreenProps<'Review'>): Reac
   const { t } = useTranslation('review');
   const recitation = useRecitation(recitationId);
   const run = useQueueRun(recitationId, queueFilter);
-  const reviewRate = useReviewRate();
+  const [rate, setRate] = useStoredChoice<number>('reviewRate');
   const [initialRecitationId] = useState(recitationId);
   const [isFinished, setIsFinished] = useState(false);
 
@@ -51,7 +52,7 @@ export function ReviewScreen({ route, navigation }: ScreenProps<'Review'>): Reac
         ) : (
           <>
             <Skeleton height={72} radius="lg" />
-            <Skeleton height={240} radius="xl" />
+            <PassageSkeleton />
             <SkeletonList rowCount={2} />
           </>
         )}
@@ -64,7 +65,8 @@ export function ReviewScreen({ route, navigation }: ScreenProps<'Review'>): Reac
       key={recitationId}
       recitation={recitation.data}
       run={run}
-      {...reviewRate}
+      rate={rate ?? 1}
+      setRate={setRate}
       autoPlay={recitationId !== initialRecitationId}
       onOpenRecitation={(selectedId) => navigation.setParams({ recitationId: selectedId })}
       onSaved={() => void continueAfterSave()}

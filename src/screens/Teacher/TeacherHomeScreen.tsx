@@ -15,7 +15,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { SelectSheet } from '../../components/SelectSheet';
 import { ShortcutGrid } from '../../components/ShortcutGrid';
 import { useCurrentUser } from '../../context/SessionContext';
-import { useSelectedClassId } from '../../hooks/useSelectedClassId';
+import { useStoredChoice } from '../../hooks/useStoredChoice';
 import { useTeacherHome } from '../../hooks/useTeacherHome';
 import type { TabScreenProps } from '../../navigation/types';
 import { sizes } from '../../theme';
@@ -28,7 +28,7 @@ export function TeacherHomeScreen({ navigation }: TabScreenProps<'TeacherHome'>)
   const { t } = useTranslation('classroom');
   const { displayName } = useCurrentUser();
   const home = useTeacherHome();
-  const [selectedClassId, selectClass] = useSelectedClassId();
+  const [selectedClassId, selectClass] = useStoredChoice<string>('selectedClassId');
   const { classes = [], pendingReviewCount = 0 } = home.data ?? {};
   const selectedClass = classes.find(({ id }) => id === selectedClassId) ?? classes[0];
 

@@ -12,8 +12,8 @@ import { useTermReport } from '../../hooks/useTermReport';
 import type { ScreenProps } from '../../navigation/types';
 import { listReportPeriods } from '../../services/termReport/reportPeriods';
 import { toCalendarDate } from '../../utils/calendarDate';
-import { ClassReports } from './termReport/ClassReports';
-import { StudentReportPreview } from './termReport/StudentReportPreview';
+import { ClassReports } from './TermReport/ClassReports';
+import { StudentReportPreview } from './TermReport/StudentReportPreview';
 
 export function TermReportScreen({ route }: ScreenProps<'TermReport'>): ReactElement {
   const { classId, studentId } = route.params;

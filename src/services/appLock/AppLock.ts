@@ -13,7 +13,7 @@ export interface LockRecord {
   failureCount: number;
 }
 
-export interface AppLockState {
+interface AppLockState {
   isEnabled: boolean;
   isLocked: boolean;
   /** At zero the PIN is refused, and only a sign-in with the password opens the account. */

@@ -14,7 +14,6 @@ interface MessageServices {
   queryClient: QueryClient;
 }
 
-export const MAX_MESSAGE_LENGTH = 4000;
 const CATCH_UP_PAGE_SIZE = 200;
 /** How many messages of a closed chat stay readable offline. */
 const RETAINED_MESSAGE_COUNT = 100;

@@ -2,23 +2,14 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { useEffect, useRef, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 
+import { parseDate, toCalendarDate } from '../../utils/calendarDate';
 import type { DatePickerProps } from '../platformServices';
-
-// A date string without a time parses as UTC, which is the previous day west of Greenwich.
-function parseLocalDate(date: string): Date {
-  return new Date(`${date}T12:00:00`);
-}
-
-function formatLocalDate(date: Date): string {
-  const parts = [date.getFullYear(), date.getMonth() + 1, date.getDate()];
-  return parts.map((part) => String(part).padStart(2, '0')).join('-');
-}
 
 function getDateOptions({ value, minimumDate, maximumDate }: DatePickerProps) {
   return {
-    value: parseLocalDate(value),
-    minimumDate: minimumDate === undefined ? undefined : parseLocalDate(minimumDate),
-    maximumDate: maximumDate === undefined ? undefined : parseLocalDate(maximumDate),
+    value: parseDate(value),
+    minimumDate: minimumDate === undefined ? undefined : parseDate(minimumDate),
+    maximumDate: maximumDate === undefined ? undefined : parseDate(maximumDate),
   };
 }
 
@@ -32,7 +23,7 @@ function InlineDatePicker(props: DatePickerProps): ReactElement {
       themeVariant={props.colorScheme}
       accentColor={props.accentColor}
       accessibilityLabel={props.accessibilityLabel}
-      onValueChange={(_event, date) => props.onSelect(formatLocalDate(date))}
+      onValueChange={(_event, date) => props.onSelect(toCalendarDate(date))}
     />
   );
 }
@@ -48,7 +39,7 @@ function DialogDatePicker(props: DatePickerProps): null {
     DateTimePickerAndroid.open({
       ...getDateOptions(latestPropsRef.current),
       mode: 'date',
-      onValueChange: (_event, date) => latestPropsRef.current.onSelect(formatLocalDate(date)),
+      onValueChange: (_event, date) => latestPropsRef.current.onSelect(toCalendarDate(date)),
       onDismiss: () => latestPropsRef.current.onDismiss(),
     });
     return () => void DateTimePickerAndroid.dismiss('date');

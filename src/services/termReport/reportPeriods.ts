@@ -6,7 +6,7 @@ export interface ReportRange {
   endDate: string;
 }
 
-export interface ReportPeriod {
+interface ReportPeriod {
   name: 'firstTerm' | 'secondTerm' | 'schoolYear' | 'lastMonth';
   range: ReportRange;
 }

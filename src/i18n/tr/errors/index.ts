@@ -1,3 +1,4 @@
+import type { ApiErrorCode } from '../../../api/ApiError';
 import { accountErrors } from './account';
 import { adminErrors } from './admin';
 import { classroomErrors } from './classroom';
@@ -20,4 +21,4 @@ export const errors = {
   ...planErrors,
   ...recitationErrors,
   ...rosterErrors,
-};
+} satisfies Record<ApiErrorCode, string>;

@@ -8,6 +8,7 @@ import { QueryList } from '../../../components/QueryList';
 import { QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
 import { SectionHeader } from '../../../components/SectionHeader';
+import { useConfirmedAction } from '../../../components/useConfirmedAction';
 import { useAdminClass, useDeleteClass } from '../../../hooks/useAdminClasses';
 import { useAdminStudents, type StudentStatus } from '../../../hooks/useAdminStudents';
 import { useStaff } from '../../../hooks/useStaff';
@@ -16,7 +17,6 @@ import { StaffSheet } from '../Staff/StaffSheet';
 import { AdminStudentRow } from '../Students/AdminStudentRow';
 import { StudentSheet } from '../Students/StudentSheet';
 import { StudentStatusControl } from '../Students/StudentStatusControl';
-import { useConfirmedAction } from '../useConfirmedAction';
 import { ClassOverview } from './ClassOverview';
 import { ClassSheet } from './ClassSheet';
 

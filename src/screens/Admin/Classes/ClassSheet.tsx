@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import inputLimits from '../../../api/inputLimits.json';
 import type { Schemas } from '../../../api/types';
 import { ErrorNotice } from '../../../components/ErrorNotice';
 import { FormTextField } from '../../../components/FormTextField';
@@ -12,8 +13,7 @@ import { useCreateClass, useUpdateClass } from '../../../hooks/useAdminClasses';
 import { useStaff } from '../../../hooks/useStaff';
 import { EditorSheet } from '../EditorSheet';
 
-const GRADES = Array.from({ length: 12 }, (_, index) => index + 1);
-const MAX_NAME_LENGTH = 60;
+const GRADES = Array.from({ length: inputLimits.createClass.grade.max }, (_, index) => index + 1);
 
 interface ClassForm {
   name: string;
@@ -84,7 +84,7 @@ export function ClassSheet({ schoolClass, onClose }: ClassSheetProps): ReactElem
         hint={t('classes.nameHint')}
         icon="school-outline"
         autoCorrect={false}
-        maxLength={MAX_NAME_LENGTH}
+        maxLength={inputLimits.createClass.name.maxLength}
         required
       />
       {teachers.length > 0 ? (

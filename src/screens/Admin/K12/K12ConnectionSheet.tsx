@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import inputLimits from '../../../api/inputLimits.json';
 import type { Schemas } from '../../../api/types';
 import { Button } from '../../../components/Button';
 import { ErrorNotice } from '../../../components/ErrorNotice';
@@ -13,7 +14,7 @@ const SETTING_FIELD_PROPS = {
   autoCapitalize: 'none',
   autoComplete: 'off',
   autoCorrect: false,
-  maxLength: 500,
+  maxLength: inputLimits.saveK12Connection.baseUrl.maxLength,
 } as const;
 const HTTPS_URL_PATTERN = /^\s*https:\/{2}\S+\s*$/i;
 

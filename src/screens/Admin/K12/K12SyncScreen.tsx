@@ -7,9 +7,9 @@ import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
 import { QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
+import { useConfirmedAction } from '../../../components/useConfirmedAction';
 import { useToast } from '../../../context/ToastContext';
 import { useDeleteK12Connection, useK12Status, useStartK12Sync } from '../../../hooks/useK12';
-import { useConfirmedAction } from '../useConfirmedAction';
 import { K12ConnectionSheet } from './K12ConnectionSheet';
 import { K12SyncSummary } from './K12SyncSummary';
 

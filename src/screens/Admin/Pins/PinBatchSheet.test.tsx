@@ -32,7 +32,7 @@ async function generatePins() {
 
 it('replaces no PIN before the confirmation', async () => {
   const { server } = await renderSheet();
-  fireEvent.press(screen.getByRole('radio', { name: /Kayıt olmayan herkese/ }));
+  fireEvent.press(screen.getByRole('radio', { name: /Kaydolmayan herkese/ }));
 
   await pressButton("PIN'leri oluştur");
 

@@ -7,12 +7,12 @@ import { ListRow } from '../../../components/ListRow';
 import { Notice } from '../../../components/Notice';
 import { QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
+import { useConfirmedAction } from '../../../components/useConfirmedAction';
 import { useCurrentUser } from '../../../context/SessionContext';
 import { useRemoveStaffMember, useStaffMember } from '../../../hooks/useStaff';
 import type { ScreenProps } from '../../../navigation/types';
 import { AccountActions } from '../AccountActions';
 import { PersonCard } from '../PersonCard';
-import { useConfirmedAction } from '../useConfirmedAction';
 import { StaffSheet } from './StaffSheet';
 
 export function StaffMemberScreen({ route }: ScreenProps<'StaffMember'>): ReactElement {

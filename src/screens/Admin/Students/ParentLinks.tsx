@@ -9,8 +9,8 @@ import { ListRow } from '../../../components/ListRow';
 import { ResetPinSheet } from '../../../components/ResetPinSheet';
 import { Row } from '../../../components/Row';
 import { SectionHeader } from '../../../components/SectionHeader';
+import { useConfirmedAction } from '../../../components/useConfirmedAction';
 import { useUnlinkParent } from '../../../hooks/useAdminStudents';
-import { useConfirmedAction } from '../useConfirmedAction';
 
 type Student = Schemas['AdminStudentDetail'];
 type Parent = Student['parents'][number];

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import inputLimits from '../../../api/inputLimits.json';
 import type { Schemas } from '../../../api/types';
 import { FormTextField } from '../../../components/FormTextField';
 import { SelectField } from '../../../components/SelectField';
@@ -11,8 +12,6 @@ import { useCreateStudent, useUpdateStudent } from '../../../hooks/useAdminStude
 import { useClassFieldProps } from '../Classes/useClassFieldProps';
 import { EditorSheet } from '../EditorSheet';
 import { PersonNameField } from '../PersonNameField';
-
-const MAX_NUMBER_LENGTH = 255;
 
 interface StudentSheetProps {
   /** Omitted for a new student. */
@@ -66,7 +65,7 @@ export function StudentSheet({ student, classId = '', onClose }: StudentSheetPro
         hint={t('students.numberHint')}
         icon="id-card-outline"
         inputMode="numeric"
-        maxLength={MAX_NUMBER_LENGTH}
+        maxLength={inputLimits.createStudent.studentNumber.maxLength}
       />
       <Controller
         control={control}

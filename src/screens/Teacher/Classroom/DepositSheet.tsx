@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import inputLimits from '../../../api/inputLimits.json';
 import type { Schemas } from '../../../api/types';
 import { AppPressable } from '../../../components/AppPressable';
 import { AppText } from '../../../components/AppText';
@@ -87,8 +88,7 @@ export function DepositSheet({ students, onSaved, onClose }: DepositSheetProps):
       <NumberStepper
         label={t('deposit.points')}
         unit={t('deposit.pointUnit', { count: points.value })}
-        min={1}
-        max={10}
+        {...inputLimits.createDeposits.points}
         presets={POINT_PRESETS}
         value={points.value}
         onChange={points.onChange}
@@ -98,7 +98,7 @@ export function DepositSheet({ students, onSaved, onClose }: DepositSheetProps):
         name="note"
         label={t('deposit.note')}
         hint={t('deposit.noteHint')}
-        maxLength={200}
+        maxLength={inputLimits.createDeposits.note.maxLength}
         showCounter
       />
       <ErrorNotice error={createDeposits.error} />

@@ -6,15 +6,13 @@ import { IconButton } from '../../../components/IconButton';
 import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
 import { SectionHeader } from '../../../components/SectionHeader';
-import { useConfirm } from '../../../context/ConfirmContext';
-import { useToast } from '../../../context/ToastContext';
+import { useConfirmedAction } from '../../../components/useConfirmedAction';
 import { useRemoveMentor } from '../../../hooks/useTaughtStudents';
 import { MentorSheet } from './MentorSheet';
 
 export function MentorSection({ summary }: { summary: Schemas['StudentSummary'] }): ReactElement {
   const { t } = useTranslation('classroom');
-  const confirm = useConfirm();
-  const toast = useToast();
+  const runConfirmedAction = useConfirmedAction();
   const removeMentor = useRemoveMentor();
   const [isChoosing, setIsChoosing] = useState(false);
   const { mentor, mentees } = summary.mentorship;
@@ -24,21 +22,15 @@ export function MentorSection({ summary }: { summary: Schemas['StudentSummary'] 
     onPress: () => setIsChoosing(true),
   };
 
-  async function confirmRemoval(name: string): Promise<void> {
-    const isConfirmed = await confirm({
+  function confirmRemoval(name: string): Promise<boolean> {
+    return runConfirmedAction({
       title: t('mentor.removeTitle'),
       message: t('mentor.removeMessage', { name }),
       confirmLabel: t('actions.remove'),
-      destructive: true,
+      successMessage: t('mentor.removed'),
+      execute: () =>
+        removeMentor.mutateAsync({ params: { path: { studentId: summary.student.id } } }),
     });
-    if (!isConfirmed) return;
-    removeMentor.mutate(
-      { params: { path: { studentId: summary.student.id } } },
-      {
-        onSuccess: () => toast.showSuccess(t('mentor.removed')),
-        onError: (error) => toast.showError(error),
-      },
-    );
   }
 
   return (

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import inputLimits from '../../../api/inputLimits.json';
 import type { Schemas } from '../../../api/types';
 import { Button } from '../../../components/Button';
 import { CheckboxRow } from '../../../components/CheckboxRow';
@@ -18,7 +19,7 @@ import type { ScreenProps } from '../../../navigation/types';
 import { DepositSheet } from './DepositSheet';
 import { StudentRow } from './StudentRow';
 
-const MAX_RECIPIENT_COUNT = 200;
+const MAX_RECIPIENT_COUNT = inputLimits.createDeposits.studentIds.maxItems;
 
 type Student = Schemas['TaughtStudent'];
 
