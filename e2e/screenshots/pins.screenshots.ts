@@ -21,7 +21,7 @@ test('PINs of a school', async ({ school, openApp, runDevAction }, testInfo) => 
   await getButton(page, 'Kapat').click();
 
   await getButton(page, 'Tüm okula PIN oluştur').click();
-  await page.getByRole('radio', { name: /Kayıt olmayan herkese/ }).click();
+  await page.getByRole('radio', { name: /Kaydolmayan herkese/ }).click();
   await captureScreen(page, 'pins-generate');
   await getButton(page, "PIN'leri oluştur").click();
   await captureScreen(page, 'pins-replace-confirmation');

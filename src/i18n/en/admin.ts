@@ -7,7 +7,7 @@ export const admin: typeof turkish = {
     importFile: 'Import from a file',
     importHint: 'e-Okul, Excel or CSV list',
     connectK12: 'Connect a K12 system',
-    createClass: 'Create a class by hand',
+    createClass: 'Create a class manually',
     studentsHint: 'Search, add or move',
     allClasses: 'All classes',
     allTeachers: 'All teachers',
@@ -120,7 +120,7 @@ export const admin: typeof turkish = {
     inactive: {
       label: 'Inactive',
       emptyTitle: 'No inactive students',
-      emptyMessage: 'Students whom you deactivate are kept here, with their progress.',
+      emptyMessage: 'Students you deactivate are kept here, with their progress.',
     },
     editHint: 'Name, number and class',
     editSyncedHint: 'A K12 sync overwrites these details',

@@ -23,9 +23,9 @@ export const challenges: typeof turkish = {
     recitations: 'Recitations',
   },
   metricRules: {
-    itemsPassed: 'Items first passed between the dates count.',
-    practiceMinutes: 'Minutes spent listening and repeating count.',
-    recitations: 'One recitation per item and day counts.',
+    itemsPassed: 'Counts items first passed between these dates.',
+    practiceMinutes: 'Counts minutes spent listening and repeating.',
+    recitations: 'Counts one recitation per item each day.',
   },
   metricUnits: {
     itemsPassed_one: 'item',
@@ -66,7 +66,7 @@ export const challenges: typeof turkish = {
     studentHint: 'You see the top of the list and your own position.',
     emptyTitle: 'The leaderboard is empty',
     emptyMessage: 'Join and start practising. Your position will show here.',
-    emptyMessage_adult: 'Students join from their development room.',
+    emptyMessage_adult: 'Students join from their Growth tab.',
   },
   editor: {
     title: 'Challenge title',

@@ -36,7 +36,7 @@ export const deletion: typeof turkish = {
     removed: {
       account: 'Your name, username, password and notifications',
       links: 'The links to your children',
-      coStudies: 'Your "We studied together" entries, and family badges that rest only on them',
+      coStudies: 'Your “We studied together” entries, and family badges that rest only on them',
     },
     retained: {
       children: "Your children's accounts, recitations and points stay.",

@@ -16,9 +16,9 @@ export const messages: typeof turkish = {
     unreadCount_one: '{{count}} unread',
     unreadCount_other: '{{count}} unread',
     emptyTitle: 'No messages yet',
-    emptyMessage: 'You can write to your teacher here. Your class’s announcements appear here too.',
+    emptyMessage: "You can write to your teacher here. Your class's announcements appear here too.",
     emptyMessage_parent:
-      'You can write to your child’s teacher here. Class announcements appear here too.',
+      "You can write to your child's teacher here. Class announcements appear here too.",
     emptyMessage_teacher: 'Write to a student or a parent, or send your classes an announcement.',
     noUnreadTitle: 'All read',
     noUnreadMessage: 'New messages will appear here.',
@@ -28,7 +28,7 @@ export const messages: typeof turkish = {
     subtitle_adult: 'Who would you like to write to?',
     search: 'Search students or parents',
     emptyTitle: 'Nobody to write to',
-    emptyMessage: 'The class’s teacher appears here after registering with Rahle.',
+    emptyMessage: "The class's teacher appears here after registering with Rahle.",
     emptyMessage_teacher: 'Students and parents appear here after registering with their PINs.',
   },
   chat: {

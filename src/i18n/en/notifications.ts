@@ -16,7 +16,7 @@ export const notifications: typeof turkish = {
       action: 'Turn on notifications',
     },
     denied: {
-      message: 'Rahle’s notifications are turned off in the phone’s settings.',
+      message: "Rahle's notifications are turned off in the phone's settings.",
       action: 'Open phone settings',
     },
   },

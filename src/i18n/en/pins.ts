@@ -110,17 +110,17 @@ export const pins: typeof turkish = {
     expiry: 'Valid until {{date}}',
     parentSuffix: "for this student's parent",
     childSteps: {
-      open: 'In the Rahle app, tap "Register with a PIN".',
+      open: 'In the Rahle app, tap “Register with a PIN”.',
       enter: 'Enter the code, your name if asked, and the PIN.',
       choose: 'Pick your own username and password.',
     },
     parentSteps: {
-      open: 'In the Rahle app, tap "Register with a PIN".',
+      open: 'In the Rahle app, tap “Register with a PIN”.',
       enter: "Enter the code, the child's name if asked, and the PIN.",
-      choose: 'Create your account. Have one? Use "Add a child".',
+      choose: 'Create your account. Have one? Use “Add a child”.',
     },
     staffSteps: {
-      open: 'In the Rahle app, tap "Register with a PIN".',
+      open: 'In the Rahle app, tap “Register with a PIN”.',
       enter: 'Enter the code, your name if asked, and the PIN.',
       choose: 'Choose a username and a password.',
     },
@@ -128,7 +128,7 @@ export const pins: typeof turkish = {
   reset: {
     title: 'Password reset',
     intro:
-      'With this PIN, the account\'s owner sets a new password under "Forgot password" on the sign-in screen.',
+      "With this PIN, the account's owner sets a new password under “Forgot password” on the sign-in screen.",
     validityTitle: 'Valid for 24 hours',
     validityHint: 'Void after 5 wrong tries. It replaces any earlier reset PIN.',
     signOutTitle: 'Open sessions end',

@@ -54,7 +54,7 @@ export const plan: typeof turkish = {
     name: 'Name of the prayer',
     text: 'Arabic text',
     textHint: 'Include the vowel marks. Put what is said in one breath on one line.',
-    reading: 'Reading (optional)',
+    reading: 'Transliteration (optional)',
     readingHint: 'Write one line for each line of the Arabic.',
     turkishMeaning: 'Turkish meaning (optional)',
     englishMeaning: 'English meaning (optional)',

@@ -43,7 +43,7 @@ export const privacy: typeof turkish = {
       text: "You see it only while the teacher shares moods for the class, and only the days logged while sharing was on. You never see your child's note, goals or messages with the teacher.",
     },
     coStudies: {
-      title: 'Your "We studied together" entries',
+      title: 'Your “We studied together” entries',
       text: 'Your child, their other parents and their teachers see them with your name.',
     },
     messages: {

@@ -27,7 +27,7 @@ export const settings: typeof turkish = {
     title: 'Notifications',
     hint: 'Choose what you hear about',
     footnote:
-      'These choices apply on every phone where you are signed in. A kind that is off stays out of your notification list too.',
+      'These choices apply on every phone where you are signed in. A type that is turned off stays out of your notification list too.',
     categories: {
       message: { title: 'Messages', hint: 'When a new message arrives' },
       announcement: { title: 'Announcements', hint: 'When the class gets an announcement' },

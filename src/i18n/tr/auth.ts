@@ -44,7 +44,7 @@ export const auth = {
   refusal: {
     pinExpired: "PIN'ler 14 gün geçerlidir. Okuldan yeni bir PIN istemek gerekiyor.",
     pinUsed:
-      'Daha önce kayıt olunduysa kullanıcı adı ve şifreyle giriş yapılır. Olunmadıysa okula haber vermek gerekiyor.',
+      'Daha önce kaydolunduysa kullanıcı adı ve şifreyle giriş yapılır. Değilse okula haber vermek gerekiyor.',
     remainingAttempts_one: '{{count}} deneme hakkı kaldı. Sonra 15 dakika beklemek gerekecek.',
     remainingAttempts_other: '{{count}} deneme hakkı kaldı. Sonra 15 dakika beklemek gerekecek.',
     checkName: 'PIN doğruysa ad, kâğıttakinden farklı yazılmış olabilir.',

@@ -49,7 +49,7 @@ export const challenges = {
   wholeClass: 'Tüm sınıf',
   groupOf_one: '{{count}} kişilik grup',
   groupOf_other: '{{count}} kişilik grup',
-  participation: '{{joinedCount}} katılımcı · {{completedCount}} hedefe ulaştı',
+  participation: '{{joinedCount}} katılımcı · {{completedCount}} kişi hedefe ulaştı',
   joinedCount: 'Katılımcı',
   completedCount: 'Hedefe ulaşan',
   join: 'Katıl',

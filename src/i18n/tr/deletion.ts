@@ -9,7 +9,7 @@ export const deletion = {
   passwordMessage: 'Hesabın senin olduğunu anlamamız için şifreni yaz.',
   passwordMessage_adult: 'Hesabın size ait olduğunu doğrulamak için şifrenizi yazın.',
   submit: 'Hesabı kalıcı olarak sil',
-  confirmTitle: '{{name}} hesabı silinsin mi?',
+  confirmTitle: '{{name}} adlı hesap silinsin mi?',
   confirmMessage: 'Bu telefonda gönderilmeyi bekleyenler de silinir. Bu işlem geri alınamaz.',
   success: 'Hesap silindi',
   lastAdminTitle: 'Okulun tek yöneticisi sizsiniz',
@@ -25,7 +25,7 @@ export const deletion = {
     },
     retained: {
       roster:
-        'Adın, numaran ve velilerin sınıf listesinde kalır. Yeni bir PIN ile sıfırdan başlayabilirsin.',
+        'Adın, numaran ve veli bilgilerin sınıf listesinde kalır. Yeni bir PIN ile sıfırdan başlayabilirsin.',
       messages: 'Mesajların öğretmeninde kalır ama adın görünmez.',
     },
   },
@@ -33,7 +33,7 @@ export const deletion = {
     removed: {
       account: 'Adınız, kullanıcı adınız, şifreniz ve bildirimleriniz',
       links: 'Çocuklarınızla bağlantınız',
-      coStudies: '"Birlikte çalıştık" kayıtlarınız ve yalnızca onlara dayanan aile rozetleri',
+      coStudies: '“Birlikte çalıştık” kayıtlarınız ve yalnızca onlara dayanan aile rozetleri',
     },
     retained: {
       children: 'Çocuklarınızın hesapları, okumaları ve puanları kalır.',
@@ -44,7 +44,7 @@ export const deletion = {
     removed: {
       account: 'Adınız, kullanıcı adınız, şifreniz ve bildirimleriniz',
       classes: 'Sınıf atamalarınız',
-      recordings: 'Uygulamada kendi sesinizle kaydettiğiniz örnek sesler',
+      recordings: 'Uygulamada kendi sesinizle kaydettiğiniz örnek okumalar',
     },
     retained: {
       grades: 'Verdiğiniz notlar, yorumlar ve kumbara puanları adınız olmadan kalır.',

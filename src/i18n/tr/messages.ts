@@ -17,7 +17,7 @@ export const messages = {
     emptyMessage: 'Öğretmenine buradan yazabilirsin. Sınıfının duyuruları da burada görünür.',
     emptyMessage_parent:
       'Çocuğunuzun öğretmenine buradan yazabilirsiniz. Sınıf duyuruları da burada görünür.',
-    emptyMessage_teacher: 'Bir öğrenciye ya da veliye yazın veya sınıflarınıza duyuru gönderin.',
+    emptyMessage_teacher: 'Bir öğrenciye veya veliye yazın ya da sınıflarınıza duyuru gönderin.',
     noUnreadTitle: 'Hepsi okundu',
     noUnreadMessage: 'Yeni bir mesaj gelince burada görünür.',
   },
@@ -26,8 +26,8 @@ export const messages = {
     subtitle_adult: 'Kime yazmak istersiniz?',
     search: 'Öğrenci ya da veli ara',
     emptyTitle: 'Yazılacak kimse yok',
-    emptyMessage: 'Sınıfın öğretmeni Rahle’ye kaydolunca burada görünür.',
-    emptyMessage_teacher: 'Öğrenciler ve veliler PIN’leriyle kaydolunca burada görünür.',
+    emptyMessage: "Sınıfın öğretmeni Rahle'ye kaydolunca burada görünür.",
+    emptyMessage_teacher: "Öğrenciler ve veliler PIN'leriyle kaydolunca burada görünür.",
   },
   chat: {
     title: 'Sohbet',
@@ -80,14 +80,14 @@ export const messages = {
     nobodyTitle: 'Henüz okuyan yok',
     nobodyMessage: 'Duyuruyu açan öğrenciler ve veliler burada görünür.',
     everybodyTitle: 'Okumayan kalmadı',
-    everybodyMessage: 'Rahle’ye kayıtlı bütün öğrenciler ve veliler duyuruyu gördü.',
+    everybodyMessage: "Rahle'ye kayıtlı bütün öğrenciler ve veliler duyuruyu gördü.",
   },
   contact: { title: 'Öğretmene yazın' },
   radar: {
     messageParent: 'Veliye yaz',
     parentTemplates: {
       inactivity:
-        'Merhaba, {{name}} bir haftadır Rahle’de çalışmadı. Yardımcı olabileceğim bir şey var mı?',
+        "Merhaba, {{name}} bir haftadır Rahle'de çalışmadı. Yardımcı olabileceğim bir şey var mı?",
       repeatedFail:
         'Merhaba, {{name}} son ezberinde biraz zorlanıyor. Evde birlikte tekrar edebilir misiniz?',
       scoreDrop:

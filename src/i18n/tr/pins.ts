@@ -4,7 +4,7 @@ export const pins = {
   staff: 'Öğretmenler ve yöneticiler',
   wholeInstitution: 'Tüm okul',
   overview: {
-    heading: 'Kimler kayıt oldu?',
+    heading: 'Kimler kaydoldu?',
     students: 'Öğrenci',
     families: 'Aile',
     staff: 'Personel',
@@ -40,7 +40,7 @@ export const pins = {
   person: {
     pinOfRole: "{{role}} PIN'i",
     registered: 'Hesabını açtı',
-    notRegistered: 'Henüz kayıt olmadı',
+    notRegistered: 'Henüz kaydolmadı',
     parentCount_one: '{{count}} veli kayıtlı',
     parentCount_other: '{{count}} veli kayıtlı',
     noParent: 'Kayıtlı veli yok',
@@ -54,14 +54,14 @@ export const pins = {
     reissueMessage: 'Kullanılmamış PIN geçersiz olur ve yerine yenisi oluşturulur.',
     revoke: 'İptal et',
     revokeTitle: 'PIN iptal edilsin mi?',
-    revokeMessage: "Bu PIN'le artık kayıt olunamaz. Gerekirse yenisini oluşturabilirsiniz.",
+    revokeMessage: "Bu PIN'le artık kaydolunamaz. Gerekirse yenisini oluşturabilirsiniz.",
     revoked: 'PIN iptal edildi',
   },
   batch: {
     title: 'PIN oluştur',
     missingOnly: "Yalnızca PIN'i olmayanlara",
     missingOnlyHint: 'Dağıttığınız kâğıtlar geçerli kalır.',
-    replaceAll: 'Kayıt olmayan herkese',
+    replaceAll: 'Kaydolmayan herkese',
     replaceAllHint: "Kâğıtları yeniden basmak için. Kullanılmamış PIN'ler değişir.",
     parentsPerStudent: 'Öğrenci başına veli',
     noParents: 'Yok',
@@ -71,7 +71,7 @@ export const pins = {
     submit: "PIN'leri oluştur",
     replaceTitle: "Kullanılmamış PIN'ler değişsin mi?",
     replaceMessage:
-      'Dağıtılmış ama henüz kullanılmamış kâğıtlar geçersiz olur. Kayıt olanlar etkilenmez.',
+      'Dağıtılmış ama henüz kullanılmamış kâğıtlar geçersiz olur. Kaydolanlar etkilenmez.',
     replaceConfirm: "PIN'leri değiştir",
   },
   locked: {
@@ -105,20 +105,20 @@ export const pins = {
     cutHint: 'Kesik çizgilerden kesin; her kâğıdı yalnızca sahibine verin.',
     institutionCode: 'Okul kodu',
     pin: "Kayıt PIN'i",
-    expiry: 'Son kullanma: {{date}}',
+    expiry: 'Son gün: {{date}}',
     parentSuffix: 'adlı öğrencinin velisi için',
     childSteps: {
-      open: 'Rahle uygulamasında "PIN ile kayıt ol"a dokun.',
+      open: 'Rahle uygulamasında “PIN ile kayıt ol”a dokun.',
       enter: "Okul kodunu, sorulursa adını ve PIN'i yaz.",
       choose: 'Kendine bir kullanıcı adı ve şifre seç.',
     },
     parentSteps: {
-      open: 'Rahle uygulamasında "PIN ile kayıt ol"a dokunun.',
+      open: 'Rahle uygulamasında “PIN ile kayıt ol”a dokunun.',
       enter: "Okul kodunu, sorulursa çocuğun adını ve PIN'i yazın.",
-      choose: 'Hesabınızı açın. Hesabınız varsa: "Çocuk ekle".',
+      choose: 'Hesabınızı açın. Hesabınız varsa: “Çocuk ekle”.',
     },
     staffSteps: {
-      open: 'Rahle uygulamasında "PIN ile kayıt ol"a dokunun.',
+      open: 'Rahle uygulamasında “PIN ile kayıt ol”a dokunun.',
       enter: "Okul kodunu, sorulursa adınızı ve PIN'i yazın.",
       choose: 'Bir kullanıcı adı ve şifre seçin.',
     },
@@ -126,7 +126,7 @@ export const pins = {
   reset: {
     title: 'Şifre sıfırlama',
     intro:
-      'Oluşturacağınız PIN ile hesabın sahibi, giriş ekranındaki "Şifremi unuttum" adımından yeni bir şifre belirler.',
+      'Oluşturacağınız PIN ile hesabın sahibi, giriş ekranındaki “Şifremi unuttum” adımından yeni bir şifre belirler.',
     validityTitle: '24 saat geçerli',
     validityHint: "5 hatalı denemede iptal olur. Önceki sıfırlama PIN'inin yerini alır.",
     signOutTitle: 'Açık oturumlar kapanır',

@@ -1,13 +1,13 @@
 export const privacy = {
   title: 'Kim neyi görür?',
   introduction:
-    'Bilgilerin okulunun kullandığı sunucuda durur. Başka okullar onları göremez. Uygulamada reklam yoktur.',
+    'Bilgilerin, okulunun kullandığı sunucuda durur. Başka okullar onları göremez. Uygulamada reklam yoktur.',
   introduction_adult:
     'Bilgileriniz okulun kullandığı sunucuda durur. Başka okullar göremez; sunucuyu işletenler erişebilir. Uygulamada reklam ve izleme yoktur.',
   student: {
     recitations: {
       title: 'Okumaların ve notların',
-      text: 'Gönderdiğin okumaları öğretmenlerin ve ailen dinler, notlarını görür. "Tekrar et" adımındaki kayıtların telefondan çıkmaz.',
+      text: 'Gönderdiğin okumaları öğretmenlerin ve ailen dinler, notlarını görür. “Tekrar et” adımındaki kayıtların telefondan çıkmaz.',
     },
     mood: {
       title: 'Ruh hâlin',
@@ -23,7 +23,7 @@ export const privacy = {
     },
     classmates: {
       title: 'Arkadaşların',
-      text: 'Bir yarışmada üst sıralardaysan sınıf arkadaşların adını ve sonucunu görür. Rehber arkadaşın adını, sınıfını ve sıradaki ezberlerini görür. Notlarını ve ruh hâlini hiçbir arkadaşın görmez.',
+      text: 'Bir yarışmada üst sıralardaysan sınıf arkadaşların senin adını ve sonucunu görür. Rehber arkadaşın senin adını, sınıfını ve sıradaki ezberlerini görür. Notlarını ve ruh hâlini hiçbir arkadaşın görmez.',
     },
     messages: {
       title: 'Mesajların',
@@ -44,7 +44,7 @@ export const privacy = {
       text: 'Yalnızca öğretmen sınıf için paylaşımı açtıysa, paylaşım açıkken girilen günleri görürsünüz. Çocuğunuzun yazdığı notu, hedeflerini ve öğretmeniyle yazışmasını görmezsiniz.',
     },
     coStudies: {
-      title: '"Birlikte çalıştık" kayıtlarınız',
+      title: '“Birlikte çalıştık” kayıtlarınız',
       text: 'Çocuğunuz, diğer velileri ve öğretmenleri adınızla birlikte görür.',
     },
     messages: {
@@ -63,15 +63,15 @@ export const privacy = {
     },
     recitations: {
       title: 'Notlarınız ve kumbara puanlarınız',
-      text: 'Öğrenci, velileri ve sınıfın diğer öğretmenleri; yorumunuz ve adınızla birlikte görür.',
+      text: 'Öğrenci, velileri ve sınıfın diğer öğretmenleri bunları yorumunuz ve adınızla birlikte görür.',
     },
     mood: {
       title: 'Ruh hâli ve Radar',
-      text: 'Veliler ruh hâlini yalnızca sınıf ayarlarında paylaşım açıksa görür, öğrencinin notunu hiç görmez. Radar uyarılarını yalnızca sınıfın öğretmenleri görür.',
+      text: 'Veliler ruh hâlini yalnızca sınıf ayarlarında paylaşım açıksa görür, öğrencinin yazdığı notu hiç görmez. Radar uyarılarını yalnızca sınıfın öğretmenleri görür.',
     },
     materials: {
-      title: 'Materyalleriniz ve örnek sesleriniz',
-      text: 'Materyalleri okulun bütün öğrencileri, velileri ve öğretmenleri adınızla görür. Kaydettiğiniz örnek ses, o sınıf düzeyinin bütün şubelerinde adınızla dinlenir.',
+      title: 'Materyalleriniz ve örnek okumalarınız',
+      text: 'Materyalleri okulun bütün öğrencileri, velileri ve öğretmenleri adınızla görür. Kaydettiğiniz örnek okuma, o sınıf düzeyinin bütün şubelerinde adınızla dinlenir.',
     },
     messages: {
       title: 'Mesajlarınız',
@@ -85,7 +85,7 @@ export const privacy = {
   admin: {
     roster: {
       title: 'Gördükleriniz',
-      text: 'Sınıfları, öğrenci listesini, velileri, öğretmenleri ve kimin kayıt olduğunu görürsünüz. Diğer yöneticiler de aynı bilgileri görür.',
+      text: 'Sınıfları, öğrenci listesini, velileri, öğretmenleri ve kimin kaydolduğunu görürsünüz. Diğer yöneticiler de aynı bilgileri görür.',
     },
     hidden: {
       title: 'Görmedikleriniz',
@@ -93,7 +93,7 @@ export const privacy = {
     },
     pins: {
       title: "Kayıt PIN'leri",
-      text: "Rakamlar yalnızca üretildiği anda görünür. Bir öğretmen ya da yönetici PIN'i kullanılınca yöneticilere bildirim gider.",
+      text: "Rakamlar yalnızca oluşturulduğu anda görünür. Bir öğretmen ya da yönetici PIN'i kullanılınca yöneticilere bildirim gider.",
     },
     resets: {
       title: 'Şifre sıfırlamaları',

@@ -76,7 +76,7 @@ export const review = {
     result: 'Sonuç',
     pass: 'Geçti',
     repeat: 'Tekrar',
-    overridden: 'Geçme notu {{grade}}, ama sizin kararınız geçerli.',
+    overridden: 'Geçme notu {{grade}} ama sizin kararınız geçerli.',
     comment: 'Yorum',
     addComment: 'Yorum ekleyin',
     chooseGrade: 'Bir not seçin',
@@ -98,7 +98,7 @@ export const review = {
   grid: {
     title: 'Ezber çizelgesi',
     hint: 'Sınıfta dinlediğiniz ezberin kutusuna dokunun',
-    passedCount: '{{title}}: {{total}} öğrenciden {{passed}} tanesi geçti',
+    passedCount: '{{title}}: {{total}} öğrenciden {{passed}} kişi geçti',
     sheetSubtitle: '{{title}} · sınıfta dinlendi',
     earlierAttempts: 'Önceki okumaları',
     bestScore: 'en iyi puanı {{score}}',

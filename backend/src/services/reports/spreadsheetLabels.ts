@@ -42,7 +42,7 @@ const english: SpreadsheetLabels = {
   recitationCount: 'Recitations',
   practiceMinutes: 'Practice (min)',
   coStudyMinutes: 'With family (min)',
-  kumbaraPoints: 'Good deeds jar',
+  kumbaraPoints: 'Piggy bank',
   earnedPoints: 'Term points',
   item: 'Item',
   result: 'Result',

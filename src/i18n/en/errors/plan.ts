@@ -8,9 +8,10 @@ export const planErrors: typeof turkish = {
   prayerNotVocalized: 'The text lacks vowel marks.',
   prayerTooLong:
     'This prayer does not fit a recitation of {{maxDurationSec}} seconds. Divide it into parts.',
-  transliterationMismatch: 'The reading needs as many lines as the Arabic text: {{lineCount}}.',
+  transliterationMismatch:
+    'The transliteration needs as many lines as the Arabic text: {{lineCount}}.',
   planItemDuplicate: 'The plan or its archive has the same text as “{{title}}”.',
   planItemLimitReached: 'A plan holds at most {{maxCount}} items, including archived ones.',
   planItemTextFixed: 'This item has recitations, so its text cannot change.',
-  planItemInUse: 'This item has recitations or co-study entries. Archive it instead.',
+  planItemInUse: 'This item has recitations or “We studied together” entries. Archive it instead.',
 };

@@ -10,9 +10,9 @@ export const accountErrors = {
   deviceLocked:
     'Beş kez hatalı PIN girildi. Bu telefonda {{retryAfterMinutes}} dakika sonra yeniden denenebilir.',
   slipNameRequired: 'PIN ile birlikte kâğıtta yazan ad da gerekiyor.',
-  parentPinRequired: 'Bu bir veli PIN\'i değil. Üzerinde "Veli" yazan kâğıttaki PIN\'i girin.',
+  parentPinRequired: "Bu bir veli PIN'i değil. Üzerinde “Veli” yazan kâğıttaki PIN'i girin.",
   childAlreadyLinked: "Bu çocuk zaten hesabınızda. PIN'i diğer velisi kullanabilir.",
-  noPinsToIssue: "Yeni PIN gereken kimse yok: herkes kayıt olmuş ya da geçerli bir PIN'i var.",
+  noPinsToIssue: "Yeni PIN gereken kimse yok: herkes kaydolmuş ya da geçerli bir PIN'i var.",
   tooManyParentPins: "Bir öğrencinin en fazla {{maxPinCount}} kullanılmamış veli PIN'i olabilir.",
   tooManyPins: 'Bir okulda en fazla {{maxPinCount}} PIN bulunabilir.',
   wrongResetPin: "Kullanıcı adı ya da sıfırlama PIN'i hatalı.",

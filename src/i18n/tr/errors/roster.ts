@@ -11,7 +11,7 @@ export const rosterErrors = {
   rosterFormatUnsupported:
     'Bu dosya türü okunamıyor. Listeyi PDF ya da resim yerine Excel veya CSV olarak kaydedin.',
   rosterFileDamaged: 'Dosya bozuk ya da eksik inmiş. Listeyi yeniden indirin.',
-  rosterFileEncrypted: 'Dosya parolayla korunuyor. Parolasız kaydedip yeniden seçin.',
+  rosterFileEncrypted: 'Dosya şifreyle korunuyor. Şifresiz kaydedip yeniden seçin.',
   rosterQuoteMalformed:
     'Bir tırnak işareti eksik ya da yanlış yerde. Satırı düzeltin ya da dosyayı Excel olarak kaydedin.',
   rosterHeaderMissing:
@@ -31,7 +31,7 @@ export const rosterErrors = {
   rosterClassConflict:
     'Sayfanın adı ile başlığı (“{{value}}”) farklı sınıfları gösteriyor. Yanlış olanı düzeltin.',
   rosterCountMismatch:
-    "Listenin altında {{expected}} öğrenci yazıyor, ama {{actual}} satır var. Raporu e-Okul'dan yeniden indirin.",
+    "Listenin altında {{expected}} öğrenci yazıyor ama {{actual}} satır var. Raporu e-Okul'dan yeniden indirin.",
   rosterFooterMissing:
     "Son sınıfın toplam satırı yok; rapor yarım kalmış. e-Okul'dan yeniden indirin.",
   rosterNoStudents:
