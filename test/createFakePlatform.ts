@@ -136,6 +136,7 @@ export function createFakePlatform() {
       ...createFakePermission(),
       configureChannel: jest.fn().mockResolvedValue(undefined),
       show: jest.fn().mockResolvedValue(undefined),
+      dismissForUser: jest.fn().mockResolvedValue(undefined),
       subscribeToTaps: notificationTaps.subscribe,
     },
     connectivity: {

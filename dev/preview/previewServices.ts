@@ -28,7 +28,10 @@ export const previewServices: PlatformServices = {
   pickDocument,
   printToPdf,
   shareFile,
-  openSettings: () => Promise.resolve(showSystemBanner('A phone opens its system settings here.')),
+  openSettings: () => {
+    showSystemBanner('A phone opens its system settings here.');
+    return Promise.resolve();
+  },
   triggerHaptic: () => undefined,
   DatePicker,
   LottieView,

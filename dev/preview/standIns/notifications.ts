@@ -3,6 +3,7 @@ import { showSystemBanner } from './systemBanner';
 
 const PERMISSION_KEY = 'notificationPermission';
 const tapListeners = new Set<(data: NotificationData) => void>();
+const bannersByUserId = new Map<unknown, HTMLElement>();
 
 function isPermissionGranted(): boolean {
   return localStorage.getItem(PERMISSION_KEY) === 'granted';
@@ -17,10 +18,15 @@ export const notifications: Notifications = {
   configureChannel: () => Promise.resolve(),
   show({ title, body, data }) {
     if (isPermissionGranted()) {
-      showSystemBanner(`${title}: ${body}`, () =>
+      const banner = showSystemBanner(`${title}: ${body}`, () =>
         [...tapListeners].forEach((listener) => listener(data)),
       );
+      bannersByUserId.set(data.userId, banner);
     }
+    return Promise.resolve();
+  },
+  dismissForUser(userId) {
+    bannersByUserId.get(userId)?.remove();
     return Promise.resolve();
   },
   subscribeToTaps(listener) {

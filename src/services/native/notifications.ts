@@ -2,8 +2,10 @@ import {
   addNotificationResponseReceivedListener,
   AndroidImportance,
   clearLastNotificationResponse,
+  dismissNotificationAsync,
   getLastNotificationResponse,
   getPermissionsAsync,
+  getPresentedNotificationsAsync,
   requestPermissionsAsync,
   scheduleNotificationAsync,
   setNotificationChannelAsync,
@@ -47,6 +49,14 @@ export function createNotifications(): Notifications {
     async show({ id, ...content }) {
       const trigger = isAndroid ? { channelId: ANDROID_CHANNEL_ID } : null;
       await scheduleNotificationAsync({ identifier: id, content, trigger });
+    },
+
+    async dismissForUser(userId) {
+      for (const { request } of await getPresentedNotificationsAsync()) {
+        if (request.content.data?.userId === userId) {
+          await dismissNotificationAsync(request.identifier);
+        }
+      }
     },
 
     subscribeToTaps(listener) {

@@ -58,12 +58,13 @@ async function removeStorageKeys(prefix: string): Promise<void> {
   await AsyncStorage.multiRemove(await listStorageKeys(prefix));
 }
 
-/** Removes the user's tokens, lock, cache and downloads. Queue entries and their files remain. */
+/** Removes the user's tokens, lock, cache, downloads and notifications. Unsent entries remain. */
 export async function removeUserData(platform: PlatformServices, userId: string): Promise<void> {
   await Promise.all([
     getStoredTokens(platform.secureStore, userId).remove(),
     getStoredLock(platform.secureStore, userId).remove(),
     removeStorageKeys(getUserStorageKey(userId, '')),
+    platform.notifications.dismissForUser(userId),
     platform.files.deleteDirectory(getDownloadDirectory(userId)),
     platform.files.deleteDirectory(`${TEMPORARY_DIRECTORY}/${getDownloadDirectory(userId)}`),
   ]);
