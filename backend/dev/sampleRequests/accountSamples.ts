@@ -6,7 +6,12 @@ import { createSession } from '../../src/services/sessions/sessions.js';
 import { insertRosterStudent, insertStudent } from '../fixtures/people.js';
 import { insertPin } from '../fixtures/pins.js';
 import { insertRecitation } from './recitationSamples.js';
-import { createUniqueName, type SampleBuilders, type SampleSchool } from './sampleRequest.js';
+import {
+  createUniqueName,
+  type SampleBuilders,
+  type SampleRequest,
+  type SampleSchool,
+} from './sampleRequest.js';
 
 const NEW_PASSWORD = 'yeni-parola-2468';
 
@@ -25,7 +30,7 @@ function createPinAttempt({ runAs, admin, classId }: SampleSchool, type: 'studen
   });
 }
 
-async function buildRefreshTokenRequest({ runAs, student }: SampleSchool) {
+async function buildRefreshTokenRequest({ runAs, student }: SampleSchool): Promise<SampleRequest> {
   const session = await runAs(student, (context) => createSession(context, student.userId));
   return { body: { refreshToken: session.refreshToken } };
 }

@@ -10,9 +10,15 @@ import {
   insertParent,
   insertRosterStudent,
   insertTeacher,
+  type Person,
 } from '../fixtures/people.js';
 import { insertPin } from '../fixtures/pins.js';
-import { createUniqueName, type SampleBuilders, type SampleSchool } from './sampleRequest.js';
+import {
+  createUniqueName,
+  type SampleBuilders,
+  type SampleRequest,
+  type SampleSchool,
+} from './sampleRequest.js';
 
 const ROSTER_CSV = 'Öğrenci No;Adı Soyadı;Sınıfı\r\n103;ÇAĞRI IŞIK;5/A\r\n';
 
@@ -24,15 +30,15 @@ const K12_SETTINGS = {
   clientSecret: 'k12-client-secret-1357',
 };
 
-function buildAdminRequest({ admin }: SampleSchool) {
+function buildAdminRequest({ admin }: SampleSchool): SampleRequest {
   return { caller: admin };
 }
 
-function buildStudentRequest({ admin, student }: SampleSchool) {
+function buildStudentRequest({ admin, student }: SampleSchool): SampleRequest {
   return { caller: admin, params: { studentId: student.studentId } };
 }
 
-function buildTeacherRequest({ admin, teacher }: SampleSchool) {
+function buildTeacherRequest({ admin, teacher }: SampleSchool): SampleRequest {
   return { caller: admin, params: { userId: teacher.userId } };
 }
 
@@ -42,19 +48,21 @@ function insertUnregisteredStudent({ runAs, admin, classId }: SampleSchool) {
   );
 }
 
-async function buildEmptyClassRequest({ runAs, admin }: SampleSchool) {
+async function buildEmptyClassRequest({ runAs, admin }: SampleSchool): Promise<SampleRequest> {
   const classId = await runAs(admin, (context) =>
     insertClass(context, { name: createUniqueName(), grade: 7 }),
   );
   return { caller: admin, params: { classId } };
 }
 
-async function buildNewTeacherRequest({ runAs, admin }: SampleSchool) {
+async function buildNewTeacherRequest({ runAs, admin }: SampleSchool): Promise<SampleRequest> {
   const { userId } = await runAs(admin, (context) => insertTeacher(context, { classIds: [] }));
   return { caller: admin, params: { userId } };
 }
 
-async function buildPinRequest(school: SampleSchool) {
+async function buildPinRequest(
+  school: SampleSchool,
+): Promise<{ caller: Person; params: { pinId: string } }> {
   const studentId = await insertUnregisteredStudent(school);
   const { pins } = await school.runAs(school.admin, async (context) => {
     await insertPin(context, { type: 'student', studentId });
@@ -76,7 +84,7 @@ async function buildRosterImportRequest({ runAs, admin }: SampleSchool) {
   return { request: { caller: admin, params: { rosterImportId: id } }, revision };
 }
 
-async function buildConnectedK12Request({ runAs, admin }: SampleSchool) {
+async function buildConnectedK12Request({ runAs, admin }: SampleSchool): Promise<SampleRequest> {
   await runAs(admin, (context) => saveK12Connection(context, K12_SETTINGS));
   return { caller: admin };
 }

@@ -6,7 +6,12 @@ import { createDeposits } from '../../src/services/classroom/deposits.js';
 import { setMentor } from '../../src/services/classroom/setMentor.js';
 import { addCalendarDays, toCalendarDate } from '../../src/utils/calendar.js';
 import { insertRosterStudent } from '../fixtures/people.js';
-import { SAMPLE_TEXT, type SampleBuilders, type SampleSchool } from './sampleRequest.js';
+import {
+  SAMPLE_TEXT,
+  type SampleBuilders,
+  type SampleRequest,
+  type SampleSchool,
+} from './sampleRequest.js';
 
 function buildDeposit({ student }: SampleSchool) {
   const studentIds = [student.studentId];
@@ -36,7 +41,7 @@ function buildNewChallenge(school: SampleSchool) {
   return { ...buildChallengeInput(school), id: randomUUID(), classId: school.classId };
 }
 
-async function buildChallengeRequest(school: SampleSchool) {
+async function buildChallengeRequest(school: SampleSchool): Promise<SampleRequest> {
   const { id } = await school.runAs(school.teacher, (context) =>
     createChallenge(context, buildNewChallenge(school)),
   );

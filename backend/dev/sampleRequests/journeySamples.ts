@@ -4,13 +4,18 @@ import { coStudies } from '../../src/db/schema/coStudies.js';
 import { recordCoStudy } from '../../src/services/coStudies/recordCoStudy.js';
 import { createGoal } from '../../src/services/goals/goals.js';
 import { getToday } from '../../src/utils/calendar.js';
-import { SAMPLE_TEXT, type SampleBuilders, type SampleSchool } from './sampleRequest.js';
+import {
+  SAMPLE_TEXT,
+  type SampleBuilders,
+  type SampleRequest,
+  type SampleSchool,
+} from './sampleRequest.js';
 
-function buildChildRequest({ parent, student }: SampleSchool) {
+function buildChildRequest({ parent, student }: SampleSchool): SampleRequest {
   return { caller: parent, params: { studentId: student.studentId } };
 }
 
-async function buildGoalRequest({ runAs, student }: SampleSchool) {
+async function buildGoalRequest({ runAs, student }: SampleSchool): Promise<SampleRequest> {
   const goalId = randomUUID();
   await runAs(student, (context) => createGoal(context, { id: goalId, title: SAMPLE_TEXT }));
   return { caller: student, params: { goalId } };

@@ -4,7 +4,12 @@ import { openDirectThread } from '../../src/services/messages/openThreads.js';
 import { postAnnouncement } from '../../src/services/messages/postAnnouncement.js';
 import { sendMessage } from '../../src/services/messages/sendMessage.js';
 import { listNotifications } from '../../src/services/notifications/inbox.js';
-import { SAMPLE_TEXT, type SampleBuilders, type SampleSchool } from './sampleRequest.js';
+import {
+  SAMPLE_TEXT,
+  type SampleBuilders,
+  type SampleRequest,
+  type SampleSchool,
+} from './sampleRequest.js';
 
 function buildMessageContent() {
   return { clientId: randomUUID(), body: SAMPLE_TEXT };
@@ -18,12 +23,12 @@ function insertMessage({ runAs, teacher, student }: SampleSchool) {
   });
 }
 
-async function buildInboxRequest(school: SampleSchool) {
+async function buildInboxRequest(school: SampleSchool): Promise<SampleRequest> {
   await insertMessage(school);
   return { caller: school.student };
 }
 
-async function buildThreadRequest(school: SampleSchool) {
+async function buildThreadRequest(school: SampleSchool): Promise<SampleRequest> {
   const { threadId } = await insertMessage(school);
   return { caller: school.student, params: { threadId } };
 }
@@ -71,7 +76,8 @@ export const messageSamples: SampleBuilders = {
   listNotifications: buildInboxRequest,
   markAllNotificationsRead: buildInboxRequest,
   async markNotificationRead(school) {
-    const { caller } = await buildInboxRequest(school);
+    await insertMessage(school);
+    const caller = school.student;
     const page = await school.runAs(caller, (context) => listNotifications(context, { limit: 1 }));
     return { caller, params: { notificationId: requireRow(page.items).id } };
   },

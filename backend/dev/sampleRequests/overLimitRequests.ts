@@ -245,7 +245,7 @@ export const limitCases: LimitCase[] = [
   {
     name: 'an announcement after 60 messages in a minute',
     refusal: TOO_MANY_MESSAGES,
-    async arrangeRequest(school, dependencies) {
+    arrangeRequest: async (school, dependencies) => {
       await insertThread(dependencies, school, 60);
       return encodeAnnouncement(school, SAMPLE_TEXT);
     },
@@ -253,7 +253,7 @@ export const limitCases: LimitCase[] = [
   {
     name: 'the 201st recitation of a day',
     refusal: { code: 'dailyUploadLimitReached', details: { maxCount: 200 } },
-    async arrangeRequest(school, dependencies) {
+    arrangeRequest: async (school, dependencies) => {
       await insertUploads(dependencies, school, 200);
       return encodeRecitation(school, createToneWav(4));
     },

@@ -8,23 +8,28 @@ import { inspectMaterialFile } from '../../src/services/materials/inspectMateria
 import { saveReferenceAudio } from '../../src/services/referenceAudio/editRecording.js';
 import { writeTemporaryFile } from '../fixtures/audio.js';
 import { SAMPLE_RECORDING } from './recitationSamples.js';
-import { SAMPLE_TEXT, type SampleBuilders, type SampleSchool } from './sampleRequest.js';
+import {
+  SAMPLE_TEXT,
+  type SampleBuilders,
+  type SampleRequest,
+  type SampleSchool,
+} from './sampleRequest.js';
 
 const ASR_SURAH = { surahNumber: 103, firstVerse: 1, lastVerse: 3 };
 const SUARA_SURAH = { surahNumber: 26, verseCount: 227 };
 const MATERIAL = { category: 'ethics', title: 'Doğruluk', body: SAMPLE_TEXT } as const;
 const PDF_FILE = { name: 'ders.pdf', bytes: Buffer.from('%PDF-1.4\n%%EOF\n') };
 
-function buildClassRequest({ teacher, classId }: SampleSchool) {
+function buildClassRequest({ teacher, classId }: SampleSchool): SampleRequest {
   return { caller: teacher, params: { classId } };
 }
 
-function buildClassItemRequest({ teacher, classId, planItemId }: SampleSchool) {
+function buildClassItemRequest({ teacher, classId, planItemId }: SampleSchool): SampleRequest {
   return { caller: teacher, params: { classId, planItemId } };
 }
 
 /** The request names a new item, which no recitation references. */
-function buildUnusedItemRequest({ runAs, teacher, classId }: SampleSchool) {
+function buildUnusedItemRequest({ runAs, teacher, classId }: SampleSchool): Promise<SampleRequest> {
   return runAs(teacher, async (context) => {
     const { grade } = await requireTaughtClass(context, classId);
     const item = { ...buildQuranItem(ASR_SURAH), id: randomUUID(), grade, sortOrder: 100 };
@@ -38,7 +43,7 @@ async function buildReferenceAudioRequest({
   runAs,
   teacher,
   planItemId,
-}: SampleSchool) {
+}: SampleSchool): Promise<SampleRequest> {
   const temporaryPath = await writeTemporaryFile(dependencies, SAMPLE_RECORDING.bytes);
   const audio = { ...(await inspectAudio(temporaryPath)), temporaryPath };
   await runAs(teacher, (context) =>
@@ -47,7 +52,11 @@ async function buildReferenceAudioRequest({
   return { caller: teacher, params: { planItemId } };
 }
 
-async function buildMaterialRequest({ dependencies, runAs, teacher }: SampleSchool) {
+async function buildMaterialRequest({
+  dependencies,
+  runAs,
+  teacher,
+}: SampleSchool): Promise<SampleRequest> {
   const materialId = randomUUID();
   const file = await inspectMaterialFile(await writeTemporaryFile(dependencies, PDF_FILE.bytes));
   await runAs(teacher, (context) => saveMaterialWithFile(context, materialId, MATERIAL, file));

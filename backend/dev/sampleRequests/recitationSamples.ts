@@ -3,7 +3,12 @@ import { expireAnalysis } from '../../src/services/recitations/analyzeRecitation
 import { submitRecitation } from '../../src/services/recitations/submitRecitation.js';
 import { addCalendarDays, toCalendarDate } from '../../src/utils/calendar.js';
 import { createToneWav, writeTemporaryFile } from '../fixtures/audio.js';
-import { SAMPLE_TEXT, type SampleBuilders, type SampleSchool } from './sampleRequest.js';
+import {
+  SAMPLE_TEXT,
+  type SampleBuilders,
+  type SampleRequest,
+  type SampleSchool,
+} from './sampleRequest.js';
 
 export const SAMPLE_RECORDING = { name: 'kayit.wav', bytes: createToneWav(4) };
 
@@ -22,15 +27,15 @@ export async function insertRecitation(school: SampleSchool): Promise<{ recitati
   return { recitationId };
 }
 
-async function buildRecitationRequest(school: SampleSchool) {
+async function buildRecitationRequest(school: SampleSchool): Promise<SampleRequest> {
   return { caller: school.teacher, params: await insertRecitation(school) };
 }
 
-function buildReviewListRequest({ teacher, classId, planItemId }: SampleSchool) {
+function buildReviewListRequest({ teacher, classId, planItemId }: SampleSchool): SampleRequest {
   return { caller: teacher, query: { classId, planItemId } };
 }
 
-function buildTermReportRequest({ dependencies, teacher, classId }: SampleSchool) {
+function buildTermReportRequest({ dependencies, teacher, classId }: SampleSchool): SampleRequest {
   const endDate = addCalendarDays(toCalendarDate(dependencies.clock.now(), 'UTC'), 1);
   const query = { startDate: addCalendarDays(endDate, -TERM_DAY_COUNT), endDate };
   return { caller: teacher, params: { classId }, query };

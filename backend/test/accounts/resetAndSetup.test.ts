@@ -155,6 +155,14 @@ describe('POST /auth/reset-password', () => {
     expect((await resetPassword(student, pin)).body.code).toBe('wrongResetPin');
   });
 
+  it('is void once its teacher is removed from the class', async () => {
+    const { admin, teacher, student, pin } = await createStudentWithResetPin();
+
+    await server.patch(admin, `/admin/staff/${teacher.userId}`, { classIds: [] });
+
+    expect((await resetPassword(student, pin)).body.code).toBe('resetPinVoid');
+  });
+
   it('refuses a PIN whose issuer has been removed', async () => {
     const { teacher, student, pin } = await createStudentWithResetPin();
     await server.runIn(teacher, (context) =>

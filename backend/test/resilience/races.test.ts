@@ -8,7 +8,6 @@ import { deleteOwnAccount } from '../../src/services/accountDeletion/deleteOwnAc
 import { logMood } from '../../src/services/moods/logMood.js';
 import { deletePlanItem } from '../../src/services/planEditing/editPlanItem.js';
 import { runRadar } from '../../src/services/radar/runRadar.js';
-import { signOut } from '../../src/services/sessions/sessions.js';
 import { MS_PER_DAY } from '../../src/utils/calendar.js';
 import { getOperation } from '../access/operations.js';
 import { sendRequest } from '../access/sendRequest.js';
@@ -93,8 +92,11 @@ describe('an account deleted during other work', () => {
 describe('a sign-out during a socket handshake', () => {
   it('disconnects the socket', async () => {
     const { student } = await server.createSchool();
+    // Ends the session after authentication and before the socket has joined its rooms.
     server.dependencies.socketServer.use((_socket, next) => {
-      signOut(server.dependencies, student.refreshToken).then(() => next(), next);
+      server
+        .queryRows('delete from sessions where id = $1', [student.sessionId])
+        .then(() => next(), next);
     });
 
     const socket = await server.connectSocket(student);

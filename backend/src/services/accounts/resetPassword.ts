@@ -1,4 +1,4 @@
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { and, eq, isNull, not, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Dependencies, TenantContext } from '../../context.js';
 import { students } from '../../db/schema/classes.js';
@@ -7,6 +7,7 @@ import { users } from '../../db/schema/users.js';
 import { runInInstitution } from '../../db/transaction.js';
 import { ApiError, CommittingApiError } from '../../errors/apiError.js';
 import { foldText } from '../../utils/foldText.js';
+import { isTaughtBy } from '../access/classAccess.js';
 import { hashResetPin, pinDigitsSchema } from '../pins/pinDigits.js';
 import { clearPasswordAttempts, hashPassword } from '../sessions/passwords.js';
 import { createSession, revokeUserSessions, type AuthSession } from '../sessions/sessions.js';
@@ -44,6 +45,26 @@ async function lockLatestReset(
   return reset;
 }
 
+/** True if the issuer is a teacher who no longer teaches the student. */
+async function hasIssuerLostAccess(
+  { db }: TenantContext,
+  { issuerId, userId }: PasswordReset,
+): Promise<boolean> {
+  if (!issuerId) return false;
+  const formerTeachers = await db
+    .select({ id: users.id })
+    .from(users)
+    .innerJoin(students, eq(students.userId, userId))
+    .where(
+      and(
+        eq(users.id, issuerId),
+        eq(users.role, 'teacher'),
+        not(isTaughtBy(students.classId, issuerId)),
+      ),
+    );
+  return formerTeachers.length > 0;
+}
+
 async function verifyResetPin(
   context: TenantContext,
   usernameKey: string,
@@ -62,6 +83,7 @@ async function verifyResetPin(
   if (reset.failureCount >= RESET_FAILURE_LIMIT || reset.expiresAt <= context.now) {
     throw new ApiError('resetPinVoid');
   }
+  if (await hasIssuerLostAccess(context, reset)) throw new ApiError('resetPinVoid');
   return reset;
 }
 
