@@ -4,6 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, useTheme } from '../context/ThemeContext';
 import { sizes, spacing } from '../theme';
+import { abbreviateName } from '../utils/text';
 import { AccountSwitcherSheet } from './accounts/AccountSwitcherSheet';
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
@@ -68,7 +69,7 @@ export function HomeScreenLayout({
                 {greeting}
               </AppText>
               <AppText role="heading" variant="heading" color="onPrimary" numberOfLines={2}>
-                {name}
+                {abbreviateName(name)}
               </AppText>
             </View>
             <View style={styles.actions}>{actions}</View>

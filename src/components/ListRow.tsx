@@ -121,6 +121,6 @@ const useStyles = makeStyles(({ colors, radii, shadows, sizes, spacing }) => ({
   tallBody: { paddingVertical: sizes.cardPadding },
   cardAction: { paddingRight: spacing.md },
   texts: { flex: 1 },
-  trailing: { maxWidth: '42%' },
+  trailing: { maxWidth: '42%', marginLeft: -spacing.xs },
   disabled: { opacity: 0.5 },
 }));

@@ -30,6 +30,6 @@ export function Pill({ label, tone = 'neutral', icon, style }: PillProps): React
 }
 
 const styles = StyleSheet.create({
-  pill: { paddingHorizontal: 10, paddingVertical: spacing.xs, borderRadius: radii.md },
+  pill: { paddingHorizontal: spacing.sm, paddingVertical: spacing.xs, borderRadius: radii.md },
   shrinkable: { flexShrink: 1 },
 });

@@ -9,8 +9,8 @@ export * from './typography';
 /** Colours of content on the orange gradient, the same in both schemes. */
 const header = {
   text: '#FFFFFF',
-  circle: 'rgba(255, 255, 255, 0.12)',
-  avatar: 'rgba(255, 255, 255, 0.2)',
+  circle: 'rgba(124, 30, 0, 0.2)',
+  avatar: 'rgba(124, 30, 0, 0.2)',
   avatarBorder: 'rgba(255, 255, 255, 0.8)',
   control: 'rgba(0, 0, 0, 0.24)',
   selectedControl: '#FFFFFF',

@@ -30,6 +30,7 @@ export const classroom: typeof turkish = {
   classHome: {
     title: 'Class',
     passedItems: 'Items passed: {{passed}}/{{total}}',
+    studentCount: 'Students',
     planItems: 'Plan items',
     passingGrade: 'Passing grade',
     studentsHint: 'Summaries, deposits and mentors',

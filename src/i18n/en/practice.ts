@@ -77,7 +77,7 @@ export const practice: typeof turkish = {
     school: "Your school's example",
     synthetic: 'Synthetic voice',
     missingTitle: 'No example yet',
-    missingMessage: 'Until your teacher adds one, you can practise from the text and recite.',
+    missingMessage: 'For now, you can practise from the text and recite.',
     goToRepeat: 'Go on to Repeat',
   },
   text: {
@@ -171,7 +171,7 @@ export const practice: typeof turkish = {
     listening: "I'm listening",
     recorded: 'Your recording is ready',
     readyHint: 'Take a deep breath, tap the button and recite from memory.',
-    listeningHint: 'The text is hidden. Take your time, and tap the button when you finish.',
+    listeningHint: 'The text is hidden. Take your time; tap the button when done.',
     recordedHint: 'Listen first if you like. Send it when you are happy with it.',
     autoStoppedHint: 'Time was up, so I stopped recording. You can listen and send it.',
     limit: 'Up to 5 minutes',

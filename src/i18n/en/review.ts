@@ -152,7 +152,7 @@ export const review: typeof turkish = {
     results: {
       passed: 'Passed',
       assistantPassed: 'Passed (assistant)',
-      repeat: 'Will recite again',
+      repeat: 'Will try again',
       ungraded: 'Awaiting grade',
       notRecited: 'Not recited yet',
     },

@@ -29,6 +29,7 @@ export const classroom = {
   classHome: {
     title: 'Sınıf',
     passedItems: 'Geçilen ezber: {{passed}}/{{total}}',
+    studentCount: 'Öğrenci',
     planItems: 'Plandaki ezber',
     passingGrade: 'Geçme notu',
     studentsHint: 'Özet, kumbara ve rehber arkadaş',
@@ -84,7 +85,7 @@ export const classroom = {
     unregistered: "Bu öğrenci henüz kaydolmadı. Kayıt PIN'ini okul yöneticisinden alabilir.",
     alertTitle: 'Radarda açık uyarı var',
     missingTitle: 'Bu öğrenci artık sınıflarınızda değil',
-    weekMinutes: 'Dakika (7 gün)',
+    weekMinutes: 'Dakika (7\u00A0gün)',
     recitations: 'Son okumalar',
     noRecitations: 'Henüz okuma göndermedi.',
     mood: 'Ruh hâli',

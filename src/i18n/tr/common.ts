@@ -31,8 +31,7 @@ export const common = {
     errorTitle: 'Yüklenemedi',
     offlineBanner: 'Çevrimdışı · Kayıtlı bilgiler gösteriliyor',
     offlineTitle: 'Bağlantı yok',
-    offlineMessage:
-      'Bu sayfa henüz telefona kaydedilmedi. İnternet gelince kendiliğinden açılacak.',
+    offlineMessage: 'Bu sayfa telefonda kayıtlı değil. İnternet gelince açılacak.',
     noResultsTitle: 'Sonuç bulunamadı',
     noResultsMessage: 'Başka bir kelimeyle aramak işe yarayabilir.',
     crashTitle: 'Bir şeyler ters gitti',

@@ -22,7 +22,7 @@ export const journey = {
   mood: {
     question: 'Bugün nasılsın?',
     answered: 'Bugünkü ruh hâlin',
-    editHint: 'Değiştirmek için dokun',
+    editHint: 'Değiştirebilirsin',
     editSubtitle: 'Cevabını gün bitene kadar değiştirebilirsin.',
     newSubtitle: 'Her duygu değerlidir. İçinden geleni seç.',
     note: 'Anlatmak ister misin?',
@@ -82,7 +82,7 @@ export const journey = {
     total: 'Biriken iyilikler',
     topVirtue: 'En çok: {{virtue}}',
     latestDeposit: '{{day}} +{{points}} · {{virtue}}',
-    waiting: 'Güzel davranışlar burada birikir',
+    waiting: 'Her iyilik değerlidir',
     deposits: 'Kumbaraya eklenenler',
     emptyTitle: 'Kumbara henüz boş',
     emptyVirtueTitle: '{{virtue}} için henüz puan yok',

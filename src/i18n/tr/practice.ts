@@ -76,7 +76,7 @@ export const practice = {
     school: 'Okulunun örnek okuması',
     synthetic: 'Okuyan: yapay ses',
     missingTitle: 'Örnek okuma henüz yok',
-    missingMessage: 'Öğretmenin ekleyene kadar metinden çalışıp ezbere okuyabilirsin.',
+    missingMessage: 'Şimdilik metinden çalışıp ezbere okuyabilirsin.',
     goToRepeat: 'Tekrar etmeye geç',
   },
   text: {
@@ -113,7 +113,7 @@ export const practice = {
     times_one: '{{count}} kez',
     times_other: '{{count}} kez',
     endless: 'Sürekli',
-    pause: 'Tekrar etmen için ara',
+    pause: 'Tekrar etmen için mola',
     pauseModes: {
       none: 'Yok',
       afterVerse: 'Her ayette',

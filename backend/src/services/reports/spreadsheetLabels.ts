@@ -52,7 +52,7 @@ const english: SpreadsheetLabels = {
   results: {
     passed: 'Passed',
     assistantPassed: 'Passed (assistant)',
-    repeat: 'Will recite again',
+    repeat: 'Will try again',
     ungraded: 'Awaiting grade',
     notRecited: 'Not recited yet',
   },

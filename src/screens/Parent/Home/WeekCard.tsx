@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { Schemas } from '../../../api/types';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
@@ -12,6 +12,9 @@ import { Row } from '../../../components/Row';
 import { makeStyles } from '../../../context/ThemeContext';
 import { useFormatters } from '../../../utils/useFormatters';
 
+/** Below this window width, the two pills do not fit beside the ring. */
+const MIN_INLINE_PILLS_WIDTH = 380;
+
 export function WeekCard({ overview }: { overview: Schemas['ChildOverview'] }): ReactElement {
   const { t } = useTranslation('parent');
   const styles = useStyles();
@@ -21,6 +24,13 @@ export function WeekCard({ overview }: { overview: Schemas['ChildOverview'] }): 
     rank: t(`ranks.${rankProgress.rank.key}`),
     points: t('units.points', { count: rankProgress.points }),
   });
+  const isNarrow = useWindowDimensions().width < MIN_INLINE_PILLS_WIDTH;
+  const pills = (
+    <Row wrap gap="xs" style={!isNarrow && styles.pills}>
+      <Pill tone="green" label={rankLabel} />
+      <Pill tone="violet" label={t('home.kumbaraTotal', { total: kumbaraTotal })} />
+    </Row>
+  );
 
   return (
     <Card variant="feature">
@@ -32,12 +42,10 @@ export function WeekCard({ overview }: { overview: Schemas['ChildOverview'] }): 
         />
         <View style={styles.texts}>
           <WeekHeadline {...week} />
-          <Row wrap gap="xs" style={styles.pills}>
-            <Pill tone="green" label={rankLabel} />
-            <Pill tone="violet" label={t('home.kumbaraTotal', { total: kumbaraTotal })} />
-          </Row>
+          {!isNarrow && pills}
         </View>
       </Row>
+      {isNarrow && pills}
       <Divider />
       <Row gap="xxs">
         {week.days.map((day) => (

@@ -7,6 +7,7 @@ import { Card } from '../../../components/Card';
 import { Pill } from '../../../components/Pill';
 import { ProgressRing } from '../../../components/ProgressRing';
 import { Row } from '../../../components/Row';
+import { useIsShortScreen } from '../../../components/useIsShortScreen';
 import { useReaderContext } from '../../../i18n/useReaderContext';
 import { spacing } from '../../../theme';
 
@@ -22,6 +23,7 @@ export function ScoreCard({ recitation, score }: ScoreCardProps): ReactElement {
   const { t } = useTranslation('feedback');
   const context = useReaderContext();
   const { passed, aiScore, appliedPassingGrade, passOverride, isPendingReview } = recitation;
+  const ringSize = useIsShortScreen() ? 72 : 84;
   const isGraded = recitation.status === 'graded';
   const passingVerdict = score >= EXCELLENT_SCORE ? 'excellent' : 'passed';
   const criterion =
@@ -33,7 +35,7 @@ export function ScoreCard({ recitation, score }: ScoreCardProps): ReactElement {
     <Card variant="feature">
       <Row gap="lg" aria-live="polite">
         <ProgressRing
-          size={84}
+          size={ringSize}
           progress={score / 100}
           text={String(score)}
           label={t('score.label')}

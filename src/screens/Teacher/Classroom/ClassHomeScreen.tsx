@@ -80,7 +80,7 @@ function ClassOverview({ schoolClass }: SectionProps): ReactElement {
         subtitle={planItemCount > 0 ? passedText : t('emptyPlan')}
       />
       <Row>
-        <StatTile tone="blue" value={studentCount} label={t('sections.students')} />
+        <StatTile tone="blue" value={studentCount} label={t('classHome.studentCount')} />
         <StatTile value={planItemCount} label={t('classHome.planItems')} />
         <StatTile tone="green" value={passingGrade} label={t('classHome.passingGrade')} />
       </Row>

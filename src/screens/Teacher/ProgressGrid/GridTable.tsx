@@ -11,7 +11,7 @@ import { sizes } from '../../../theme';
 import { abbreviateName } from '../../../utils/text';
 import { CellTile, GridLegend, useCellDescription } from './CellTile';
 
-const NAME_COLUMN_WIDTH = 132;
+const NAME_COLUMN_WIDTH = 120;
 const END_PADDING = 6;
 const ROW_HEIGHT = 52;
 const TITLE_LENGTH = 96;
@@ -204,7 +204,12 @@ const useStyles = makeStyles(({ colors, spacing }) => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.divider,
   },
-  nameCell: { width: NAME_COLUMN_WIDTH, alignItems: 'center', paddingLeft: spacing.lg },
+  nameCell: {
+    width: NAME_COLUMN_WIDTH,
+    alignItems: 'center',
+    paddingLeft: spacing.lg,
+    paddingRight: 0,
+  },
   name: { flex: 1 },
   cell: { flex: 1, alignItems: 'center', justifyContent: 'center' },
 }));

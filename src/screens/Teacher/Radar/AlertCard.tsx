@@ -14,6 +14,7 @@ import { IconTile } from '../../../components/IconTile';
 import { Row } from '../../../components/Row';
 import { DEFAULT_LANGUAGE, isLanguage } from '../../../i18n';
 import type { Tone } from '../../../theme';
+import { abbreviateName } from '../../../utils/text';
 import { useFormatters } from '../../../utils/useFormatters';
 import { RecipientSheet } from '../../Messages/RecipientSheet';
 import { AlertEvidence } from './AlertEvidence';
@@ -66,7 +67,7 @@ export function AlertCard({ alert, isSaving, onMarkHandled }: AlertCardProps): R
       {shownStudents.map(({ studentId, displayName, evidence }) => (
         <Row key={studentId} wrap justify="space-between">
           <Chip
-            label={displayName}
+            label={abbreviateName(displayName)}
             onPress={() => navigation.navigate('StudentSummary', { studentId })}
           />
           <AlertEvidence evidence={evidence} />
