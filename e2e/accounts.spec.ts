@@ -2,10 +2,9 @@ import type { Page } from '@playwright/test';
 
 import { readSharedFile } from './support/device';
 import { expect, test } from './support/fixtures';
+import { getButton, getField } from './support/locators';
 import {
   createStudentSlip,
-  getButton,
-  getField,
   getWrongPin,
   NEW_PASSWORD,
   parseSlips,
@@ -18,7 +17,7 @@ import {
 
 async function openClassPins(page: Page) {
   await page.getByRole('tab', { name: "PIN'ler" }).click();
-  await page.getByRole('button', { name: /5\/A Öğrenci/ }).click();
+  await getButton(page, /5\/A Öğrenci/).click();
 }
 
 test('acceptance 1: a student PIN opens the home of its class and then shows as used', async ({
@@ -32,10 +31,10 @@ test('acceptance 1: a student PIN opens the home of its class and then shows as 
   await registerWithSlip(page, slip, 'irem');
 
   await expect(page.getByRole('tab', { name: 'Vitrin', selected: true })).toBeVisible();
-  await expect(page.getByRole('button', { name: /Tahiyyât/ }).first()).toBeVisible();
+  await expect(getButton(page, /Tahiyyât/).first()).toBeVisible();
   const adminPage = await openApp(school.admin);
   await openClassPins(adminPage);
-  await adminPage.getByRole('button', { name: /İrem Işık Öğrenci: Kayıtlı/ }).click();
+  await getButton(adminPage, /İrem Işık Öğrenci: Kayıtlı/).click();
   await expect(adminPage.getByRole('dialog').getByText('Kullanıldı')).toBeVisible();
 });
 

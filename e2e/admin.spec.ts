@@ -1,4 +1,5 @@
 import { expect, test, type School } from './support/fixtures';
+import { getButton, goBack } from './support/locators';
 
 test('an admin creates a class, its teacher and a student by hand', async ({
   openApp,
@@ -6,7 +7,7 @@ test('an admin creates a class, its teacher and a student by hand', async ({
 }) => {
   const { admin } = await runDevAction<Pick<School, 'admin'>>('createEmptySchool');
   const page = await openApp(admin);
-  const addButton = page.getByRole('button', { name: 'Ekle', exact: true });
+  const addButton = getButton(page, 'Ekle');
 
   await page.getByRole('button', { name: 'Elle sınıf oluştur' }).click();
   await page.getByRole('textbox', { name: 'Sınıf adı' }).fill('b');
@@ -45,10 +46,10 @@ test('an admin finds a student, moves her and unlinks a parent', async ({
   await page.getByRole('radio', { name: '5/B' }).click();
   await page.getByRole('button', { name: 'Kaydet' }).click();
   await page.getByRole('button', { name: 'Ayşe Demir: Bağlantıyı kaldır' }).click();
-  await page.getByRole('button', { name: 'Bağlantıyı kaldır', exact: true }).click();
+  await getButton(page, 'Bağlantıyı kaldır').click();
 
   await expect(page.getByText('Bağlı veli yok')).toBeVisible();
-  await page.getByRole('button', { name: 'Geri' }).click();
+  await goBack(page);
   await expect(page.getByRole('button', { name: 'Zeynep Demir 5/B' })).toBeVisible();
 });
 
@@ -74,5 +75,5 @@ test('removing a teacher signs them out on their open phone', async ({ openApp, 
   await page.getByRole('dialog').getByRole('button', { name: 'Okuldan çıkar' }).click();
 
   await expect(page.getByRole('heading', { name: 'Henüz öğretmen yok' })).toBeVisible();
-  await expect(teacherPage.getByRole('button', { name: 'Giriş yap', exact: true })).toBeVisible();
+  await expect(getButton(teacherPage, 'Giriş yap')).toBeVisible();
 });

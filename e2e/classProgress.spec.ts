@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { readSharedFile } from './support/device';
 import { expect, test } from './support/fixtures';
 import { submitIhlasAudio } from './support/ihlasAudio';
-import { getButton } from './support/recite';
+import { getButton } from './support/locators';
 import { openClassHome } from './support/review';
 
 test('a tap on the grid records a recitation heard in class', async ({

@@ -1,11 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import { expect, test, type School } from './support/fixtures';
-
-const getButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
-const getVisibleText = (page: Page, text: string | RegExp) =>
-  page.getByText(text).filter({ visible: true });
+import { getButton, getVisibleText } from './support/locators';
+import { insertClassmate } from './support/schoolData';
 
 async function openStudentSummary(page: Page): Promise<void> {
   await getButton(page, 'Öğrenciler').click();
@@ -101,12 +98,8 @@ test('the leaderboard of a new challenge updates live for the teacher and a part
   runDevAction,
   callApi,
 }) => {
-  const { institutionId, classId, planItemId } = school;
-  const classmate = await runDevAction<School['student']>('insertStudent', {
-    institutionId,
-    classId,
-    displayName: 'Ali Kaya',
-  });
+  const { planItemId } = school;
+  const classmate = await insertClassmate(runDevAction, school, 'Ali Kaya');
   const studentPage = await openApp(school.student);
   await studentPage.getByRole('tab', { name: 'Gelişim' }).click();
   const page = await openApp(school.teacher);
@@ -170,8 +163,7 @@ test('a student sees the mentor that the teacher assigns, until it is removed', 
   openApp,
   runDevAction,
 }) => {
-  const { institutionId, classId } = school;
-  await runDevAction('insertStudent', { institutionId, classId, displayName: 'Elif Kaya' });
+  await insertClassmate(runDevAction, school, 'Elif Kaya');
   const studentPage = await openApp(school.student);
   await studentPage.getByRole('tab', { name: 'Gelişim' }).click();
   const page = await openApp(school.teacher);

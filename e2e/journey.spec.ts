@@ -3,13 +3,14 @@ import { randomUUID } from 'node:crypto';
 
 import { getCelebration } from './support/celebrations';
 import { expect, test, type School } from './support/fixtures';
+import { getButton, getTab, goBack } from './support/locators';
 
 function buildDeposit({ student }: School) {
   return { id: randomUUID(), studentIds: [student.studentId], virtue: 'kindness', points: 5 };
 }
 
 async function saveSheet(page: Page): Promise<void> {
-  const saveButton = page.getByRole('button', { name: 'Kaydet', exact: true });
+  const saveButton = getButton(page, 'Kaydet');
   await saveButton.click();
   await expect(saveButton).toBeHidden();
 }
@@ -43,20 +44,20 @@ test('a student creates, edits, completes and deletes a goal', async ({ school, 
 
   await page.getByRole('button', { name: 'Hedef ekle' }).click();
   await titleField.fill('Kitap okumak');
-  await page.getByRole('button', { name: /Hedef tarihi/ }).click();
+  await getButton(page, /Hedef tarihi/).click();
   await page.getByTestId('date-picker').fill('2099-01-31');
   await saveSheet(page);
 
-  await page.getByRole('button', { name: /Kitap okumak 31 Ocak 2099/ }).click();
+  await getButton(page, /Kitap okumak 31 Ocak 2099/).click();
   await titleField.fill('Kardeşime kitap okumak');
   await saveSheet(page);
 
   await page.getByRole('checkbox', { name: 'Kardeşime kitap okumak' }).click();
   await expect(page.getByText('Aferin, hedefini tamamladın!')).toBeVisible();
 
-  await page.getByRole('button', { name: /Kardeşime kitap okumak Tamamlandı/ }).click();
+  await getButton(page, /Kardeşime kitap okumak Tamamlandı/).click();
   await page.getByRole('button', { name: 'Hedefi sil' }).click();
-  await page.getByRole('button', { name: 'Sil', exact: true }).click();
+  await getButton(page, 'Sil').click();
   await expect(page.getByText('Kendine bir hedef koy')).toBeVisible();
 });
 
@@ -72,7 +73,7 @@ test('a new badge is celebrated once, on one phone only', async ({ school, openA
   await acknowledgement;
 
   const secondPhone = await openApp(school.student, options);
-  await expect(secondPhone.getByRole('button', { name: 'İlk iyilik', exact: true })).toBeVisible();
+  await expect(getButton(secondPhone, 'İlk iyilik')).toBeVisible();
   await expect(secondPhone.getByTestId('celebration')).toBeHidden();
   await expect(page.getByTestId('celebration')).toBeHidden();
 });
@@ -83,13 +84,13 @@ test('a celebration waits until the student has left the recorder', async ({
   callApi,
 }) => {
   const page = await openApp(school.student, { keepCelebrations: true });
-  await page.getByRole('button', { name: /Tahiyyât/ }).click();
-  await expect(page.getByRole('tab', { name: /Ezbere oku/ })).toBeVisible();
+  await getButton(page, /Tahiyyât/).click();
+  await expect(getTab(page, /Ezbere oku/)).toBeVisible();
 
   await callApi(school.teacher, 'POST', '/deposits', { data: buildDeposit(school) });
   await expect(page.getByText('5 puan · Tohum')).toBeAttached();
   await expect(page.getByTestId('celebration')).toBeHidden();
 
-  await page.getByRole('button', { name: 'Geri', exact: true }).click();
+  await goBack(page);
   await expect(getCelebration(page)).toContainText('İlk iyilik');
 });

@@ -1,7 +1,8 @@
 import { expect, test, type School } from './support/fixtures';
 import { IHLAS_AUDIO_PATH } from './support/ihlasAudio';
-import { createMicrophoneFile, getButton, openRecite, recordAndSend } from './support/recite';
-import { createStudentSlip, getField, registerWithSlip } from './support/registration';
+import { getButton, getField } from './support/locators';
+import { createMicrophoneFile, openRecite, recordAndSend } from './support/recite';
+import { createStudentSlip, registerWithSlip } from './support/registration';
 import { getQueueRow, getQueueTab } from './support/review';
 
 test('a new student recites, the assistant answers, the teacher grades, the parent sees it', async ({

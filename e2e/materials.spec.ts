@@ -1,8 +1,9 @@
 import { pickFile } from './support/device';
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/locators';
 import { createWorksheetPdf, openLibrary } from './support/materials';
 import { setOffline } from './support/network';
-import { getButton, openPractice } from './support/recite';
+import { openPractice } from './support/recite';
 
 test("a student opens the teacher's PDF, and again after an offline launch", async ({
   school,

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { getSystemBanner } from './support/device';
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/locators';
 import {
   buildParentConversation,
   getComposer,
@@ -22,7 +23,7 @@ test('a parent and a teacher chat live, with read states', async ({ school, open
     openApp(school.teacher),
   ]);
 
-  await parentPage.getByRole('button', { name: /Öğretmene yazın/ }).click();
+  await getButton(parentPage, /Öğretmene yazın/).click();
   await sendMessage(parentPage, 'Merhaba hocam');
   await expect(getMessageStatus(parentPage, 'Merhaba hocam')).toHaveAccessibleName('Gönderildi');
   await expect(getMessagesTab(teacherPage)).toHaveAccessibleName('Mesajlar, 1 yeni');
@@ -102,7 +103,7 @@ test('a draft survives a relaunch', async ({ school, openApp }) => {
   async function openTeacherChat(): Promise<void> {
     await getMessagesTab(page).click();
     await page.getByRole('button', { name: 'Yeni mesaj' }).click();
-    await page.getByRole('button', { name: /^Ahmet Yıldız/ }).click();
+    await getButton(page, /^Ahmet Yıldız/).click();
   }
   await openTeacherChat();
   await getComposer(page).fill('Öğretmenim, yarın');
@@ -119,7 +120,7 @@ test('a teacher sees who has read an announcement', async ({ school, openApp }) 
     openApp(school.parent),
   ]);
 
-  await teacherPage.getByRole('button', { name: 'Duyuru', exact: true }).click();
+  await getButton(teacherPage, 'Duyuru').click();
   await teacherPage.getByRole('button', { name: 'Yeni duyuru' }).click();
   await teacherPage.getByRole('textbox', { name: 'Duyuru metni' }).fill('Cuma günü gezi var.');
   await teacherPage.getByRole('button', { name: 'Duyuruyu gönder' }).click();
@@ -158,15 +159,15 @@ test('a tap in the inbox opens the piggy bank and clears the bell', async ({
   };
   await callApi(school.teacher, 'POST', '/deposits', { data: deposit });
   const page = await openApp(school.parent);
-  const backButton = page.getByRole('button', { name: 'Geri', exact: true });
+  const backButton = getButton(page, 'Geri');
 
   await page.getByRole('button', { name: 'Bildirimler, 1 yeni' }).click();
-  await page.getByRole('button', { name: /nezaket için 5 puan/ }).click();
+  await getButton(page, /nezaket için 5 puan/).click();
   await expect(page.getByRole('heading', { name: 'Güzel ahlak kumbarası' })).toBeVisible();
 
   await backButton.click();
   await backButton.click();
-  await expect(page.getByRole('button', { name: 'Bildirimler', exact: true })).toBeVisible();
+  await expect(getButton(page, 'Bildirimler')).toBeVisible();
 });
 
 test('a mood alert opens the chat with the parent without any text', async ({
@@ -180,9 +181,9 @@ test('a mood alert opens the chat with the parent without any text', async ({
   await runDevAction('runScheduledJob', { institutionId: school.institutionId, name: 'runRadar' });
   const page = await openApp(school.teacher);
 
-  await page.getByRole('button', { name: 'Radar', exact: true }).click();
+  await getButton(page, 'Radar').click();
   await page.getByRole('button', { name: 'Veliye yaz' }).click();
-  await page.getByRole('button', { name: /^Ayşe Demir/ }).click();
+  await getButton(page, /^Ayşe Demir/).click();
 
   await expect(page.getByRole('heading', { name: 'Ayşe Demir' })).toBeVisible();
   await expect(getComposer(page)).toHaveValue('');

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { expect, test, type Person, type School } from './support/fixtures';
+import { getButton } from './support/locators';
 
 function buildCoStudy({ student, planItemId }: School) {
   return { id: randomUUID(), studentId: student.studentId, planItemId, minutes: 10 };
@@ -18,7 +19,7 @@ test('acceptance 9: a parent sees no mood data while the class hides it', async 
   await expect(page.getByText('Tohum · 1 puan')).toBeVisible();
   await expect(page.getByText(/ruh hâli|üzgün|gizli not/i)).toHaveCount(0);
   await expect(page.getByRole('img', { name: /Üzgün/ })).toHaveCount(0);
-  await page.getByRole('button', { name: 'Puanlar', exact: true }).click();
+  await getButton(page, 'Puanlar').click();
   await expect(page.getByText('Gösterilecek kayıt yok')).toBeVisible();
 });
 
@@ -45,10 +46,10 @@ test('acceptance 12: a fourth co-study entry is blocked with the daily limit', a
   await callApi(school.parent, 'POST', '/costudy', { data: buildCoStudy(school) });
   const page = await openApp(school.parent);
   const coStudyButton = page.getByRole('button', { name: 'Birlikte çalıştık' });
-  const saveButton = page.getByRole('button', { name: 'Kaydet', exact: true });
+  const saveButton = getButton(page, 'Kaydet');
 
   await coStudyButton.click();
-  await page.getByRole('button', { name: /Çalıştığınız ezber/ }).click();
+  await getButton(page, /Çalıştığınız ezber/).click();
   await page.getByRole('radio', { name: 'Kevser Suresi' }).click();
   await page.getByRole('radio', { name: '30' }).click();
   await saveButton.click();
@@ -64,7 +65,7 @@ test('a parent voids a co-study entry', async ({ school, openApp, callApi }) => 
   const page = await openApp(school.parent);
 
   await page.getByRole('button', { name: 'İhlâs Suresi kaydını geri al' }).click();
-  await page.getByRole('button', { name: 'Geri al', exact: true }).click();
+  await getButton(page, 'Geri al').click();
 
   await expect(page.getByText('Henüz bir gelişme yok')).toBeVisible();
 });
@@ -86,8 +87,8 @@ test("a parent switches to another child and plays that child's recitation", asy
 
   await page.getByRole('radio', { name: 'Zeynep · 5/A' }).click();
   await expect(page.getByText('Bu hafta 1 ezber geçti')).toBeVisible();
-  await page.getByRole('button', { name: /İhlâs Suresi/ }).click();
-  await page.getByRole('button', { name: /dinle/i }).first().click();
+  await getButton(page, /İhlâs Suresi/).click();
+  await getButton(page, /dinle/i).first().click();
 
   await expect(page.getByRole('button', { name: 'Duraklat' })).toBeVisible();
 });

@@ -1,15 +1,15 @@
-import { expect, test, type Person } from './support/fixtures';
+import { expect, test } from './support/fixtures';
 import { attachIhlasAudio } from './support/ihlasAudio';
+import { getButton, getField, goBack } from './support/locators';
 import { openLibrary } from './support/materials';
 import { setOffline } from './support/network';
-import { getButton, openPractice } from './support/recite';
-import { getField } from './support/registration';
+import { openPractice } from './support/recite';
+import { insertClassmate, setAnalyzerBehavior } from './support/schoolData';
 import {
   addAccount,
   enableLock,
   enterLockPin,
   getLockPrompt,
-  goBack,
   leaveAndReturn,
   listStorageKeys,
   openSettings,
@@ -19,10 +19,7 @@ import {
 import { signIn } from './support/signIn';
 
 test.beforeEach(async ({ school, runDevAction }) => {
-  await runDevAction('setAnalyzerBehavior', {
-    institutionId: school.institutionId,
-    behavior: { score: 60 },
-  });
+  await setAnalyzerBehavior(runDevAction, school, { score: 60 });
 });
 
 test('the lock is asked at launch, and covers an open sheet and dialog on return', async ({
@@ -75,12 +72,7 @@ test('a recording queued offline uploads under its child after a switch to a sib
   runDevAction,
   callApi,
 }) => {
-  const { institutionId, classId } = school;
-  const sibling = await runDevAction<Person>('insertStudent', {
-    institutionId,
-    classId,
-    displayName: 'Yusuf Demir',
-  });
+  const sibling = await insertClassmate(runDevAction, school, 'Yusuf Demir');
   const page = await openApp(sibling);
   await enableLock(page, '1071');
   await addAccount(page, school.student);

@@ -2,7 +2,9 @@ import { openClassSettings, openPlanItemSettings, selectSurah } from './support/
 import { pickFile } from './support/device';
 import { expect, test } from './support/fixtures';
 import { IHLAS_AUDIO_PATH } from './support/ihlasAudio';
-import { getButton, openPractice, waitForRecordedSeconds } from './support/recite';
+import { getButton, getTab } from './support/locators';
+import { openPractice, waitForRecordedSeconds } from './support/recite';
+import { setAnalyzerBehavior } from './support/schoolData';
 
 test('a student practises the verse range that the teacher adds', async ({ school, openApp }) => {
   const teacherPage = await openApp(school.teacher);
@@ -23,7 +25,7 @@ test('a student practises the verse range that the teacher adds', async ({ schoo
 
 test("an item that is switched off leaves the student's open plan", async ({ school, openApp }) => {
   const studentPage = await openApp(school.student);
-  await studentPage.getByRole('tab', { name: 'Ezber', exact: true }).click();
+  await getTab(studentPage, 'Ezber').click();
   await expect(getButton(studentPage, /İhlâs Suresi/)).toBeVisible();
 
   const teacherPage = await openApp(school.teacher);
@@ -55,8 +57,7 @@ test('the teacher is warned when uploaded reference audio does not match', async
   openApp,
   runDevAction,
 }) => {
-  const { institutionId } = school;
-  await runDevAction('setAnalyzerBehavior', { institutionId, behavior: { score: 20 } });
+  await setAnalyzerBehavior(runDevAction, school, { score: 20 });
   const page = await openApp(school.teacher);
   await openPlanItemSettings(page);
 
@@ -70,8 +71,7 @@ test('a student hears the reference audio that the teacher records', async ({
   openApp,
   runDevAction,
 }) => {
-  const { institutionId } = school;
-  await runDevAction('setAnalyzerBehavior', { institutionId, behavior: { score: 100 } });
+  await setAnalyzerBehavior(runDevAction, school, { score: 100 });
   const teacherPage = await openApp(school.teacher);
   await openPlanItemSettings(teacherPage);
   await getButton(teacherPage, 'Ses kaydet').click();

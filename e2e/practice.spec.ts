@@ -2,8 +2,9 @@ import type { Page } from '@playwright/test';
 
 import { expect, test } from './support/fixtures';
 import { attachIhlasAudio, submitIhlasAudio } from './support/ihlasAudio';
+import { getButton, goBack } from './support/locators';
 import { setOffline } from './support/network';
-import { getButton, openPractice, waitForRecordedSeconds } from './support/recite';
+import { openPractice, waitForRecordedSeconds } from './support/recite';
 
 /** Word 7 is the second word of verse 3. */
 const ANALYSIS = { score: 60, errors: [{ type: 'tajweed', note: 'shortGunne', wordIndex: 7 }] };
@@ -119,7 +120,7 @@ test('a Repeat attempt counts as practice and stays on the phone', async ({
   await waitForRecordedSeconds(page, 5);
   await getButton(page, 'Kaydı bitir').click();
   await getButton(page, 'Kaydını dinle').click();
-  await getButton(page, 'Geri').click();
+  await goBack(page);
 
   await expect(getButton(page, /İhlâs/)).toContainText('Çalışıyorsun');
   expect(await callApi(school.student, 'GET', '/recitations')).toMatchObject({ items: [] });

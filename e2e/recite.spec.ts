@@ -1,8 +1,10 @@
+import { getSystemBanner } from './support/device';
 import { expect, test } from './support/fixtures';
 import { attachIhlasAudio } from './support/ihlasAudio';
-import { getSystemBanner } from './support/device';
+import { getButton, getTab } from './support/locators';
 import { setOffline } from './support/network';
-import { getButton, openRecite, recordAndSend, refuseNextUpload } from './support/recite';
+import { openRecite, recordAndSend, refuseNextUpload } from './support/recite';
+import { setAnalyzerBehavior } from './support/schoolData';
 
 test('acceptance 4: a recording of 2 s is rejected with the minimum length', async ({
   school,
@@ -34,10 +36,7 @@ for (const isRelaunched of [false, true]) {
     runDevAction,
     callApi,
   }) => {
-    await runDevAction('setAnalyzerBehavior', {
-      institutionId: school.institutionId,
-      behavior: 'stall',
-    });
+    await setAnalyzerBehavior(runDevAction, school, 'stall');
     const page = await openApp(school.student);
     await openRecite(page);
     await setOffline(page, true);
@@ -45,7 +44,7 @@ for (const isRelaunched of [false, true]) {
     await recordAndSend(page);
     await expect(page.getByRole('heading', { name: 'İnternet gelince gidecek' })).toBeVisible();
     await (isRelaunched ? page.reload() : getButton(page, 'Planıma dön').click());
-    await page.getByRole('tab', { name: 'Ezber', exact: true }).click();
+    await getTab(page, 'Ezber').click();
     await expect(getButton(page, /İhlâs/)).toContainText('Yükleniyor');
     await setOffline(page, false);
 
@@ -61,10 +60,7 @@ test('a refused recording shows its cause and can be sent again', async ({
   openApp,
   runDevAction,
 }) => {
-  await runDevAction('setAnalyzerBehavior', {
-    institutionId: school.institutionId,
-    behavior: { score: 55 },
-  });
+  await setAnalyzerBehavior(runDevAction, school, { score: 55 });
   const page = await openApp(school.student);
   await openRecite(page);
   await refuseNextUpload(page);

@@ -1,11 +1,13 @@
 import type { Page } from '@playwright/test';
 
-import { expect, test, type School } from './support/fixtures';
+import { expect, test, type RunDevAction, type School } from './support/fixtures';
 import { IHLAS_WORD_TIMINGS, submitIhlasAudio } from './support/ihlasAudio';
+import { getButton, getField, getTab, goBack } from './support/locators';
+import { addLongPassage, YASIN_PART_ONE } from './support/longPassages';
 import { setOffline, suspendRequests } from './support/network';
-import { getButton, openRecite, recordAndSend, type RunDevAction } from './support/recite';
-import { getField } from './support/registration';
+import { openRecite, recordAndSend } from './support/recite';
 import { getQueueRow, getQueueTab } from './support/review';
+import { buildMissedWords, insertClassmate, setAnalyzerBehavior } from './support/schoolData';
 
 async function openReview(page: Page, studentName = 'Zeynep Demir'): Promise<void> {
   await getQueueTab(page).click();
@@ -16,12 +18,7 @@ async function submitClassmateRecitation(
   runDevAction: RunDevAction,
   school: School,
 ): Promise<string> {
-  const { institutionId, classId } = school;
-  const student = await runDevAction<School['student']>('insertStudent', {
-    institutionId,
-    classId,
-    displayName: 'Ali Kaya',
-  });
+  const student = await insertClassmate(runDevAction, school, 'Ali Kaya');
   return submitIhlasAudio(runDevAction, { ...school, student }, { score: 91 });
 }
 
@@ -42,7 +39,7 @@ test("acceptance 3: the teacher's 75 passes an AI score of 65 and pays 25 points
   await getButton(page, 'Kaydet ve bitir').click();
 
   await expect(studentPage.getByText('25 puan · Tohum')).toBeVisible();
-  await studentPage.getByRole('tab', { name: 'Ezber', exact: true }).click();
+  await getTab(studentPage, 'Ezber').click();
   await expect(getButton(studentPage, /İhlâs Suresi.*Geçti/)).toBeVisible();
   expect(await callApi(school.parent, 'GET', `/recitations/${recitationId}`)).toMatchObject({
     teacherGrade: 75,
@@ -56,10 +53,7 @@ test("acceptance 6: a recitation whose analysis fails appears in the teacher's q
   runDevAction,
   callApi,
 }) => {
-  await runDevAction('setAnalyzerBehavior', {
-    institutionId: school.institutionId,
-    behavior: 'error',
-  });
+  await setAnalyzerBehavior(runDevAction, school, 'error');
   const page = await openApp(school.teacher);
   const studentPage = await openApp(school.student);
 
@@ -138,6 +132,30 @@ test('a tapped word plays from its start and stops before the end of the recordi
   expect(endSeconds).toBeLessThan(IHLAS_WORD_TIMINGS.at(-1)!.endMs / 1000);
 });
 
+test('a long passage scrolls to follow playback', async ({
+  school,
+  openApp,
+  runDevAction,
+  callApi,
+}) => {
+  const { planItemId, wordTimings } = await addLongPassage(callApi, school, YASIN_PART_ONE);
+  const errors = buildMissedWords([wordTimings.length - 1]);
+  await submitIhlasAudio(
+    runDevAction,
+    { ...school, planItemId },
+    { score: 90, errors, wordTimings },
+  );
+  const page = await openApp(school.teacher);
+  await openReview(page);
+  const lastWord = getButton(page, /Eksik kelime/);
+  await expect(lastWord).toBeAttached();
+  await expect(lastWord).not.toBeInViewport();
+
+  await getButton(page, 'Dinle').click();
+
+  await expect(lastWord).toBeInViewport();
+});
+
 test('the playback speed is remembered after a relaunch', async ({
   school,
   openApp,
@@ -167,7 +185,7 @@ test('a comment survives going back by mistake and saving offline', async ({
   await getButton(page, 'Yorum ekleyin').click();
   await getField(page, 'Yorum').fill(teacherComment);
 
-  await getButton(page, 'Geri').click();
+  await goBack(page);
   await getButton(page, 'Düzenlemeye dön').click();
   await setOffline(page, true);
   await getButton(page, /^Onayla ve/).click();

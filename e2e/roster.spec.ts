@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { expect, test, type School } from './support/fixtures';
+import { getButton, goBack } from './support/locators';
 import { fillK12Connection, pickRosterFile, ROSTER_HEADER } from './support/roster';
 
 async function syncWithK12Host(page: Page, host: string): Promise<void> {
@@ -63,9 +64,9 @@ test('a K12 sync adds classes and shows its success', async ({ openApp, school }
 
   await syncWithK12Host(page, 'k12.example');
   await expect(page.getByText('Yeni öğrenci')).toBeVisible();
-  await page.getByRole('button', { name: 'Geri' }).click();
+  await goBack(page);
 
-  await expect(page.getByRole('button', { name: /K12 eşitlemesi.*Başarılı/ })).toBeVisible();
+  await expect(getButton(page, /K12 eşitlemesi.*Başarılı/)).toBeVisible();
   await expect(page.getByRole('heading', { name: 'Sınıflar (4)' })).toBeVisible();
 });
 
@@ -77,8 +78,8 @@ test('a K12 system that is down shows as failed and changes nothing', async ({
 
   await syncWithK12Host(page, 'down.k12.example');
   await expect(page.getByText('K12 sistemine ulaşılamadı.')).toBeVisible();
-  await page.getByRole('button', { name: 'Geri' }).click();
+  await goBack(page);
 
-  await expect(page.getByRole('button', { name: /K12 eşitlemesi.*Başarısız/ })).toBeVisible();
+  await expect(getButton(page, /K12 eşitlemesi.*Başarısız/)).toBeVisible();
   await expect(page.getByRole('heading', { name: 'Sınıflar (1)' })).toBeVisible();
 });

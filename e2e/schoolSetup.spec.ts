@@ -1,12 +1,7 @@
 import { readSharedFile } from './support/device';
 import { expect, test } from './support/fixtures';
-import {
-  getButton,
-  getField,
-  NEW_PASSWORD,
-  parseSlips,
-  registerWithSlip,
-} from './support/registration';
+import { getButton, getField } from './support/locators';
+import { NEW_PASSWORD, parseSlips, registerWithSlip } from './support/registration';
 import { pickRosterFile, ROSTER_HEADER } from './support/roster';
 
 const HOME_TAB_BY_ROLE = { teacher: 'Okumalar', student: 'Vitrin', parent: 'Çocuğum' };
@@ -62,5 +57,5 @@ test('a setup code leads through file import and PIN slips to a teacher, a stude
     );
     await expect(phone.getByRole('tab', { name: homeTab })).toBeVisible();
   }
-  await expect(page.getByRole('button', { name: /5\/A.*Tamamlandı/ })).toBeVisible();
+  await expect(getButton(page, /5\/A.*Tamamlandı/)).toBeVisible();
 });

@@ -1,8 +1,7 @@
 import { API_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
+import { getButton, getField } from './support/locators';
 import { setOffline } from './support/network';
-import { getButton } from './support/recite';
-import { getField } from './support/registration';
 import { listStorageKeys, openSettings } from './support/settings';
 import { signIn, submitSignInForm } from './support/signIn';
 

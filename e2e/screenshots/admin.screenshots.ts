@@ -1,11 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
 import { expect, test } from '../support/fixtures';
+import { getButton, getTab, goBack } from '../support/locators';
 import { signIn } from '../support/signIn';
 import { captureQueryStates } from './captureQueryStates';
 import { captureScreen } from './captureScreen';
-
-const LONG_NAME = 'Muhammed Abdurrahman Karahisarlıoğlu';
 
 test.beforeEach(async ({ school, runDevAction, callApi }) => {
   const { institutionId, classId, admin } = school;
@@ -38,7 +37,7 @@ test.beforeEach(async ({ school, runDevAction, callApi }) => {
   const { studentId } = await runDevAction<{ studentId: string }>('insertStudent', {
     institutionId,
     classId,
-    displayName: LONG_NAME,
+    displayName: 'Muhammed Abdurrahman Karahisarlıoğlu',
     username: 'muhammed',
     studentNumber: '104',
   });
@@ -52,67 +51,80 @@ test.beforeEach(async ({ school, runDevAction, callApi }) => {
 
 test('institution and classes', async ({ openApp, school }) => {
   const page = await openApp();
-  const getButton = (name: string) => page.getByRole('button', { name });
   await captureQueryStates(page, 'institution', {
     pathPattern: /^\/admin\/institution/,
     openScreen: () => signIn(page, school.admin),
   });
-  await expect(getButton('Tüm sınıflar')).toBeVisible();
+  await expect(getButton(page, /Tüm sınıflar/)).toBeVisible();
   await captureScreen(page, 'institution', { height: 1300 });
 
-  await getButton('Tüm sınıflar').click();
+  await captureQueryStates(page, 'admin-classes', {
+    pathPattern: /^\/admin\/classes$/,
+    openScreen: () => getButton(page, /Tüm sınıflar/).click(),
+  });
   await expect(page.getByText('5 sınıf', { exact: true })).toBeVisible();
   await captureScreen(page, 'admin-classes');
-  await getButton('Hafızlık Grubu').click();
-  await expect(getButton('Sınıfı sil')).toBeVisible();
+  await captureQueryStates(page, 'admin-class', {
+    pathPattern: /^\/admin\/classes\//,
+    openScreen: () => getButton(page, /Hafızlık Grubu/).click(),
+  });
+  await expect(getButton(page, 'Sınıfı sil')).toBeVisible();
   await captureScreen(page, 'admin-class-empty');
-  await getButton('Geri').click();
-  await getButton('5/A').click();
-  await expect(getButton(LONG_NAME)).toBeVisible();
+  await goBack(page);
+  await getButton(page, /5\/A/).click();
+  await expect(getButton(page, /Muhammed/)).toBeVisible();
   await captureScreen(page, 'admin-class');
-  await getButton('Sınıfı düzenle').click();
+  await getButton(page, 'Sınıfı düzenle').click();
   await captureScreen(page, 'admin-class-sheet');
 });
 
 test('students', async ({ openApp, school }) => {
   const page = await openApp(school.admin);
-  const getButton = (name: string) => page.getByRole('button', { name });
   await captureQueryStates(page, 'admin-students', {
     pathPattern: /^\/admin\/students$/,
-    openScreen: () => getButton('Arayın, ekleyin').click(),
+    openScreen: () => getButton(page, /Arayın, ekleyin/).click(),
   });
+  await getTab(page, 'Pasif').click();
+  await expect(page.getByText('Pasif öğrenci yok')).toBeVisible();
+  await captureScreen(page, 'admin-students-empty');
+  await getTab(page, 'Aktif').click();
   await page.getByRole('searchbox').fill('ka');
-  await expect(getButton(LONG_NAME)).toBeVisible();
+  await expect(getButton(page, /Muhammed/)).toBeVisible();
   await captureScreen(page, 'admin-students');
 
-  await getButton(LONG_NAME).click();
-  await expect(getButton('Pasife al')).toBeVisible();
+  await captureQueryStates(page, 'admin-student', {
+    pathPattern: /^\/admin\/students\//,
+    openScreen: () => getButton(page, /Muhammed/).click(),
+  });
+  await expect(getButton(page, /Pasife al/)).toBeVisible();
   await captureScreen(page, 'admin-student');
-  await getButton('Bilgileri düzenle').click();
+  await getButton(page, /Bilgileri düzenle/).click();
   await captureScreen(page, 'admin-student-sheet');
-  await getButton('Kapat').click();
-  await getButton('Pasife al').click();
+  await getButton(page, 'Kapat').click();
+  await getButton(page, /Pasife al/).click();
   await page.getByRole('dialog').getByRole('button', { name: 'Pasife al' }).click();
-  await expect(getButton('Yeniden aktif yap')).toBeVisible();
+  await expect(getButton(page, 'Yeniden aktif yap')).toBeVisible();
   await captureScreen(page, 'admin-student-inactive');
 });
 
 test('teachers', async ({ openApp, school }) => {
   const page = await openApp(school.admin);
-  const getButton = (name: string) => page.getByRole('button', { name });
   await captureQueryStates(page, 'teachers', {
     pathPattern: /^\/admin\/staff$/,
     openScreen: () => page.getByRole('tab', { name: 'Öğretmenler' }).click(),
   });
-  await expect(getButton('Öğretmen ekle')).toBeVisible();
+  await expect(getButton(page, 'Öğretmen ekle')).toBeVisible();
   await captureScreen(page, 'teachers');
-  await getButton('Öğretmen ekle').click();
+  await getButton(page, 'Öğretmen ekle').click();
   await captureScreen(page, 'teacher-sheet');
-  await getButton('Kapat').click();
+  await getButton(page, 'Kapat').click();
 
-  await getButton('Şule Işık').click();
-  await expect(getButton('Okuldan çıkar')).toBeVisible();
+  await captureQueryStates(page, 'staff-member', {
+    pathPattern: /^\/admin\/staff\//,
+    openScreen: () => getButton(page, /Şule Işık/).click(),
+  });
+  await expect(getButton(page, /Okuldan çıkar/)).toBeVisible();
   await captureScreen(page, 'staff-member');
-  await getButton('Okuldan çıkar').click();
+  await getButton(page, /Okuldan çıkar/).click();
   await captureScreen(page, 'staff-member-removal');
 });

@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
+import { getButton } from '../support/locators';
 import { failRequests, setOffline, suspendRequests } from '../support/network';
 import { captureScreen } from './captureScreen';
 
@@ -16,7 +17,7 @@ export async function captureQueryStates(
   name: string,
   { pathPattern, openScreen }: QueryScreen,
 ): Promise<void> {
-  const retryButton = page.getByRole('button', { name: 'Tekrar dene', exact: true }).first();
+  const retryButton = getButton(page, 'Tekrar dene').first();
   const stopFailingRequests = await failRequests(page, pathPattern);
   const resumeRequests = await suspendRequests(page, pathPattern);
 

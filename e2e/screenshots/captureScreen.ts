@@ -4,6 +4,7 @@ import path from 'node:path';
 import { findAccessibilityViolations } from './findAccessibilityViolations';
 
 interface Variant {
+  name: string;
   viewport: { width: number; height: number };
   colorScheme: 'light' | 'dark';
   language: 'tr' | 'en';
@@ -21,19 +22,33 @@ const MAX_SCREENSHOT_ATTEMPTS = 5;
 const REGULAR_VIEWPORT = { width: 390, height: 844 };
 const NARROW_VIEWPORT = { width: 320, height: 693 };
 
-const DEFAULT_VARIANT: Variant = {
-  viewport: REGULAR_VIEWPORT,
-  colorScheme: 'light',
-  language: 'tr',
-};
-const INVERSE_VARIANT: Variant = { viewport: NARROW_VIEWPORT, colorScheme: 'dark', language: 'en' };
 const ALL_VARIANTS: Variant[] = [REGULAR_VIEWPORT, NARROW_VIEWPORT].flatMap((viewport) =>
   (['light', 'dark'] as const).flatMap((colorScheme) =>
-    (['tr', 'en'] as const).map((language) => ({ viewport, colorScheme, language })),
+    (['tr', 'en'] as const).map((language) => ({
+      name: `${viewport.width}-${colorScheme}-${language}`,
+      viewport,
+      colorScheme,
+      language,
+    })),
   ),
 );
-const VARIANTS =
-  process.env.SCREENSHOT_VARIANTS === 'all' ? ALL_VARIANTS : [DEFAULT_VARIANT, INVERSE_VARIANT];
+
+function getVariant(name: string): Variant {
+  const variant = ALL_VARIANTS.find((candidate) => candidate.name === name);
+  if (variant === undefined) {
+    const validNames = ALL_VARIANTS.map((candidate) => candidate.name).join(', ');
+    throw new Error(`SCREENSHOT_VARIANTS contains "${name}". Expected "all" or: ${validNames}`);
+  }
+  return variant;
+}
+
+/** `list` is "all" or comma-separated variant names. */
+function parseVariants(list: string): Variant[] {
+  return list === 'all' ? ALL_VARIANTS : list.split(',').map(getVariant);
+}
+
+const DEFAULT_VARIANT = getVariant('390-light-tr');
+const VARIANTS = parseVariants(process.env.SCREENSHOT_VARIANTS ?? '390-light-tr,320-dark-en');
 
 async function applyVariant(page: Page, variant: Variant, height = variant.viewport.height) {
   await page.setViewportSize({ width: variant.viewport.width, height });
@@ -67,7 +82,7 @@ export async function captureScreen(
   { height }: CaptureOptions = {},
 ): Promise<void> {
   for (const variant of VARIANTS) {
-    const fileName = `${name}.${variant.viewport.width}-${variant.colorScheme}-${variant.language}.png`;
+    const fileName = `${name}.${variant.name}.png`;
     await applyVariant(page, variant, height);
     await saveStableScreenshot(page, path.join(OUTPUT_DIRECTORY, fileName));
     expect

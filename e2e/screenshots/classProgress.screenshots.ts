@@ -1,6 +1,6 @@
 import { readSharedFile } from '../support/device';
 import { expect, test } from '../support/fixtures';
-import { getButton } from '../support/recite';
+import { getButton, goBack } from '../support/locators';
 import { openClassHome } from '../support/review';
 import { captureQueryStates } from './captureQueryStates';
 import { captureScreen } from './captureScreen';
@@ -19,12 +19,12 @@ test('grid, missed words and term report', async ({
   await getButton(page, /Zor kelimeler/).click();
   await expect(page.getByRole('heading', { name: 'En çok atlanan kelimeler' })).toBeVisible();
   await captureScreen(page, 'missed-words');
-  await getButton(page, 'Geri').click();
+  await goBack(page);
 
   await getButton(page, /Dönem raporu/).click();
   const { content } = await readSharedFile(getButton(page, /Bütün raporlar/));
   await captureScreen(page, 'term-report');
-  await getButton(page, 'Geri').click();
+  await goBack(page);
 
   await getButton(page, /Ezber çizelgesi/).click();
   await expect(getButton(page, 'Zeynep Demir')).toBeVisible();
@@ -58,6 +58,6 @@ test('class progress states', async ({ school, openApp }) => {
       openScreen: () => getButton(page, label).click(),
     });
     await captureScreen(page, `${name}-empty`);
-    await getButton(page, 'Geri').click();
+    await goBack(page);
   }
 });

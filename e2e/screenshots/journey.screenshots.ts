@@ -1,14 +1,10 @@
-import type { Page } from '@playwright/test';
-import { randomUUID } from 'node:crypto';
-
 import { getCelebration } from '../support/celebrations';
 import { expect, test, type School } from '../support/fixtures';
+import { getButton, getTab, goBack } from '../support/locators';
+import { createRecord, insertClassmate } from '../support/schoolData';
 import { signIn } from '../support/signIn';
 import { captureQueryStates } from './captureQueryStates';
 import { captureScreen } from './captureScreen';
-
-const getButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
 
 const getFutureDate = (dayCount: number) =>
   new Date(Date.now() + dayCount * 86_400_000).toISOString().slice(0, 10);
@@ -22,41 +18,40 @@ test('showcase', async ({ school, openApp, runDevAction }) => {
   await getButton(page, /puan · Filiz/).click();
   await expect(page.getByText('Ezber geçildi').first()).toBeVisible();
   await captureScreen(page, 'point-history');
-  await getButton(page, 'Geri').click();
+  await goBack(page);
 
   await getButton(page, /Güzel ahlak kumbaram/).click();
   await expect(page.getByText('Yeni arkadaşına yardım etti')).toBeVisible();
   await captureScreen(page, 'kumbara');
-  await getButton(page, 'Geri').click();
+  await goBack(page);
 
   await getButton(page, 'Tümü').click();
   await expect(page.getByText('rozet kazandın')).toBeVisible();
   await captureScreen(page, 'awards', { height: 1300 });
-  await getButton(page, 'Geri').click();
+  await goBack(page);
 
   await page.getByRole('radio', { name: 'Harika' }).click();
   await page.getByRole('textbox').fill('Bugün Tahiyyât duasını geçtim!');
   await captureScreen(page, 'mood-sheet');
   await getButton(page, 'Kaydet').click();
-  await expect(page.getByText('Değiştirmek için dokun')).toBeVisible();
+  await expect(page.getByText('Bugünkü ruh hâlin', { exact: true })).toBeVisible();
   await expect(page.getByText('Paylaştığın için teşekkürler')).toBeHidden();
   await captureScreen(page, 'showcase-answered', { height: 1050 });
 });
 
 test('development room', async ({ school, openApp, runDevAction, callApi }) => {
-  const { institutionId, classId, student, teacher } = school;
-  const addStudent = (displayName: string) =>
-    runDevAction<School['student']>('insertStudent', { institutionId, classId, displayName });
+  const { student, teacher } = school;
   const setMentor = (mentee: School['student'], mentor: School['student']) =>
     callApi(teacher, 'PUT', `/students/${mentee.studentId}/mentor`, {
       data: { mentorStudentId: mentor.studentId },
     });
   const addGoal = (title: string, targetDate?: string) =>
-    callApi<{ id: string }>(student, 'POST', '/goals', {
-      data: { id: randomUUID(), title, targetDate },
-    });
-  await setMentor(student, await addStudent('Elif Kaya'));
-  await setMentor(await addStudent('Muhammed Abdurrahman Karaosmanoğlu'), student);
+    createRecord(callApi, student, '/goals', { title, targetDate });
+  await setMentor(student, await insertClassmate(runDevAction, school, 'Elif Kaya'));
+  await setMentor(
+    await insertClassmate(runDevAction, school, 'Muhammed Abdurrahman Karaosmanoğlu'),
+    student,
+  );
   await addGoal('Her akşam 10 dakika tekrar', getFutureDate(21));
   const doneGoal = await addGoal('Kardeşime kitap okumak');
   await callApi(student, 'PATCH', `/goals/${doneGoal.id}`, { data: { done: true } });
@@ -68,7 +63,7 @@ test('development room', async ({ school, openApp, runDevAction, callApi }) => {
   await expect(page.getByText('Haftada 60 dakika')).toBeVisible();
   await captureScreen(page, 'development-room');
 
-  await page.getByRole('tab', { name: 'Ay', exact: true }).click();
+  await getTab(page, 'Ay').click();
   await getButton(page, /Notları göster/).click();
   await captureScreen(page, 'development-room-month', { height: 1300 });
 

@@ -4,9 +4,10 @@ import { createReadStream } from 'node:fs';
 import { pickFile } from '../support/device';
 import { expect, test } from '../support/fixtures';
 import { IHLAS_AUDIO_PATH } from '../support/ihlasAudio';
+import { getButton, goBack } from '../support/locators';
 import { createWorksheetPdf, openLibrary } from '../support/materials';
 import { suspendRequests } from '../support/network';
-import { getButton, openPractice } from '../support/recite';
+import { openPractice } from '../support/recite';
 import { captureQueryStates } from './captureQueryStates';
 import { captureScreen } from './captureScreen';
 
@@ -50,7 +51,7 @@ test('reading materials', async ({ school, openApp, callApi, browser }) => {
   await getButton(page, 'Açıklama').click();
   await captureScreen(page, 'material-pdf-description');
   await getButton(page, 'Kapat').click();
-  await getButton(page, 'Geri').click();
+  await goBack(page);
 
   await openPractice(page);
   await getButton(page, /Ağır Okuyuş/).scrollIntoViewIfNeeded();
@@ -71,14 +72,17 @@ test('curating materials', async ({ school, openApp, callApi, browser }) => {
   const page = await openApp(teacher);
   await openLibrary(page);
 
-  await getButton(page, /İhlâs Suresi Bize/).click();
+  await captureQueryStates(page, 'material', {
+    pathPattern: /^\/materials\/[^/]+$/,
+    openScreen: () => getButton(page, /İhlâs Suresi Bize/).click(),
+  });
   await expect(getButton(page, 'Plana bağla')).toBeVisible();
   await captureScreen(page, 'material-text');
   await getButton(page, 'Plana bağla').click();
   await page.getByRole('checkbox', { name: 'İhlâs Suresi' }).click();
   await captureScreen(page, 'material-attach');
   await getButton(page, 'Tamam').click();
-  await getButton(page, 'Geri').click();
+  await goBack(page);
 
   await page.getByRole('radio', { name: 'Tilavet' }).click();
   await expect(page.getByText('Bu raf henüz boş')).toBeVisible();

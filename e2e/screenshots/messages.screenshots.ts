@@ -1,7 +1,7 @@
-import type { Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 
-import { expect, test, type Person, type School } from '../support/fixtures';
+import { expect, test, type Person } from '../support/fixtures';
+import { getButton, goBack } from '../support/locators';
 import {
   buildParentConversation,
   getComposer,
@@ -11,6 +11,7 @@ import {
   type ConversationMessage,
 } from '../support/messages';
 import { setOffline } from '../support/network';
+import { insertClassmate } from '../support/schoolData';
 import { captureQueryStates } from './captureQueryStates';
 import { captureScreen } from './captureScreen';
 
@@ -45,10 +46,6 @@ const ANNOUNCEMENTS = [
   'Sevgili veliler, perşembe saat 18.00’de konferans salonunda veli toplantımız var.\n\nKatılamayacaksanız lütfen bana yazın.',
 ];
 
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
 test("teacher's threads", async ({ school, openApp, runDevAction, callApi }) => {
   const { institutionId, classId } = school;
   const classIds = [
@@ -73,11 +70,7 @@ test("teacher's threads", async ({ school, openApp, runDevAction, callApi }) => 
   }
   const readers = [school.parent];
   for (const [displayName, message] of Object.entries(STUDENT_MESSAGES)) {
-    const student = await runDevAction<School['student']>('insertStudent', {
-      institutionId,
-      classId,
-      displayName,
-    });
+    const student = await insertClassmate(runDevAction, school, displayName);
     await runDevAction('createConversation', {
       teacher,
       familyMember: student,
@@ -97,19 +90,19 @@ test("teacher's threads", async ({ school, openApp, runDevAction, callApi }) => 
   });
   await expect(page.getByText('Teşekkür ederiz.')).toBeVisible();
   await captureScreen(page, 'threads-permission');
-  await pressButton(page, 'Bildirimleri aç');
+  await getButton(page, 'Bildirimleri aç').click();
   await captureScreen(page, 'threads');
 
   await captureQueryStates(page, 'chat', {
     pathPattern: /\/messages$/,
-    openScreen: () => pressButton(page, /^Ayşe Demir/),
+    openScreen: () => getButton(page, /^Ayşe Demir/).click(),
   });
   await getComposer(page).fill(
     'Çok sevindim. Yarın derste de dinleyeceğim, hazır olunca kaydını göndersin.',
   );
   await captureScreen(page, 'chat');
-  await pressButton(page, 'Öğrenci özeti');
-  await pressButton(page, 'Mesaj gönder');
+  await getButton(page, 'Öğrenci özeti').click();
+  await getButton(page, 'Mesaj gönder').click();
   await expect(page.getByRole('dialog').getByText('Ayşe Demir')).toBeVisible();
   await captureScreen(page, 'recipient-sheet');
   await page.reload();
@@ -117,10 +110,10 @@ test("teacher's threads", async ({ school, openApp, runDevAction, callApi }) => 
   await openThread(page, '5/A duyuruları');
   await expect(page.getByText('4/5 kişi okudu')).toBeVisible();
   await captureScreen(page, 'announcements');
-  await pressButton(page, '4/5 kişi okudu');
+  await getButton(page, '4/5 kişi okudu').click();
   await captureScreen(page, 'announcement-readers');
-  await pressButton(page, 'Geri');
-  await pressButton(page, 'Yeni duyuru');
+  await goBack(page);
+  await getButton(page, 'Yeni duyuru').click();
   await page
     .getByRole('textbox', { name: 'Duyuru metni' })
     .fill('Yarın ezber defterlerinizi getirmeyi unutmayın.');
@@ -128,8 +121,11 @@ test("teacher's threads", async ({ school, openApp, runDevAction, callApi }) => 
   await page.reload();
 
   await getMessagesTab(page).click();
-  await pressButton(page, 'Yeni mesaj');
-  await expect(page.getByRole('button', { name: /^Zeynep Demir/ })).toBeVisible();
+  await captureQueryStates(page, 'recipient-picker', {
+    pathPattern: /^\/message-recipients$/,
+    openScreen: () => getButton(page, 'Yeni mesaj').click(),
+  });
+  await expect(getButton(page, /^Zeynep Demir/)).toBeVisible();
   await captureScreen(page, 'recipient-picker');
 });
 
@@ -139,8 +135,8 @@ test("student's first message", async ({ school, openApp, callApi }) => {
   await expect(page.getByText('Henüz mesaj yok')).toBeVisible();
   await captureScreen(page, 'threads-empty');
 
-  await pressButton(page, 'Yeni mesaj');
-  await pressButton(page, /^Ahmet Yıldız/);
+  await getButton(page, 'Yeni mesaj').click();
+  await getButton(page, /^Ahmet Yıldız/).click();
   await expect(getComposer(page)).toBeVisible();
   await captureScreen(page, 'chat-empty');
 
@@ -160,9 +156,9 @@ test("parent's notifications", async ({ school, openApp, runDevAction, callApi }
   const page = await openApp(parent);
   await captureQueryStates(page, 'notifications', {
     pathPattern: /^\/notifications$/,
-    openScreen: () => pressButton(page, 'Bildirimler'),
+    openScreen: () => getButton(page, 'Bildirimler').click(),
   });
-  await pressButton(page, 'Bildirimleri aç');
+  await getButton(page, 'Bildirimleri aç').click();
   await expect(page.getByText('Henüz bildirim yok')).toBeVisible();
   await captureScreen(page, 'notifications-empty');
 

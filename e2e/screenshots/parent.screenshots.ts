@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { expect, test, type Person, type School } from '../support/fixtures';
+import { getButton } from '../support/locators';
 import { signIn } from '../support/signIn';
 import { captureQueryStates } from './captureQueryStates';
 import { captureScreen } from './captureScreen';
@@ -53,7 +54,7 @@ test('co-study limit', async ({ school, openApp, runDevAction, callApi }) => {
     pathPattern: /co-studies$/,
     openScreen: () => page.getByRole('button', { name: 'Kayıtları gör' }).click(),
   });
-  await expect(page.getByRole('button', { name: /kaydını geri al/ })).toBeVisible();
+  await expect(getButton(page, /kaydını geri al/)).toBeVisible();
   await captureScreen(page, 'co-study-history');
 });
 

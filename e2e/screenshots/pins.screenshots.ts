@@ -1,6 +1,6 @@
 import { readSharedFile } from '../support/device';
 import { expect, test, type School } from '../support/fixtures';
-import { getButton } from '../support/registration';
+import { getButton, goBack } from '../support/locators';
 import { captureQueryStates } from './captureQueryStates';
 import { captureScreen } from './captureScreen';
 
@@ -13,7 +13,7 @@ test('PINs of a school', async ({ school, openApp, runDevAction }, testInfo) => 
     pathPattern: /^\/pins\//,
     openScreen: () => page.getByRole('tab', { name: "PIN'ler" }).click(),
   });
-  await expect(page.getByRole('button', { name: /5\/A Öğrenci/ })).toBeVisible();
+  await expect(getButton(page, /5\/A Öğrenci/)).toBeVisible();
   await captureScreen(page, 'pins', { height: 1100 });
 
   await getButton(page, 'Gör ve yenile').click();
@@ -40,21 +40,21 @@ test('PINs of a class and of the staff', async ({ school, openApp, runDevAction 
   const page = await openApp(school.admin);
   await page.getByRole('tab', { name: "PIN'ler" }).click();
 
-  await page.getByRole('button', { name: /Öğretmenler ve yöneticiler/ }).click();
-  await expect(page.getByRole('button', { name: /Fatma Şahin/ })).toBeVisible();
+  await getButton(page, /Öğretmenler ve yöneticiler/).click();
+  await expect(getButton(page, /Fatma Şahin/)).toBeVisible();
   await captureScreen(page, 'pins-staff');
-  await getButton(page, 'Geri').click();
+  await goBack(page);
 
-  await page.getByRole('button', { name: /6\/A Bu sınıfta/ }).click();
+  await getButton(page, /6\/A Bu sınıfta/).click();
   await expect(page.getByRole('heading', { name: 'Bu sınıfta öğrenci yok' })).toBeVisible();
   await captureScreen(page, 'pins-class-empty');
-  await getButton(page, 'Geri').click();
+  await goBack(page);
 
   await captureQueryStates(page, 'pins-class', {
     pathPattern: /^\/pins\/holders$/,
-    openScreen: () => page.getByRole('button', { name: /5\/A Öğrenci/ }).click(),
+    openScreen: () => getButton(page, /5\/A Öğrenci/).click(),
   });
-  const studentRow = page.getByRole('button', { name: /Elif Kaya/ });
+  const studentRow = getButton(page, /Elif Kaya/);
   await expect(studentRow).toBeVisible();
   await captureScreen(page, 'pins-class');
 
@@ -78,9 +78,9 @@ test('PINs of an empty school', async ({ openApp, runDevAction }) => {
 test('reset PIN', async ({ school, openApp }) => {
   const page = await openApp(school.admin);
   await page.getByRole('tab', { name: 'Öğretmenler' }).click();
-  await page.getByRole('button', { name: /Ahmet Yıldız/ }).click();
+  await getButton(page, /Ahmet Yıldız/).click();
 
-  await page.getByRole('button', { name: /Şifre sıfırlama PIN'i/ }).click();
+  await getButton(page, /Şifre sıfırlama PIN'i/).click();
   await captureScreen(page, 'reset-pin');
 
   await getButton(page, "Sıfırlama PIN'i oluştur").click();

@@ -1,13 +1,13 @@
 import { openClassSettings, openPlanItemSettings, selectSurah } from '../support/classSettings';
 import { pickFile } from '../support/device';
 import { expect, test } from '../support/fixtures';
-import { IHLAS_AUDIO_PATH } from '../support/ihlasAudio';
+import { IHLAS_AUDIO_PATH, SAMPLE_WAVEFORM } from '../support/ihlasAudio';
+import { getButton, goBack } from '../support/locators';
 import { suspendRequests } from '../support/network';
-import { getButton, waitForRecordedSeconds } from '../support/recite';
+import { waitForRecordedSeconds } from '../support/recite';
+import { buildMissedWords, setAnalyzerBehavior } from '../support/schoolData';
 import { captureQueryStates } from './captureQueryStates';
 import { captureScreen } from './captureScreen';
-
-const WAVEFORM = Array.from({ length: 64 }, (_, index) => Math.abs(Math.sin(index * 0.4)));
 
 test('class settings', async ({ school, openApp, runDevAction, callApi }) => {
   const { institutionId, classId, teacher, planItemIds } = school;
@@ -62,7 +62,10 @@ test('adding to an empty plan', async ({ school, openApp, callApi }) => {
 
   await getButton(page, 'Ezber ekle').click();
   await captureScreen(page, 'plan-add');
-  await getButton(page, /Sure ya da ayet/).click();
+  await captureQueryStates(page, 'plan-verses', {
+    pathPattern: /^\/catalog\/surahs$/,
+    openScreen: () => getButton(page, /Sure ya da ayet/).click(),
+  });
   await expect(page.getByText('Bir sure seçin')).toBeVisible();
   await captureScreen(page, 'plan-verses-empty');
   await selectSurah(page, '103. Asr');
@@ -79,14 +82,17 @@ test('prayers', async ({ school, openApp }) => {
   const page = await openApp(school.teacher);
   await openClassSettings(page);
   await getButton(page, 'Ezber ekle').click();
-  await getButton(page, /Hazır dualar/).click();
+  await captureQueryStates(page, 'plan-prayers', {
+    pathPattern: /^\/catalog\/prayers$/,
+    openScreen: () => getButton(page, /Hazır dualar/).click(),
+  });
   await getButton(page, 'Rabbi Yessir').click();
   await captureScreen(page, 'plan-prayer-preview');
   await getButton(page, 'Plana ekle').click();
   await expect(getButton(page, 'Rabbi Yessir, Planda')).toBeVisible();
   await captureScreen(page, 'plan-prayers');
 
-  await getButton(page, 'Geri').click();
+  await goBack(page);
   await getButton(page, 'Ezber ekle').click();
   await getButton(page, /Yeni dua/).click();
   await page.getByRole('textbox', { name: 'Duanın adı' }).fill('İlim Duası');
@@ -98,12 +104,8 @@ test('prayers', async ({ school, openApp }) => {
 
 test('plan item', async ({ school, openApp, runDevAction }) => {
   const { student, planItemId } = school;
-  const errors = [4, 5].map((wordIndex) => ({
-    type: 'missedWord',
-    note: 'wordNotHeard',
-    wordIndex,
-  }));
-  const analysis = { score: 60, errors, waveform: WAVEFORM };
+  const errors = buildMissedWords([4, 5]);
+  const analysis = { score: 60, errors, waveform: SAMPLE_WAVEFORM };
   await runDevAction('createRecitation', { student, planItemId, analysis });
   const page = await openApp(school.teacher);
   await captureQueryStates(page, 'plan-item', {
@@ -136,11 +138,7 @@ test('plan item', async ({ school, openApp, runDevAction }) => {
 });
 
 test('recording reference audio', async ({ school, openApp, runDevAction }) => {
-  const { institutionId } = school;
-  await runDevAction('setAnalyzerBehavior', {
-    institutionId,
-    behavior: { score: 100, waveform: WAVEFORM },
-  });
+  await setAnalyzerBehavior(runDevAction, school, { score: 100, waveform: SAMPLE_WAVEFORM });
   const page = await openApp(school.teacher);
   await openPlanItemSettings(page);
   await getButton(page, 'Ses kaydet').click();

@@ -1,22 +1,25 @@
-import type { Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 
 import { expect, test } from '../support/fixtures';
-import { attachIhlasAudio, IHLAS_AUDIO_PATH, submitIhlasAudio } from '../support/ihlasAudio';
+import {
+  attachIhlasAudio,
+  IHLAS_AUDIO_PATH,
+  SAMPLE_WAVEFORM,
+  submitIhlasAudio,
+} from '../support/ihlasAudio';
+import { getButton, getTab, goBack } from '../support/locators';
 import { setOffline, suspendRequests } from '../support/network';
 import {
   createMicrophoneFile,
-  getButton,
   openPractice,
   openRecite,
   recordAndSend,
   refuseNextUpload,
   waitForRecordedSeconds,
 } from '../support/recite';
+import { buildMissedWords, setAnalyzerBehavior } from '../support/schoolData';
 import { captureQueryStates } from './captureQueryStates';
 import { captureScreen } from './captureScreen';
-
-const DAY_MS = 86_400_000;
 
 const ANALYSIS = {
   score: 84,
@@ -25,28 +28,23 @@ const ANALYSIS = {
     { type: 'style', note: 'longHesitation', wordIndex: 9 },
   ],
   strengths: ['tempoEven'],
-  waveform: Array.from({ length: 60 }, (_, index) =>
-    Math.abs(Math.sin(index * 0.45) * Math.cos(index * 0.11)),
-  ),
+  waveform: SAMPLE_WAVEFORM,
 };
-
-const openTab = (page: Page, name: string) => page.getByRole('tab', { name, exact: true }).click();
 
 test('plan', async ({ school, openApp, runDevAction, callApi }) => {
   const { student, teacher, planItemIds } = school;
   const attempts = [
-    { planItemId: planItemIds[0], score: 88, teacherGrade: 92, ageDays: 1 },
-    { planItemId: planItemIds[2], score: 81, teacherGrade: 85, ageDays: 5 },
-    { planItemId: planItemIds[3], score: 62, ageDays: 0 },
-    { planItemId: planItemIds[4], score: 48, teacherGrade: 50, ageDays: 2 },
+    { planItemId: planItemIds[0], score: 88, teacherGrade: 92, daysAgo: 1 },
+    { planItemId: planItemIds[2], score: 81, teacherGrade: 85, daysAgo: 5 },
+    { planItemId: planItemIds[3], score: 62, daysAgo: 0 },
+    { planItemId: planItemIds[4], score: 48, teacherGrade: 50, daysAgo: 2 },
   ];
-  for (const { planItemId, score, teacherGrade, ageDays } of attempts) {
-    const time = new Date(Date.now() - ageDays * DAY_MS);
-    const id = await runDevAction('createPastRecitation', {
+  for (const { planItemId, score, teacherGrade, daysAgo } of attempts) {
+    const id = await runDevAction('createRecitationDaysAgo', {
       student,
       planItemId,
       analysis: { score },
-      time,
+      daysAgo,
     });
     if (teacherGrade)
       await callApi(teacher, 'PATCH', `/recitations/${id}/grade`, { data: { teacherGrade } });
@@ -62,7 +60,7 @@ test('plan', async ({ school, openApp, runDevAction, callApi }) => {
 
   await captureQueryStates(page, 'plan', {
     pathPattern: /^\/plan$/,
-    openScreen: () => openTab(page, 'Ezber'),
+    openScreen: () => getTab(page, 'Ezber').click(),
   });
   await expect(page.getByText('Güzel gidiyorsun!')).toBeVisible();
   await captureScreen(page, 'plan');
@@ -80,7 +78,7 @@ test('empty plan', async ({ school, openApp }) => {
     await route.fulfill({ json: { ...(await (await route.fetch()).json()), entries: [] } });
   });
 
-  await openTab(page, 'Ezber');
+  await getTab(page, 'Ezber').click();
   await expect(page.getByText('Henüz ezber yok')).toBeVisible();
   await captureScreen(page, 'plan-empty');
   await getButton(page, 'Okumalarım').click();
@@ -108,7 +106,7 @@ test('practice', async ({ school, openApp, runDevAction }) => {
   await expect(page.getByText(/Sıra sende/)).toBeVisible();
   await captureScreen(page, 'practice-loop');
 
-  await openTab(page, '2 Tekrar et');
+  await getTab(page, '2 Tekrar et').click();
   await captureScreen(page, 'practice-repeat');
   await getButton(page, /^Gizle/).click();
   await getButton(page, 'Kayda başla').click();
@@ -117,20 +115,17 @@ test('practice', async ({ school, openApp, runDevAction }) => {
   await getButton(page, 'Kaydı bitir').click();
   await getButton(page, 'Kaydını dinle').click();
   await captureScreen(page, 'practice-repeat-recorded');
-  await openTab(page, '3 Ezbere oku');
+  await getTab(page, '3 Ezbere oku').click();
   await captureScreen(page, 'practice-recite-step');
 
-  await getButton(page, 'Geri').click();
+  await goBack(page);
   await openPractice(page, 'Rabbenâ Âtinâ');
   await expect(page.getByText('Anlamı')).toBeVisible();
   await captureScreen(page, 'practice-prayer-without-audio', { height: 1050 });
 });
 
 test('recite', async ({ school, openApp, runDevAction }) => {
-  await runDevAction('setAnalyzerBehavior', {
-    institutionId: school.institutionId,
-    behavior: 'stall',
-  });
+  await setAnalyzerBehavior(runDevAction, school, 'stall');
   const { microphonePath } = await createMicrophoneFile(runDevAction, IHLAS_AUDIO_PATH);
   const page = await openApp(school.student, { microphonePath });
   await openRecite(page);
@@ -158,7 +153,7 @@ test('recite', async ({ school, openApp, runDevAction }) => {
   await expect(getButton(page, 'Yeniden gönder')).toBeVisible();
   await captureScreen(page, 'feedback-refused');
   await page.reload();
-  await openTab(page, 'Ezber');
+  await getTab(page, 'Ezber').click();
   await captureScreen(page, 'plan-refused');
 
   const resumeUpload = await suspendRequests(page, /^\/recitations$/);
@@ -181,11 +176,7 @@ test('recite without the microphone', async ({ school, openApp }) => {
 
 test('feedback', async ({ school, openApp, runDevAction, callApi }) => {
   const { student, teacher, planItemId } = school;
-  const missedVerse = [6, 7, 8, 9].map((wordIndex) => ({
-    type: 'missedWord',
-    note: 'wordNotHeard',
-    wordIndex,
-  }));
+  const missedVerse = buildMissedWords([6, 7, 8, 9]);
   const otherErrors = [
     { type: 'addedWord', note: 'extraWord', wordIndex: 12 },
     { type: 'style', note: 'tempoFast', wordIndex: null },
@@ -202,7 +193,7 @@ test('feedback', async ({ school, openApp, runDevAction, callApi }) => {
   const recitationId = await submitIhlasAudio(runDevAction, school, ANALYSIS);
   const page = await openApp(student);
   await openPractice(page);
-  await openTab(page, '3 Ezbere oku');
+  await getTab(page, '3 Ezbere oku').click();
   await expect(getButton(page, /4\. deneme/)).toBeVisible();
   await captureScreen(page, 'practice-attempts');
   await getButton(page, 'Tümü').click();
@@ -211,14 +202,14 @@ test('feedback', async ({ school, openApp, runDevAction, callApi }) => {
     await getButton(page, new RegExp(`${attemptNumber}\\. deneme`)).click();
     await expect(getButton(page, 'Yeniden oku')).toBeVisible();
     await captureScreen(page, name, { height });
-    await getButton(page, 'Geri').click();
+    await goBack(page);
   }
 
   await captureQueryStates(page, 'feedback', {
     pathPattern: /^\/recitations\/[^/]+$/,
     openScreen: () => getButton(page, /4\. deneme/).click(),
   });
-  await getButton(page, 'Geri').click();
+  await goBack(page);
   await captureAttempt(1, 'feedback-no-speech');
   await captureAttempt(2, 'feedback-unscored');
   await captureAttempt(3, 'feedback-try-again');
@@ -251,7 +242,10 @@ test('parent', async ({ school, openApp, runDevAction }) => {
   });
   const page = await openApp(school.parent);
 
-  await getButton(page, 'Plan').click();
+  await captureQueryStates(page, 'plan-for-parent', {
+    pathPattern: /^\/plan$/,
+    openScreen: () => getButton(page, 'Plan').click(),
+  });
   await expect(page.getByText('Güzel ilerliyor')).toBeVisible();
   await captureScreen(page, 'plan-for-parent');
   await getButton(page, /Kureyş/).click();

@@ -1,9 +1,8 @@
 import { expect, test } from '../support/fixtures';
+import { getButton, getField, goBack } from '../support/locators';
 import { setOffline } from '../support/network';
 import {
   createStudentSlip,
-  getButton,
-  getField,
   getWrongPin,
   NEW_PASSWORD,
   startRegistration,
@@ -59,7 +58,7 @@ test('registration of a parent with the name step', async ({ school, openApp, ru
   await expect(getButton(page, 'Kayıt ol')).toBeVisible();
   await captureScreen(page, 'register-parent-account');
 
-  await getButton(page, 'Geri').click();
+  await goBack(page);
   for (let offset = 1; offset <= 5; offset++) {
     await submitPin(page, getWrongPin(pin, offset));
     await expect(page.getByText('PIN hatalı', { exact: true })).toBeVisible();

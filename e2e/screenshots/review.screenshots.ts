@@ -1,6 +1,6 @@
 import { expect, test } from '../support/fixtures';
+import { getButton, getTab, goBack } from '../support/locators';
 import { setOffline } from '../support/network';
-import { getButton } from '../support/recite';
 import { getQueueRow, getQueueTab } from '../support/review';
 import { captureQueryStates } from './captureQueryStates';
 import { captureScreen } from './captureScreen';
@@ -19,8 +19,8 @@ test('review queue and grading', async ({ school, openApp, runDevAction, callApi
   await getQueueRow(page, 'Zeynep Demir').first().click();
   await expect(getButton(page, 'Notu güncelle')).toBeVisible();
   await captureScreen(page, 'review-graded');
-  await getButton(page, 'Geri').click();
-  await page.getByRole('tab', { name: /^Bekleyen/ }).click();
+  await goBack(page);
+  await getTab(page, /^Bekleyen/).click();
 
   await getQueueRow(page, 'Zeynep Demir').click();
   await expect(getButton(page, 'Dinle')).toBeEnabled();
@@ -35,7 +35,7 @@ test('review queue and grading', async ({ school, openApp, runDevAction, callApi
   await getButton(page, 'Kaydet ve sıradakine geç').click();
   await captureScreen(page, 'review-save-failed');
   await setOffline(page, false);
-  await getButton(page, 'Geri').click();
+  await goBack(page);
   await getButton(page, 'Kaydetmeden çık').click();
 
   await getButton(page, 'Sınıf').click();

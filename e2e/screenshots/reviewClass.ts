@@ -1,15 +1,6 @@
-import { randomUUID } from 'node:crypto';
-
-import type { Person, School } from '../support/fixtures';
-import { submitIhlasAudio } from '../support/ihlasAudio';
-import type { RunDevAction } from '../support/recite';
-
-type CallApi = (
-  person: Person,
-  method: string,
-  path: string,
-  options: { data: object },
-) => Promise<unknown>;
+import type { CallApi, RunDevAction, School } from '../support/fixtures';
+import { SAMPLE_WAVEFORM, submitIhlasAudio } from '../support/ihlasAudio';
+import { buildMissedWords, createRecord, insertClassmate } from '../support/schoolData';
 
 /** `grades` are in-class grades by item index. `score` and `missed` describe a pending İhlâs. */
 const CLASSMATES = [
@@ -27,27 +18,14 @@ const CLASSMATES = [
   { name: 'Yusuf Aydın', grades: {}, score: 90, missed: [5] },
 ];
 
-const WAVEFORM = Array.from(
-  { length: 48 },
-  (_, index) => 0.25 + 0.7 * Math.abs(Math.sin(index * 1.7) * Math.cos(index / 3)),
-);
-
-const toMissedWord = (wordIndex: number) => ({
-  type: 'missedWord',
-  wordIndex,
-  note: 'wordNotHeard',
-});
-
 /** Fills `school`'s class with pending recitations, grades and a term's activity. */
 export async function populateReviewClass(
   school: School,
   runDevAction: RunDevAction,
   callApi: CallApi,
 ): Promise<void> {
-  const { institutionId, classId, planItemId, planItemIds, teacher, parent, student } = school;
+  const { planItemId, planItemIds, teacher, parent, student } = school;
   const { studentId } = student;
-  const createRecord = (person: Person, path: string, data: object) =>
-    callApi(person, 'POST', path, { data: { id: randomUUID(), ...data } });
 
   await runDevAction('createRecitationDaysAgo', {
     student,
@@ -57,21 +35,17 @@ export async function populateReviewClass(
   });
   await submitIhlasAudio(runDevAction, school, {
     score: 84,
-    errors: [toMissedWord(13), { type: 'tajweed', wordIndex: 11, note: 'shortGunne' }],
+    errors: [...buildMissedWords([13]), { type: 'tajweed', wordIndex: 11, note: 'shortGunne' }],
     strengths: ['tempoEven'],
-    waveform: WAVEFORM,
+    waveform: SAMPLE_WAVEFORM,
   });
 
   for (const [index, { name, grades, score, missed }] of CLASSMATES.entries()) {
-    const classmate = await runDevAction<School['student']>('insertStudent', {
-      institutionId,
-      classId,
-      displayName: name,
-    });
+    const classmate = await insertClassmate(runDevAction, school, name);
     const analysis =
       score === null
         ? { failureReason: 'noSpeech' }
-        : { score, errors: missed.map(toMissedWord), waveform: WAVEFORM };
+        : { score, errors: buildMissedWords(missed), waveform: SAMPLE_WAVEFORM };
     await runDevAction('createRecitationDaysAgo', {
       student: classmate,
       planItemId,
@@ -79,7 +53,7 @@ export async function populateReviewClass(
       analysis,
     });
     for (const [itemIndex, teacherGrade] of Object.entries(grades)) {
-      await createRecord(teacher, '/in-class-recitations', {
+      await createRecord(callApi, teacher, '/in-class-recitations', {
         studentId: classmate.studentId,
         planItemId: planItemIds[Number(itemIndex)],
         teacherGrade,
@@ -92,7 +66,7 @@ export async function populateReviewClass(
     [2, 100, null],
     [3, 60, 'Üçüncü ayeti birlikte tekrar edelim; medleri biraz daha uzun tutmaya çalış.'],
   ] as const) {
-    await createRecord(teacher, '/in-class-recitations', {
+    await createRecord(callApi, teacher, '/in-class-recitations', {
       studentId,
       planItemId: planItemIds[itemIndex],
       teacherGrade,
@@ -105,11 +79,11 @@ export async function populateReviewClass(
     diligence: 8,
     patience: 3,
   })) {
-    await createRecord(teacher, '/deposits', { studentIds: [studentId], virtue, points });
+    await createRecord(callApi, teacher, '/deposits', { studentIds: [studentId], virtue, points });
   }
-  await createRecord(parent, '/costudy', { studentId, planItemId, minutes: 45 });
+  await createRecord(callApi, parent, '/costudy', { studentId, planItemId, minutes: 45 });
   const startedAt = new Date(Date.now() - 3 * 3_600_000).toISOString();
-  await createRecord(student, '/practice-sessions', {
+  await createRecord(callApi, student, '/practice-sessions', {
     planItemId: planItemIds[4],
     startedAt,
     durationSec: 8280,

@@ -1,4 +1,5 @@
 import { expect, test, type School } from '../support/fixtures';
+import { getButton } from '../support/locators';
 import { suspendRequests } from '../support/network';
 import { fillK12Connection, pickRosterFile, ROSTER_HEADER } from '../support/roster';
 import { captureQueryStates } from './captureQueryStates';
@@ -36,11 +37,10 @@ const SECTIONS = [
 test('file import', async ({ openApp, runDevAction }) => {
   const { admin } = await runDevAction<Pick<School, 'admin'>>('createEmptySchool');
   const page = await openApp(admin);
-  const getButton = (name: string) => page.getByRole('button', { name });
-  await expect(getButton('Dosyadan aktar')).toBeVisible();
+  await expect(getButton(page, /Dosyadan aktar/)).toBeVisible();
   await captureScreen(page, 'institution-empty');
 
-  await getButton('Dosyadan aktar').click();
+  await getButton(page, /Dosyadan aktar/).click();
   await captureScreen(page, 'roster-import');
   const resumeRequests = await suspendRequests(page, /^\/roster-imports$/);
   await pickRosterFile(page, [ROSTER_HEADER, '103;İREM IŞIK;05.01.2027']);
@@ -49,21 +49,24 @@ test('file import', async ({ openApp, runDevAction }) => {
   await expect(page.getByText('2. satır')).toBeVisible();
   await captureScreen(page, 'roster-import-refused');
 
-  await pickRosterFile(page, FIRST_LIST);
+  await captureQueryStates(page, 'roster-preview', {
+    pathPattern: /^\/roster-imports\/[^/]+$/,
+    openScreen: () => pickRosterFile(page, FIRST_LIST),
+  });
   await expect(page.getByText('YUSUF ÇELİK')).toBeVisible();
   await captureScreen(page, 'roster-preview');
-  await getButton('Listeyi aktar').click();
-  await expect(getButton('Tamam')).toBeVisible();
+  await getButton(page, 'Listeyi aktar').click();
+  await expect(getButton(page, 'Tamam')).toBeVisible();
   await captureScreen(page, 'roster-result');
-  await getButton('Tamam').click();
-  await expect(getButton('Öğretmenleri ekle')).toBeVisible();
+  await getButton(page, 'Tamam').click();
+  await expect(getButton(page, 'Öğretmenleri ekle')).toBeVisible();
   await captureScreen(page, 'institution-setup');
-  await getButton('Öğretmenleri ekle').click();
-  await expect(getButton('Öğretmen ekle')).toBeVisible();
+  await getButton(page, 'Öğretmenleri ekle').click();
+  await expect(getButton(page, 'Öğretmen ekle')).toBeVisible();
   await captureScreen(page, 'teachers-empty');
 
   await page.getByRole('tab', { name: 'Okul' }).click();
-  await getButton('Dosyadan aktar').click();
+  await getButton(page, /Dosyadan aktar/).click();
   await pickRosterFile(page, NEXT_YEAR_LIST);
   for (const [section, label, rowText] of SECTIONS) {
     await page.getByRole('radio', { name: label }).click();
@@ -71,7 +74,7 @@ test('file import', async ({ openApp, runDevAction }) => {
     await captureScreen(page, `roster-preview-${section}`);
   }
   await page.getByRole('checkbox', { name: 'EYMEN KOÇ' }).click();
-  await getButton('Listeyi aktar').click();
+  await getButton(page, 'Listeyi aktar').click();
   await captureScreen(page, 'roster-preview-confirmation');
 });
 
@@ -84,29 +87,28 @@ test('K12 sync', async ({ openApp, school, runDevAction }) => {
     studentNumber: '7001',
   });
   const page = await openApp(school.admin);
-  const getButton = (name: string) => page.getByRole('button', { name });
   await captureQueryStates(page, 'k12', {
     pathPattern: /^\/k12/,
-    openScreen: () => getButton('K12 eşitlemesi').click(),
+    openScreen: () => getButton(page, /K12 eşitlemesi/).click(),
   });
-  await expect(getButton('Bağlantı bilgilerini gir')).toBeVisible();
+  await expect(getButton(page, 'Bağlantı bilgilerini gir')).toBeVisible();
   await captureScreen(page, 'k12-empty');
 
-  await getButton('Bağlantı bilgilerini gir').click();
+  await getButton(page, 'Bağlantı bilgilerini gir').click();
   await fillK12Connection(page, 'slow.k12.example');
   await captureScreen(page, 'k12-connection');
-  await getButton('Kaydet ve eşitle').click();
+  await getButton(page, 'Kaydet ve eşitle').click();
   await expect(page.getByText('Liste K12 sisteminden alınıyor')).toBeVisible();
   await captureScreen(page, 'k12-running');
   await expect(page.getByText('zamanında yanıt vermedi')).toBeVisible();
   await captureScreen(page, 'k12-failed');
 
-  await getButton('Bağlantı bilgileri').click();
+  await getButton(page, /Bağlantı bilgileri/).click();
   await fillK12Connection(page, 'k12.example');
-  await getButton('Kaydet ve eşitle').click();
-  await expect(getButton('İncele')).toBeVisible();
+  await getButton(page, 'Kaydet ve eşitle').click();
+  await expect(getButton(page, 'İncele')).toBeVisible();
   await captureScreen(page, 'k12-succeeded');
-  await getButton('İncele').click();
+  await getButton(page, 'İncele').click();
   await expect(page.getByText('Eymen Koç')).toBeVisible();
   await captureScreen(page, 'k12-review');
 });

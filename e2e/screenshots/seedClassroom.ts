@@ -1,6 +1,4 @@
-import type { Person, School } from '../support/fixtures';
-
-type RunDevAction = <Output>(name: string, input?: object) => Promise<Output>;
+import type { Person, RunDevAction, School } from '../support/fixtures';
 
 interface StudentHistory {
   /** One mood a day, ending yesterday. */

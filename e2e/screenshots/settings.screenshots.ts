@@ -1,12 +1,11 @@
-import { expect, test, type Person } from '../support/fixtures';
 import { API_URL } from '../support/environment';
-import { getButton } from '../support/recite';
-import { getField } from '../support/registration';
+import { expect, test } from '../support/fixtures';
+import { getButton, getField, goBack } from '../support/locators';
+import { insertClassmate } from '../support/schoolData';
 import {
   addAccount,
   enterLockPin,
   getLockPrompt,
-  goBack,
   leaveAndReturn,
   openSettings,
   queueRecordingOffline,
@@ -46,7 +45,10 @@ test("a student's settings", async ({ school, openApp }) => {
 
 test('password and deletion', async ({ school, openApp }) => {
   const page = await openApp(school.student);
-  await openSettings(page, /Hesabı sil/);
+  await captureQueryStates(page, 'deletion', {
+    pathPattern: /^\/me\/profile$/,
+    openScreen: () => openSettings(page, /Hesabı sil/),
+  });
   await expect(getButton(page, 'Devam et')).toBeVisible();
   await captureScreen(page, 'deletion-summary');
   await getButton(page, 'Devam et').click();
@@ -76,7 +78,10 @@ test("adults' settings", async ({ school, openApp, callApi, request }) => {
   await expect(page.getByText('PIN kullanılmadı')).toBeVisible();
   await captureScreen(page, 'password-resets');
   await goBack(page);
-  await getButton(page, /^Profil/).click();
+  await captureQueryStates(page, 'profile', {
+    pathPattern: /^\/me\/profile$/,
+    openScreen: () => getButton(page, /^Profil/).click(),
+  });
   await expect(page.getByRole('heading', { name: 'Çocuklarım' })).toBeVisible();
   await captureScreen(page, 'profile-parent');
   await getButton(page, 'Adı düzenle').click();
@@ -89,13 +94,8 @@ test("adults' settings", async ({ school, openApp, callApi, request }) => {
 });
 
 test('app lock and accounts', async ({ school, openApp, runDevAction }) => {
-  const { institutionId, classId } = school;
   const displayName = 'Muhammed Abdurrahman Küçükosmanoğlu';
-  const sibling = await runDevAction<Person>('insertStudent', {
-    institutionId,
-    classId,
-    displayName,
-  });
+  const sibling = await insertClassmate(runDevAction, school, displayName);
   const page = await openApp(school.parent);
   await addAccount(page, sibling);
   await getButton(page, 'Hesap değiştir').click();

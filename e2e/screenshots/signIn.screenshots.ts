@@ -1,12 +1,13 @@
 import { API_URL } from '../support/environment';
 import { expect, test } from '../support/fixtures';
+import { getButton } from '../support/locators';
 import { setOffline } from '../support/network';
 import { submitSignInForm } from '../support/signIn';
 import { captureScreen } from './captureScreen';
 
 test('sign-in', async ({ openApp, school, request }) => {
   const page = await openApp();
-  const submitButton = page.getByRole('button', { name: 'Giriş yap', exact: true });
+  const submitButton = getButton(page, 'Giriş yap');
   await expect(submitButton).toBeVisible();
   await captureScreen(page, 'sign-in');
 

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { getButton } from './recite';
+import { getButton } from './locators';
 import { openClassHome } from './review';
 
 export async function openClassSettings(page: Page): Promise<void> {

@@ -42,16 +42,20 @@ interface OpenAppOptions extends BrowserContextOptions {
 
 type RequestOptions = Parameters<APIRequestContext['fetch']>[1];
 
+/** Calls an action of backend/dev with JSON input and returns its JSON output. */
+export type RunDevAction = <Output>(name: string, input?: object) => Promise<Output>;
+
+/** Calls the API as `person`, and throws unless the status is successful. */
+export type CallApi = <Output>(
+  person: Pick<Person, 'accessToken'>,
+  method: string,
+  path: string,
+  options?: RequestOptions,
+) => Promise<Output>;
+
 interface Fixtures {
-  /** Calls an action of backend/dev with JSON input and returns its JSON output. */
-  runDevAction: <Output>(name: string, input?: object) => Promise<Output>;
-  /** Calls the API as `person`, and throws unless the status is successful. */
-  callApi: <Output>(
-    person: Pick<Person, 'accessToken'>,
-    method: string,
-    path: string,
-    options?: RequestOptions,
-  ) => Promise<Output>;
+  runDevAction: RunDevAction;
+  callApi: CallApi;
   /** A new institution for each test. */
   school: School;
   /** Opens the app as on a newly installed phone, and signs in if `credentials` is given. */

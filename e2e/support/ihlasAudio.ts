@@ -1,7 +1,6 @@
 import path from 'node:path';
 
-import type { School } from './fixtures';
-import type { RunDevAction } from './recite';
+import type { RunDevAction, School } from './fixtures';
 
 /** İhlâs Suresi in the synthetic voice. */
 export const IHLAS_AUDIO_PATH = path.resolve(
@@ -15,6 +14,13 @@ const VERSES = [
   { startMs: 5520, endMs: 7440, wordCount: 4 },
   { startMs: 8140, endMs: 11280, wordCount: 5 },
 ];
+
+export const IHLAS_DURATION_MS = VERSES.at(-1)!.endMs;
+
+export const SAMPLE_WAVEFORM = Array.from(
+  { length: 60 },
+  (_, index) => 0.25 + 0.7 * Math.abs(Math.sin(index * 1.7) * Math.cos(index / 3)),
+);
 
 /** Each verse of the file divided equally among its words, so that tests need no real analysis. */
 export const IHLAS_WORD_TIMINGS = VERSES.flatMap(({ startMs, endMs, wordCount }) => {

@@ -1,6 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 
 import type { School } from './fixtures';
+import { getButton, getField, getTab } from './locators';
 
 export interface ConversationMessage {
   sender: 'teacher' | 'familyMember';
@@ -17,7 +18,7 @@ export function buildParentConversation(
 }
 
 export function getMessagesTab(page: Page): Locator {
-  return page.getByRole('tab', { name: /^Mesajlar/ });
+  return getTab(page, /^Mesajlar/);
 }
 
 export async function openThread(page: Page, title: string): Promise<void> {
@@ -29,12 +30,12 @@ export async function openThread(page: Page, title: string): Promise<void> {
 }
 
 export function getComposer(page: Page): Locator {
-  return page.getByRole('textbox', { name: 'Mesaj', exact: true });
+  return getField(page, 'Mesaj');
 }
 
 export async function sendMessage(page: Page, body: string): Promise<void> {
   await getComposer(page).fill(body);
-  await page.getByRole('button', { name: 'Gönder', exact: true }).click();
+  await getButton(page, 'Gönder').click();
 }
 
 export function getMessage(page: Page, body: string): Locator {

@@ -1,18 +1,13 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import path from 'node:path';
 
 import { API_URL } from './environment';
-import { expect, test } from './fixtures';
-
-export type RunDevAction = <Output>(name: string, input?: object) => Promise<Output>;
-
-export function getButton(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
+import { expect, test, type RunDevAction } from './fixtures';
+import { getButton, getTab } from './locators';
 
 /** Opens an item of the signed-in student's plan. */
 export async function openPractice(page: Page, title = 'İhlâs Suresi'): Promise<void> {
-  await page.getByRole('tab', { name: 'Ezber', exact: true }).click();
+  await getTab(page, 'Ezber').click();
   await page.getByRole('button', { name: title }).click();
 }
 

@@ -1,8 +1,7 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
-import type { School } from './fixtures';
-
-type RunDevAction = <Output>(name: string, input?: object) => Promise<Output>;
+import type { RunDevAction, School } from './fixtures';
+import { getButton, getField } from './locators';
 
 export interface Slip {
   role: string;
@@ -12,14 +11,6 @@ export interface Slip {
 }
 
 export const NEW_PASSWORD = 'yeni-şifre-2027';
-
-export function getButton(scope: Page | Locator, name: string): Locator {
-  return scope.getByRole('button', { name, exact: true });
-}
-
-export function getField(scope: Page | Locator, name: string): Locator {
-  return scope.getByRole('textbox', { name, exact: true });
-}
 
 /** Adds an unregistered student to the school's class, with their own or a parent's PIN. */
 export async function createStudentSlip(

@@ -1,12 +1,14 @@
 import type { Locator, Page } from '@playwright/test';
 
+import { getButton, getTab } from './locators';
+
 export function getQueueTab(page: Page): Locator {
-  return page.getByRole('tab', { name: /^Okumalar/ });
+  return getTab(page, /^Okumalar/);
 }
 
 /** A row of the queue or of the graded list. */
 export function getQueueRow(page: Page, studentName: string): Locator {
-  return page.getByRole('button', { name: new RegExp(`${studentName} .+ · `) });
+  return getButton(page, new RegExp(`${studentName} .+ · `));
 }
 
 export async function openClassHome(page: Page, className = '5/A'): Promise<void> {

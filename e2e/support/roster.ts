@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { pickFile } from './device';
+import { getField } from './locators';
 
 export const ROSTER_HEADER = 'Öğrenci No;Adı Soyadı;Sınıfı';
 
@@ -15,9 +16,8 @@ export function pickRosterFile(page: Page, lines: string[]): Promise<void> {
 
 /** Fills in the open K12 connection sheet for a host of the fake K12 system. */
 export async function fillK12Connection(page: Page, host: string): Promise<void> {
-  const getField = (name: string) => page.getByRole('textbox', { name, exact: true });
-  await getField('OneRoster adresi').fill(`https://${host}/ims/oneroster/v1p1`);
-  await getField('Token adresi').fill(`https://${host}/token`);
-  await getField('İstemci kimliği').fill('rahle');
-  await getField('Gizli anahtar').fill('client-secret');
+  await getField(page, 'OneRoster adresi').fill(`https://${host}/ims/oneroster/v1p1`);
+  await getField(page, 'Token adresi').fill(`https://${host}/token`);
+  await getField(page, 'İstemci kimliği').fill('rahle');
+  await getField(page, 'Gizli anahtar').fill('client-secret');
 }

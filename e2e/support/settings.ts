@@ -1,8 +1,9 @@
 import type { Locator, Page } from '@playwright/test';
 
 import { expect } from './fixtures';
+import { getButton, goBack } from './locators';
 import { setOffline } from './network';
-import { getButton, openRecite, recordAndSend } from './recite';
+import { openRecite, recordAndSend } from './recite';
 import { signIn, type Credentials } from './signIn';
 
 export function getLockPrompt(page: Page): Locator {
@@ -13,10 +14,6 @@ export function getLockPrompt(page: Page): Locator {
 export async function openSettings(page: Page, rowName?: string | RegExp): Promise<void> {
   await getButton(page, 'Ayarlar').click();
   if (rowName) await getButton(page, rowName).click();
-}
-
-export async function goBack(page: Page, screenCount = 1): Promise<void> {
-  for (let index = 0; index < screenCount; index += 1) await getButton(page, 'Geri').click();
 }
 
 export async function enterLockPin(page: Page, pin: string): Promise<void> {

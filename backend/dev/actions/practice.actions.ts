@@ -2,14 +2,9 @@ import { writeFile } from 'node:fs/promises';
 import { decodeAudio } from '../../src/analysis/audio/decodeAudio.js';
 import { SAMPLE_RATE } from '../../src/analysis/audio/samples.js';
 import { encodeWav } from '../fixtures/audio.js';
-import { createRecitation, type RecitationOptions } from '../fixtures/recitations.js';
-import { fixClockAt } from '../fixtures/timeTravel.js';
 import type { DevAction } from './devAction.js';
 
 export const actions: Record<string, DevAction> = {
-  createPastRecitation: ({ dependencies, analyzer }, input: RecitationOptions & { time: string }) =>
-    createRecitation({ dependencies: fixClockAt(dependencies, input.time), analyzer }, input),
-
   async convertToWav(_server, input: { audioPath: string; outputPath: string }) {
     const samples = await decodeAudio(input.audioPath);
     await writeFile(input.outputPath, encodeWav(samples, SAMPLE_RATE));
