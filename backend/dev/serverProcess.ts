@@ -11,8 +11,6 @@ export interface ServerProcess {
   url: string;
   port: number;
   pid: number;
-  /** Everything that the process has logged so far. */
-  logLines: string[];
   /** Sends the signal (SIGTERM by default) and waits for the process to exit. */
   stop(signal?: NodeJS.Signals): Promise<void>;
 }
@@ -45,11 +43,9 @@ export async function startServerProcess(
     },
   });
   const exited = once(child, 'exit');
-  const logLines: string[] = [];
 
   const { port, pid } = await new Promise<{ port: number; pid: number }>((resolve, reject) => {
     createInterface(child.stdout).on('line', (line) => {
-      logLines.push(line);
       if (line.includes('"Server started"')) {
         resolve(JSON.parse(line) as { port: number; pid: number });
       }
@@ -61,7 +57,6 @@ export async function startServerProcess(
     url: `http://127.0.0.1:${port}`,
     port,
     pid,
-    logLines,
     async stop(signal = 'SIGTERM') {
       child.kill(signal);
       await exited;

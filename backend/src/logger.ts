@@ -1,5 +1,5 @@
 import { DrizzleQueryError } from 'drizzle-orm';
-import { pino, type DestinationStream, type Logger } from 'pino';
+import { destination as createDestination, pino, type DestinationStream, type Logger } from 'pino';
 import type { Config } from './config.js';
 
 /** Query errors carry their parameters and row values, which must stay out of the log. */
@@ -11,6 +11,11 @@ function serializeError(error: unknown): Record<string, unknown> {
     return { type: error.name, message: error.message, stack: error.stack };
   }
   return { type: typeof error };
+}
+
+/** Standard output, written in batches rather than once per request. It is flushed on exit. */
+export function createBufferedDestination(): DestinationStream {
+  return createDestination({ sync: false, minLength: 4096, periodicFlush: 250 });
 }
 
 export function createLogger(level: Config['logLevel'], destination?: DestinationStream): Logger {

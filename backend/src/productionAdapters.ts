@@ -3,7 +3,7 @@ import { createAnalyzer } from './analysis/createAnalyzer.js';
 import type { Config } from './config.js';
 import type { Adapters } from './context.js';
 import { createOneRosterClient } from './k12/oneRosterClient.js';
-import { createLogger } from './logger.js';
+import { createBufferedDestination, createLogger } from './logger.js';
 import { socketPushGateway } from './push/socketPushGateway.js';
 import { createReasonGenerator } from './radar/createReasonGenerator.js';
 import { createDiskStorage } from './storage/diskStorage.js';
@@ -15,7 +15,7 @@ const disabledAnalyzer: Analyzer = {
 };
 
 export function createProductionAdapters(config: Config): Adapters {
-  const logger = createLogger(config.logLevel);
+  const logger = createLogger(config.logLevel, createBufferedDestination());
   return {
     config,
     logger,

@@ -7,7 +7,7 @@ import { isCurrentStaff } from '../../db/schema/users.js';
 import { collateTurkish, requireRow } from '../../db/sqlHelpers.js';
 import { toOffsetPage, type OffsetPageQuery, type Page } from '../../utils/paging.js';
 import { findPins, pinHolderId } from './findPins.js';
-import { isPinActive, isPinLocked, selectPinState } from './pinState.js';
+import { isPinActive, isPinLocked } from './pinState.js';
 
 const MAX_LISTED_HOLDER_COUNT = 50;
 
