@@ -8,16 +8,16 @@ import { openDirectThread } from '../../src/services/messages/openThreads.js';
 import { appendMessages } from '../../src/services/messages/storeMessages.js';
 import { createToneWav } from '../fixtures/audio.js';
 import { createMisstatedMp3, createMisstatedWav } from '../fixtures/misstatedAudio.js';
-import type { Person } from '../fixtures/people.js';
 import type { School } from '../fixtures/school.js';
+import {
+  encodeJson,
+  encodeUpload,
+  toChunkedRequest,
+  type EncodedRequest,
+} from './encodedRequest.js';
 import { SAMPLE_TEXT } from './sampleRequest.js';
 
 const BYTES_PER_MEGABYTE = 1024 * 1024;
-
-interface EncodedRequest {
-  path: string;
-  init: RequestInit;
-}
 
 interface LimitCase {
   name: string;
@@ -26,41 +26,6 @@ interface LimitCase {
     school: School,
     dependencies: Dependencies,
   ) => EncodedRequest | Promise<EncodedRequest>;
-}
-
-interface Upload {
-  method: string;
-  path: string;
-  caller: Person;
-  fields?: Record<string, string>;
-}
-
-function buildHeaders(caller: Person, contentType: string): Record<string, string> {
-  return { Authorization: `Bearer ${caller.accessToken}`, 'Content-Type': contentType };
-}
-
-function encodeJson(caller: Person, path: string, body?: object): EncodedRequest {
-  const headers = buildHeaders(caller, 'application/json');
-  return { path, init: { method: body ? 'POST' : 'GET', headers, body: JSON.stringify(body) } };
-}
-
-async function encodeUpload(
-  { method, path, caller, fields = {} }: Upload,
-  bytes: Uint8Array,
-): Promise<EncodedRequest> {
-  const form = new FormData();
-  for (const [name, text] of Object.entries(fields)) form.set(name, text);
-  form.set('file', new Blob([Buffer.from(bytes)]), 'upload');
-
-  const encodedForm = new Response(form);
-  const headers = buildHeaders(caller, encodedForm.headers.get('Content-Type') ?? '');
-  return { path, init: { method, headers, body: await encodedForm.arrayBuffer() } };
-}
-
-/** A streamed body is sent in chunks, without Content-Length. */
-function toChunkedRequest({ path, init }: EncodedRequest): EncodedRequest {
-  const streamOptions = { body: new Response(init.body).body, duplex: 'half' as const };
-  return { path, init: { ...init, ...streamOptions } };
 }
 
 function encodeRecitation({ student, planItemId }: School, bytes: Uint8Array) {
@@ -245,7 +210,7 @@ export const limitCases: LimitCase[] = [
   {
     name: 'an announcement after 60 messages in a minute',
     refusal: TOO_MANY_MESSAGES,
-    arrangeRequest: async (school, dependencies) => {
+    async arrangeRequest(school: School, dependencies: Dependencies): Promise<EncodedRequest> {
       await insertThread(dependencies, school, 60);
       return encodeAnnouncement(school, SAMPLE_TEXT);
     },
@@ -253,7 +218,7 @@ export const limitCases: LimitCase[] = [
   {
     name: 'the 201st recitation of a day',
     refusal: { code: 'dailyUploadLimitReached', details: { maxCount: 200 } },
-    arrangeRequest: async (school, dependencies) => {
+    async arrangeRequest(school: School, dependencies: Dependencies): Promise<EncodedRequest> {
       await insertUploads(dependencies, school, 200);
       return encodeRecitation(school, createToneWav(4));
     },

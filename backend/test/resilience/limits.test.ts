@@ -1,5 +1,6 @@
 import { afterAll, describe, expect, it } from 'vitest';
 import { startCappedServerProcess } from '../../dev/cappedServerProcess.js';
+import { fetchRefusal } from '../../dev/sampleRequests/encodedRequest.js';
 import { limitCases } from '../../dev/sampleRequests/overLimitRequests.js';
 import { createChangeRecorder } from '../access/snapshot.js';
 import { startTestServer } from '../support/testServer.js';
@@ -11,13 +12,13 @@ afterAll(() => cappedProcess.stop('SIGKILL'));
 
 describe('the production entry point under a memory cap', () => {
   it.each(limitCases)('refuses $name and stores nothing', async ({ arrangeRequest, refusal }) => {
-    const { path, init } = await arrangeRequest(await server.createSchool(), server.dependencies);
+    const request = await arrangeRequest(await server.createSchool(), server.dependencies);
 
-    const { result: response, changedLines } = await recordChanges(() =>
-      fetch(cappedProcess.url + path, init),
+    const { result, changedLines } = await recordChanges(() =>
+      fetchRefusal(cappedProcess.url, request),
     );
 
-    expect(await response.json()).toMatchObject(refusal);
+    expect(result).toMatchObject(refusal);
     expect(changedLines).toEqual([]);
   });
 });
