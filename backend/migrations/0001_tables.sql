@@ -647,13 +647,16 @@ ALTER TABLE "users" ADD CONSTRAINT "users_institution_id_institutions_id_fk" FOR
 CREATE INDEX "challenge_entries_student_id_index" ON "challenge_entries" USING btree ("student_id");--> statement-breakpoint
 CREATE INDEX "challenges_class_id_end_date_index" ON "challenges" USING btree ("class_id","end_date");--> statement-breakpoint
 CREATE INDEX "class_teachers_teacher_id_index" ON "class_teachers" USING btree ("teacher_id");--> statement-breakpoint
-CREATE INDEX "parent_links_student_id_index" ON "parent_links" USING btree ("student_id");--> statement-breakpoint
+CREATE INDEX "classes_name_order_index" ON "classes" USING btree ("institution_id","grade",name collate "tr-x-icu");--> statement-breakpoint
+CREATE INDEX "parent_links_institution_id_student_id_index" ON "parent_links" USING btree ("institution_id","student_id");--> statement-breakpoint
 CREATE INDEX "students_class_id_index" ON "students" USING btree ("class_id");--> statement-breakpoint
+CREATE INDEX "students_inactive_index" ON "students" USING btree ("institution_id") WHERE not is_active;--> statement-breakpoint
 CREATE INDEX "students_name_order_index" ON "students" USING btree ("institution_id",display_name collate "tr-x-icu","id");--> statement-breakpoint
 CREATE INDEX "co_studies_student_id_date_index" ON "co_studies" USING btree ("student_id","date");--> statement-breakpoint
 CREATE INDEX "co_studies_plan_item_id_index" ON "co_studies" USING btree ("plan_item_id");--> statement-breakpoint
 CREATE INDEX "co_studies_student_id_created_at_id_index" ON "co_studies" USING btree ("student_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "character_deposits_student_id_created_at_id_index" ON "character_deposits" USING btree ("student_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "character_deposits_totals_index" ON "character_deposits" USING btree ("student_id","institution_id","virtue","created_at","points") WHERE voided_at is null;--> statement-breakpoint
 CREATE INDEX "goals_student_id_index" ON "goals" USING btree ("student_id");--> statement-breakpoint
 CREATE INDEX "mentorships_mentor_student_id_index" ON "mentorships" USING btree ("mentor_student_id");--> statement-breakpoint
 CREATE INDEX "material_attachments_material_id_index" ON "material_attachments" USING btree ("material_id");--> statement-breakpoint
@@ -669,17 +672,17 @@ CREATE INDEX "pin_failures_institution_id_created_at_index" ON "pin_failures" US
 CREATE INDEX "registration_pins_name_hash_index" ON "registration_pins" USING btree ("name_hash");--> statement-breakpoint
 CREATE INDEX "registration_pins_student_id_index" ON "registration_pins" USING btree ("student_id");--> statement-breakpoint
 CREATE INDEX "registration_pins_user_id_index" ON "registration_pins" USING btree ("user_id") WHERE user_id is not null;--> statement-breakpoint
-CREATE INDEX "registration_pins_active_index" ON "registration_pins" USING btree ("institution_id","expires_at") WHERE used_at is null and revoked_at is null and locked_at is null;--> statement-breakpoint
+CREATE INDEX "registration_pins_active_index" ON "registration_pins" USING btree ("institution_id","student_id","expires_at") WHERE used_at is null and revoked_at is null and locked_at is null;--> statement-breakpoint
 CREATE INDEX "registration_pins_locked_index" ON "registration_pins" USING btree ("institution_id") WHERE locked_at is not null and revoked_at is null;--> statement-breakpoint
 CREATE INDEX "plan_items_institution_id_grade_sort_order_index" ON "plan_items" USING btree ("institution_id","grade","sort_order");--> statement-breakpoint
 CREATE INDEX "point_entries_student_id_source_id_index" ON "point_entries" USING btree ("student_id","source_id");--> statement-breakpoint
-CREATE INDEX "point_entries_student_id_created_at_id_index" ON "point_entries" USING btree ("student_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "point_entries_history_index" ON "point_entries" USING btree ("student_id","created_at","id","institution_id","source","points");--> statement-breakpoint
 CREATE INDEX "radar_alerts_class_id_created_at_id_index" ON "radar_alerts" USING btree ("class_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "radar_alerts_open_index" ON "radar_alerts" USING btree ("class_id") WHERE handled_at is null;--> statement-breakpoint
 CREATE INDEX "radar_alerts_missing_reason_index" ON "radar_alerts" USING btree ("institution_id") WHERE reason is null;--> statement-breakpoint
 CREATE INDEX "radar_flags_student_id_index" ON "radar_flags" USING btree ("student_id");--> statement-breakpoint
 CREATE INDEX "plan_progress_pending_index" ON "plan_progress" USING btree ("student_id") WHERE pending_since is not null;--> statement-breakpoint
-CREATE INDEX "practice_sessions_student_id_date_index" ON "practice_sessions" USING btree ("student_id","date");--> statement-breakpoint
+CREATE INDEX "practice_sessions_totals_index" ON "practice_sessions" USING btree ("student_id","date","institution_id","counted_seconds");--> statement-breakpoint
 CREATE INDEX "recitations_student_id_created_at_id_index" ON "recitations" USING btree ("student_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "recitations_plan_item_id_index" ON "recitations" USING btree ("plan_item_id");--> statement-breakpoint
 CREATE INDEX "recitations_analyzing_index" ON "recitations" USING btree ("institution_id") WHERE status = 'analyzing';--> statement-breakpoint
@@ -690,7 +693,7 @@ CREATE INDEX "roster_imports_institution_id_source_index" ON "roster_imports" US
 CREATE INDEX "roster_preview_rows_page_index" ON "roster_preview_rows" USING btree ("roster_import_id","section","row_index");--> statement-breakpoint
 CREATE INDEX "stored_files_institution_id_index" ON "stored_files" USING btree ("institution_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "users_institution_id_role_index" ON "users" USING btree ("institution_id","role");--> statement-breakpoint
+CREATE INDEX "users_current_staff_index" ON "users" USING btree ("institution_id",display_name collate "tr-x-icu","id") WHERE role in ('teacher', 'admin') and deleted_at is null;--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "challenge_entries" AS PERMISSIVE FOR ALL TO public USING (institution_id = (select current_institution_id()));--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "challenges" AS PERMISSIVE FOR ALL TO public USING (institution_id = (select current_institution_id()));--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "class_teachers" AS PERMISSIVE FOR ALL TO public USING (institution_id = (select current_institution_id()));--> statement-breakpoint
