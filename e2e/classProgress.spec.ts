@@ -1,10 +1,9 @@
-import { randomUUID } from 'node:crypto';
-
 import { readSharedFile } from './support/device';
 import { expect, test } from './support/fixtures';
 import { submitIhlasAudio } from './support/ihlasAudio';
 import { getButton } from './support/locators';
 import { openClassHome } from './support/review';
+import { createRecord } from './support/schoolData';
 
 test('a tap on the grid records a recitation heard in class', async ({
   school,
@@ -72,8 +71,10 @@ test.describe('the term report', () => {
       displayName,
       studentNumber: '007',
     });
-    await callApi(school.teacher, 'POST', '/in-class-recitations', {
-      data: { id: randomUUID(), studentId, planItemId: planItemIds[0], teacherGrade: 88 },
+    await createRecord(callApi, school.teacher, '/in-class-recitations', {
+      studentId,
+      planItemId: planItemIds[0],
+      teacherGrade: 88,
     });
   });
 

@@ -1,7 +1,6 @@
-import { randomUUID } from 'node:crypto';
-
 import { expect, test } from '../support/fixtures';
 import { getButton, getTab, goBack } from '../support/locators';
+import { createRecord } from '../support/schoolData';
 import { signIn } from '../support/signIn';
 import { captureQueryStates } from './captureQueryStates';
 import { captureScreen } from './captureScreen';
@@ -13,13 +12,10 @@ test.beforeEach(async ({ school, runDevAction, callApi }) => {
     data: { baseUrl: k12Url, tokenUrl: k12Url, clientId: 'rahle', clientSecret: 'client-secret' },
   });
   await callApi(admin, 'POST', '/k12/sync');
-  await callApi(admin, 'POST', '/admin/staff', {
-    data: {
-      id: randomUUID(),
-      role: 'teacher',
-      displayName: 'Hatice Kübra Abdurrahmanoğlu',
-      classIds: [classId],
-    },
+  await createRecord(callApi, admin, '/admin/staff', {
+    role: 'teacher',
+    displayName: 'Hatice Kübra Abdurrahmanoğlu',
+    classIds: [classId],
   });
   await runDevAction('insertTeacher', {
     institutionId,

@@ -11,7 +11,7 @@ import {
   type ConversationMessage,
 } from '../support/messages';
 import { setOffline } from '../support/network';
-import { insertClassmate } from '../support/schoolData';
+import { createRecord, insertClassmate } from '../support/schoolData';
 import { captureQueryStates } from './captureQueryStates';
 import { captureScreen } from './captureScreen';
 
@@ -163,8 +163,10 @@ test("parent's notifications", async ({ school, openApp, runDevAction, callApi }
   await captureScreen(page, 'notifications-empty');
 
   await runDevAction('createConversation', buildParentConversation(school, PARENT_CONVERSATION));
-  await callApi(teacher, 'POST', '/deposits', {
-    data: { id: randomUUID(), studentIds: [student.studentId], virtue: 'kindness', points: 5 },
+  await createRecord(callApi, teacher, '/deposits', {
+    studentIds: [student.studentId],
+    virtue: 'kindness',
+    points: 5,
   });
   await callApi(teacher, 'POST', '/announcements', {
     data: { clientId: randomUUID(), classIds: [classId], body: ANNOUNCEMENTS[1] },

@@ -17,7 +17,7 @@ import {
   refuseNextUpload,
   waitForRecordedSeconds,
 } from '../support/recite';
-import { buildMissedWords, setAnalyzerBehavior } from '../support/schoolData';
+import { buildMissedWords, createRecord, setAnalyzerBehavior } from '../support/schoolData';
 import { captureQueryStates } from './captureQueryStates';
 import { captureScreen } from './captureScreen';
 
@@ -220,8 +220,10 @@ test('feedback', async ({ school, openApp, runDevAction, callApi }) => {
   await callApi(teacher, 'PATCH', `/recitations/${recitationId}/grade`, {
     data: { teacherGrade: 90, teacherComment },
   });
-  await callApi(teacher, 'POST', '/in-class-recitations', {
-    data: { id: randomUUID(), studentId: student.studentId, planItemId, teacherGrade: 100 },
+  await createRecord(callApi, teacher, '/in-class-recitations', {
+    studentId: student.studentId,
+    planItemId,
+    teacherGrade: 100,
   });
   await captureAttempt(5, 'feedback-in-class');
   await captureAttempt(4, 'feedback-graded', 1350);

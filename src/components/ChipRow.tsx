@@ -4,6 +4,8 @@ import { spacing } from '../theme';
 import { Chip } from './Chip';
 import type { IconName } from './Icon';
 
+const NEXT_CHIP_VISIBLE_WIDTH = 60;
+
 interface ChipRowProps<Value> {
   options: readonly { value: Value; label: string; icon?: IconName }[];
   value: Value;
@@ -21,13 +23,15 @@ export function ChipRow<Value extends string | number | null | undefined>({
 }: ChipRowProps<Value>): ReactElement {
   const scrollRef = useRef<ScrollView>(null);
   const windowWidth = useWindowDimensions().width;
-  const [chipCenters, setChipCenters] = useState<Record<string, number>>({});
-  const selectedCenter = chipCenters[String(value)];
+  const [chipEnds, setChipEnds] = useState<Record<string, number>>({});
+  const selectedEnd = chipEnds[String(value)];
 
   useEffect(() => {
-    if (selectedCenter === undefined) return;
-    scrollRef.current?.scrollTo({ x: Math.max(0, selectedCenter - windowWidth / 2) });
-  }, [selectedCenter, windowWidth]);
+    if (selectedEnd === undefined) return;
+    scrollRef.current?.scrollTo({
+      x: Math.max(0, selectedEnd + NEXT_CHIP_VISIBLE_WIDTH - windowWidth),
+    });
+  }, [selectedEnd, windowWidth]);
 
   return (
     <ScrollView
@@ -42,9 +46,9 @@ export function ChipRow<Value extends string | number | null | undefined>({
         <View
           key={String(option.value)}
           onLayout={({ nativeEvent: { layout } }) =>
-            setChipCenters((centers) => ({
-              ...centers,
-              [String(option.value)]: layout.x + layout.width / 2,
+            setChipEnds((ends) => ({
+              ...ends,
+              [String(option.value)]: layout.x + layout.width,
             }))
           }
         >

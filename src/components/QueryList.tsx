@@ -1,14 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { spacing } from '../theme';
 import { ErrorState } from './ErrorState';
 import { QueryState, type QueryResult } from './QueryState';
 import { SkeletonList } from './SkeletonList';
 import { useBottomInset } from './useBottomInset';
 import { useRefreshControl } from './useRefreshControl';
-
-const EMPTY_STATE_HEIGHT_RATIO = 0.68;
 
 /** The paging members exist on the result of an infinite query only. */
 interface ListQueryResult<Data> extends QueryResult<Data> {
@@ -42,8 +40,9 @@ export function QueryList<Data, Item>({
 }: QueryListProps<Data, Item>): ReactElement {
   const refreshControl = useRefreshControl(query.refetch);
   const bottomInset = useBottomInset();
+  const [listHeight, setListHeight] = useState(0);
   // FlashList does not stretch its empty component, so a minimum height centres it.
-  const emptyStateHeight = useWindowDimensions().height * EMPTY_STATE_HEIGHT_RATIO;
+  const emptyStateHeight = Math.max(0, listHeight - spacing.lg - bottomInset);
 
   function loadNextPage(): void {
     if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage?.();
@@ -56,31 +55,34 @@ export function QueryList<Data, Item>({
   }
 
   return (
-    <FlashList
-      data={query.data === undefined ? [] : getItems(query.data)}
-      keyExtractor={getKey}
-      renderItem={({ item, index }) => <View style={styles.item}>{renderItem(item, index)}</View>}
-      ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
-      ListEmptyComponent={
-        <View style={[styles.item, !header && { minHeight: emptyStateHeight }]}>
-          <QueryState query={query} skeleton={skeleton}>
-            {() => empty}
-          </QueryState>
-        </View>
-      }
-      ListFooterComponent={<View style={styles.item}>{renderFooter()}</View>}
-      onEndReached={loadNextPage}
-      onEndReachedThreshold={0.5}
-      refreshControl={refreshControl}
-      // The default anchors the scroll position, which hides rows inserted at the top.
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ paddingTop: spacing.lg, paddingBottom: bottomInset }}
-    />
+    <View style={styles.list} onLayout={(event) => setListHeight(event.nativeEvent.layout.height)}>
+      <FlashList
+        data={query.data === undefined ? [] : getItems(query.data)}
+        keyExtractor={getKey}
+        renderItem={({ item, index }) => <View style={styles.item}>{renderItem(item, index)}</View>}
+        ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
+        ListEmptyComponent={
+          <View style={[styles.item, !header && { minHeight: emptyStateHeight }]}>
+            <QueryState query={query} skeleton={skeleton}>
+              {() => empty}
+            </QueryState>
+          </View>
+        }
+        ListFooterComponent={<View style={styles.item}>{renderFooter()}</View>}
+        onEndReached={loadNextPage}
+        onEndReachedThreshold={0.5}
+        refreshControl={refreshControl}
+        // The default anchors the scroll position, which hides rows inserted at the top.
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingTop: spacing.lg, paddingBottom: bottomInset }}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  list: { flex: 1 },
   header: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
   item: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
 });

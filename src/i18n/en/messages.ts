@@ -25,7 +25,7 @@ export const messages: typeof turkish = {
   },
   recipients: {
     subtitle: 'Who do you want to write to?',
-    subtitle_adult: 'Who would you like to write to?',
+    subtitle_adult: 'Choose a recipient',
     search: 'Search students or parents',
     emptyTitle: 'Nobody to write to',
     emptyMessage: "The class's teacher appears here after registering with Rahle.",

@@ -153,7 +153,7 @@ export const plan = {
   },
   recorder: {
     subtitle: 'Örnek okuma kaydı',
-    hint: 'Sessiz bir yerde, tane tane okuyun. En fazla 5 dakika.',
+    hint: 'Sessiz bir yerde, tane tane okuyun.\nEn fazla 5 dakika.',
     start: 'Kaydı başlat',
     save: 'Bu kaydı kullan',
     discard: 'Kaydı sil',

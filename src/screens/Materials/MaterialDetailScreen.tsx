@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasErrorCode } from '../../api/ApiError';
+import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { Screen } from '../../components/Screen';
@@ -34,7 +35,15 @@ export function MaterialDetailScreen({ route }: ScreenProps<'MaterialDetail'>): 
         {error ? (
           <ErrorState error={error} onRetry={refetch} />
         ) : (
-          <Skeleton height={420} radius="xl" />
+          <>
+            <Skeleton height={190} radius="xl" />
+            <Card variant="feature">
+              <Skeleton />
+              <Skeleton width="90%" />
+              <Skeleton />
+              <Skeleton width="55%" />
+            </Card>
+          </>
         )}
       </Screen>
     );

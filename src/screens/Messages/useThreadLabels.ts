@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { Role, Schemas } from '../../api/types';
 import { useCurrentUser } from '../../context/SessionContext';
+import { abbreviateName } from '../../utils/text';
 
 type Thread = Schemas['ThreadSummary'];
 type StudentLabels = Partial<Pick<Thread, 'studentName' | 'className'>>;
@@ -30,7 +31,7 @@ export function useThreadLabels(): ThreadLabels {
     getMemberName,
     describePerson,
     getThreadTitle: ({ counterpart, className }) =>
-      counterpart ? getMemberName(counterpart) : t('groupTitle', { className }),
+      counterpart ? abbreviateName(getMemberName(counterpart)) : t('groupTitle', { className }),
     getThreadSubtitle: (thread) =>
       thread.counterpart ? describePerson(thread.counterpart.role, thread) : t('groupSubtitle'),
   };

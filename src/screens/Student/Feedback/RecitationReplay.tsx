@@ -16,7 +16,9 @@ import { useReaderContext } from '../../../i18n/useReaderContext';
 import { findWordsTimeRange } from '../../../services/playback/wordTimings';
 import { spacing } from '../../../theme';
 import { selectChildErrors } from '../../../utils/feedbackNotes';
-import { toWordRange, type WordRange } from '../../../utils/verses';
+import { listWordIndexes, toWordRange, type WordRange } from '../../../utils/verses';
+
+const MAX_SHORT_WORD_COUNT = 30;
 
 interface RecitationReplayProps {
   recitation: Schemas['RecitationDetail'];
@@ -74,34 +76,39 @@ export function RecitationReplay({ recitation }: RecitationReplayProps): ReactEl
       playLabel={t('playRecording')}
     />
   );
+  if (!aiFeedback || aiScore === null) return player;
 
+  const notes = (
+    <FeedbackNoteList
+      errors={errors}
+      strengths={aiFeedback.strengths}
+      verses={planItem.passage.verses}
+      onPlayWords={(words) => void compareWords(words)}
+    />
+  );
+  // A long passage would push the notes and the player several screens down.
+  const isLong = planItem.passage.verses.flatMap(listWordIndexes).length > MAX_SHORT_WORD_COUNT;
   // A parent comes to listen. The student has just heard the recording and comes for the notes.
+  const isPlayerAboveText = isAdult || isLong;
+
   return (
     <>
-      {isAdult && player}
-      {aiFeedback && aiScore !== null && (
-        <>
-          <Card variant="paper">
-            <ArabicText
-              layout="flow"
-              verses={planItem.passage.verses}
-              marks={errors}
-              activeWordIndex={studentWordIndex ?? referenceWordIndex}
-              onPressWord={(wordIndex) => void compareWords(toWordRange([wordIndex]))}
-            />
-            <Row justify="center" style={styles.caption}>
-              {renderCaption()}
-            </Row>
-          </Card>
-          <FeedbackNoteList
-            errors={errors}
-            strengths={aiFeedback.strengths}
-            verses={planItem.passage.verses}
-            onPlayWords={(words) => void compareWords(words)}
-          />
-        </>
-      )}
-      {!isAdult && player}
+      {isLong && notes}
+      {isPlayerAboveText && player}
+      <Card variant="paper">
+        <ArabicText
+          layout="flow"
+          verses={planItem.passage.verses}
+          marks={errors}
+          activeWordIndex={studentWordIndex ?? referenceWordIndex}
+          onPressWord={(wordIndex) => void compareWords(toWordRange([wordIndex]))}
+        />
+        <Row justify="center" style={styles.caption}>
+          {renderCaption()}
+        </Row>
+      </Card>
+      {!isLong && notes}
+      {!isPlayerAboveText && player}
     </>
   );
 }
