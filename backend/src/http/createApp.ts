@@ -15,19 +15,37 @@ export function createApp(dependencies: Dependencies, routes: Route[]): Express 
   app.use(helmet(), createRequestLogger(dependencies.logger));
   app.use(express.json({ limit: `${MAX_JSON_KILOBYTES}kb` }));
 
-  for (const route of routes) {
-    const expressPath = route.path.replaceAll(/\{(\w+)\}/g, ':$1');
-    app[route.method](expressPath, (request, response) => {
-      response.setHeader('Cache-Control', 'no-store');
-      return route.serve(dependencies, request, response);
-    });
-  }
-
+  app.use(createDispatcher(dependencies, routes));
   app.use(() => {
     throw new ApiError('notFound');
   });
   app.use(createErrorHandler(dependencies.logger));
   return app;
+}
+
+function getFirstSegment(path: string): string | undefined {
+  return path.split('/', 2)[1];
+}
+
+/** Express tests a router's routes one by one, so each first path segment has its own router. */
+function createDispatcher(dependencies: Dependencies, routes: Route[]): RequestHandler {
+  const routerBySegment = new Map(
+    routes.map(({ path }) => [getFirstSegment(path), express.Router()]),
+  );
+  for (const route of routes) {
+    const expressPath = route.path.replaceAll(/\{(\w+)\}/g, ':$1');
+    routerBySegment
+      .get(getFirstSegment(route.path))
+      ?.[route.method](expressPath, (request, response) => {
+        response.setHeader('Cache-Control', 'no-store');
+        return route.serve(dependencies, request, response);
+      });
+  }
+  return (request, response, next) => {
+    const router = routerBySegment.get(getFirstSegment(request.path));
+    if (router) router(request, response, next);
+    else next();
+  };
 }
 
 /** Logs no header, query or body: they hold tokens, PINs and users' text. */

@@ -1,10 +1,9 @@
-import { createSecretKey, type KeyObject } from 'node:crypto';
-import jwt from 'jsonwebtoken';
+import { createSigner, createVerifier } from 'fast-jwt';
 import type { Adapters } from '../../context.js';
 import type { Role } from '../../db/schema/users.js';
 import { ApiError } from '../../errors/apiError.js';
 
-const ACCESS_TOKEN_LIFETIME_SEC = 15 * 60;
+const ACCESS_TOKEN_LIFETIME_MS = 15 * 60_000;
 const ALGORITHM = 'HS256';
 
 type TokenDependencies = Pick<Adapters, 'config' | 'clock'>;
@@ -16,28 +15,43 @@ export interface TokenSubject {
   sessionId: string;
 }
 
+type TokenPayload = TokenSubject & { exp: number };
+
 export interface AccessClaims extends TokenSubject {
   expiresAt: Date;
 }
 
-/** Given a string, the library first tries to parse it as an asymmetric key, which is slow. */
-function createTokenKey(config: TokenDependencies['config']): KeyObject {
-  return createSecretKey(config.tokenSecret, 'utf8');
-}
+const verifierBySecret = new Map<string, (token: string) => unknown>();
 
-function getEpochSeconds(clock: TokenDependencies['clock']): number {
-  return Math.floor(clock.now().getTime() / 1000);
+/** The library compares `exp` with the system time, so the caller checks it with the injected clock. */
+function verifySignature(token: string, secret: string): TokenPayload {
+  const verifier =
+    verifierBySecret.get(secret) ??
+    createVerifier({
+      key: secret,
+      algorithms: [ALGORITHM],
+      requiredClaims: ['exp'],
+      ignoreExpiration: true,
+    });
+  verifierBySecret.set(secret, verifier);
+  try {
+    return verifier(token) as TokenPayload;
+  } catch {
+    throw new ApiError('unauthenticated');
+  }
 }
 
 export function signAccessToken(
   { config, clock }: TokenDependencies,
   { userId, institutionId, role, sessionId }: TokenSubject,
 ): string {
-  const exp = getEpochSeconds(clock) + ACCESS_TOKEN_LIFETIME_SEC;
-  return jwt.sign({ userId, institutionId, role, sessionId, exp }, createTokenKey(config), {
+  const signPayload = createSigner({
+    key: config.tokenSecret,
     algorithm: ALGORITHM,
-    noTimestamp: true,
+    clockTimestamp: clock.now().getTime(),
+    expiresIn: ACCESS_TOKEN_LIFETIME_MS,
   });
+  return signPayload({ userId, institutionId, role, sessionId });
 }
 
 /** Checks signature and expiry. `runAsCaller` checks that the session still exists. */
@@ -45,17 +59,11 @@ export function verifyAccessToken(
   { config, clock }: TokenDependencies,
   token: string,
 ): AccessClaims {
-  try {
-    const { userId, institutionId, role, sessionId, exp } = jwt.verify(
-      token,
-      createTokenKey(config),
-      {
-        algorithms: [ALGORITHM],
-        clockTimestamp: getEpochSeconds(clock),
-      },
-    ) as TokenSubject & { exp: number };
-    return { userId, institutionId, role, sessionId, expiresAt: new Date(exp * 1000) };
-  } catch {
-    throw new ApiError('unauthenticated');
-  }
+  const { userId, institutionId, role, sessionId, exp } = verifySignature(
+    token,
+    config.tokenSecret,
+  );
+  const expiresAt = new Date(exp * 1000);
+  if (expiresAt <= clock.now()) throw new ApiError('unauthenticated');
+  return { userId, institutionId, role, sessionId, expiresAt };
 }
