@@ -4,6 +4,11 @@ function reviveTimestamp(key: string, value: unknown): unknown {
   return key.endsWith('At') && typeof value === 'string' ? new Date(value) : value;
 }
 
+/** A reviver makes parsing several times slower, so JSON without a timestamp gets none. */
+function parseJson(json: string): unknown {
+  return JSON.parse(json, json.includes('At"') ? reviveTimestamp : undefined);
+}
+
 /** A JSON object with one property per entry of `columns`, whose keys are constants. */
 export function buildJsonObject(columns: Record<string, SQLWrapper>): SQL {
   const pairs = Object.entries(columns).map(([key, value]) => sql`'${sql.raw(key)}', ${value}`);
@@ -15,9 +20,7 @@ export function buildJsonObject(columns: Record<string, SQLWrapper>): SQL {
  * read several tables. Properties whose names end in "At" become dates.
  */
 export function selectJson<Value>(subquery: SQL): SQL<Value> {
-  return sql`(${subquery})::text`.mapWith(
-    (json: string) => JSON.parse(json, reviveTimestamp) as Value,
-  );
+  return sql`(${subquery})::text`.mapWith((json: string) => parseJson(json) as Value);
 }
 
 /** Like `selectJson`, for a `subquery` that returns one JSON value per row. It keeps their order. */

@@ -117,6 +117,9 @@ export const planProgress = pgTable(
     referenceTenantRow(table, table.studentId, students),
     referenceTenantRow(table, table.planItemId, planItems).onDelete('cascade'),
     unique().on(table.studentId, table.planItemId),
+    index('plan_progress_passed_index')
+      .on(table.studentId, table.planItemId, table.institutionId)
+      .where(sql`status = 'passed'`),
     index('plan_progress_pending_index')
       .on(table.studentId)
       .where(sql`pending_since is not null`),

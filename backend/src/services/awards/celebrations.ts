@@ -28,7 +28,7 @@ interface RewardState {
   celebratedKeys: string[];
 }
 
-/** The select fields of a `RewardState`, for a query on `students`. Placeholder: `studentId`. */
+/** The select fields of a `RewardState`, for a query on `students`. */
 export const rewardStateColumns = {
   points: students.points,
   awards: selectAwards(),

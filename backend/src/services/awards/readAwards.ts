@@ -64,18 +64,18 @@ const medalAward = buildJsonObject({
   awardedAt: challengeEntries.medalAwardedAt,
 });
 
-/** The table `awards (id, awarded_at, award)` of badges and medals. Placeholder: `studentId`. */
+/** For a row of `students`: the table `awards (id, awarded_at, award)` of badges and medals. */
 export const awardsTable = sql`(
   select ${studentBadges.id}, ${studentBadges.awardedAt}, ${badgeAward} from ${studentBadges}
-  where ${studentBadges.studentId} = ${sql.placeholder('studentId')}
+  where ${studentBadges.studentId} = ${students.id}
   union all
   select ${challengeEntries.id}, ${challengeEntries.medalAwardedAt}, ${medalAward}
   from ${challengeEntries} join ${challenges} on ${challenges.id} = ${challengeEntries.challengeId}
-  where ${challengeEntries.studentId} = ${sql.placeholder('studentId')}
+  where ${challengeEntries.studentId} = ${students.id}
     and ${challengeEntries.medal} is not null
 ) awards (id, awarded_at, award)`;
 
-/** Newest first. Placeholder: `studentId`. */
+/** For a row of `students`, newest first. */
 export function selectAwards(): SQL<Award[]> {
   return selectJsonArray(sql`
     select awards.award from ${awardsTable} order by awards.awarded_at desc, awards.id desc

@@ -74,7 +74,7 @@ const summaryQuery = prepareQuery('studentSummary', (db) =>
       deposits: selectJsonArray<StudentSummary['deposits'][number]>(sql`
         select ${buildJsonObject(depositColumns)}
         from character_deposits join users on users.id = character_deposits.teacher_id
-        where ${isCountedDeposit}
+        where ${isCountedDeposit(students.id)}
         order by character_deposits.created_at desc limit ${RECENT_ROW_COUNT}
       `),
       coStudies: selectJsonArray<StudentSummary['coStudies'][number]>(sql`
@@ -82,7 +82,7 @@ const summaryQuery = prepareQuery('studentSummary', (db) =>
         from co_studies
         join plan_items on plan_items.id = co_studies.plan_item_id
         join users on users.id = co_studies.parent_user_id
-        where ${isCountedCoStudy}
+        where ${isCountedCoStudy(students.id)}
         order by co_studies.date desc, co_studies.created_at desc limit ${RECENT_ROW_COUNT}
       `),
     })

@@ -1,4 +1,4 @@
-import { and, desc, eq, sql } from 'drizzle-orm';
+import { and, desc, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { z } from 'zod';
 import type { CallerContext, TenantContext } from '../../context.js';
 import { prepareQuery } from '../../db/database.js';
@@ -38,10 +38,10 @@ export const coStudyColumns = {
   createdAt: coStudies.createdAt,
 };
 
-/** A condition on `coStudies`: the entry counts for the placeholder `studentId`. */
-export const isCountedCoStudy = sql`(
-  ${coStudies.studentId} = ${sql.placeholder('studentId')} and ${coStudies.voidedAt} is null
-)`;
+/** A condition on `coStudies`: the entry counts for `studentId`. */
+export function isCountedCoStudy(studentId: SQLWrapper): SQL {
+  return sql`(${coStudies.studentId} = ${studentId} and ${coStudies.voidedAt} is null)`;
+}
 
 const coStudyPageQuery = prepareQuery('coStudyPage', (db) =>
   db
@@ -49,7 +49,7 @@ const coStudyPageQuery = prepareQuery('coStudyPage', (db) =>
     .from(coStudies)
     .innerJoin(users, eq(users.id, coStudies.parentUserId))
     .innerJoin(planItems, eq(planItems.id, coStudies.planItemId))
-    .where(and(isCountedCoStudy, isBeforeCursor(coStudies)))
+    .where(and(isCountedCoStudy(sql.placeholder('studentId')), isBeforeCursor(coStudies)))
     .orderBy(desc(coStudies.createdAt), desc(coStudies.id))
     .limit(sql.placeholder('rowLimit')),
 );

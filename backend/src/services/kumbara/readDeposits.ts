@@ -1,8 +1,9 @@
-import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { z } from 'zod';
 import type { CallerContext, TenantContext } from '../../context.js';
 import { prepareQuery } from '../../db/database.js';
 import { buildJsonObject, selectJson } from '../../db/jsonSelect.js';
+import { students } from '../../db/schema/classes.js';
 import { characterDeposits, virtueEnum } from '../../db/schema/journey.js';
 import { users } from '../../db/schema/users.js';
 import {
@@ -52,25 +53,24 @@ export const depositColumns = {
   createdAt: characterDeposits.createdAt,
 };
 
-/** A condition on `characterDeposits`: the deposit counts for the placeholder `studentId`. */
-export const isCountedDeposit = sql`(
-  ${characterDeposits.studentId} = ${sql.placeholder('studentId')}
-  and ${characterDeposits.voidedAt} is null
-)`;
+/** A condition on `characterDeposits`: the deposit counts for `studentId`. */
+export function isCountedDeposit(studentId: SQLWrapper): SQL {
+  return sql`(${characterDeposits.studentId} = ${studentId} and ${characterDeposits.voidedAt} is null)`;
+}
 
 const pointSum = sql<number>`coalesce(sum(${characterDeposits.points}), 0)::int`;
 
-/** Placeholder: `studentId`. */
+/** For a row of `students`. */
 export function selectKumbaraTotal(): SQL<number> {
-  return sql`(select ${pointSum} from ${characterDeposits} where ${isCountedDeposit})`;
+  return sql`(select ${pointSum} from ${characterDeposits} where ${isCountedDeposit(students.id)})`;
 }
 
-/** Placeholder: `studentId`. */
+/** For a row of `students`. */
 export function selectLatestDeposit(): SQL<Deposit | null> {
   return selectJson(sql`
     select ${buildJsonObject(depositColumns)}
     from ${characterDeposits} join ${users} on ${users.id} = ${characterDeposits.teacherId}
-    where ${isCountedDeposit}
+    where ${isCountedDeposit(students.id)}
     order by ${characterDeposits.createdAt} desc limit 1
   `);
 }
@@ -79,7 +79,7 @@ const virtueTotalsQuery = prepareQuery('virtueTotals', (db) =>
   db
     .select({ virtue: characterDeposits.virtue, points: pointSum })
     .from(characterDeposits)
-    .where(isCountedDeposit)
+    .where(isCountedDeposit(sql.placeholder('studentId')))
     .groupBy(characterDeposits.virtue),
 );
 
@@ -106,7 +106,7 @@ const depositPageQuery = prepareQuery('depositPage', (db) =>
     .innerJoin(users, eq(users.id, characterDeposits.teacherId))
     .where(
       and(
-        isCountedDeposit,
+        isCountedDeposit(sql.placeholder('studentId')),
         sql`(${characterDeposits.virtue} = ${sql.placeholder('virtue')}) is not false`,
         isBeforeCursor(characterDeposits),
       ),

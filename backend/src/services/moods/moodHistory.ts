@@ -1,4 +1,4 @@
-import { eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { TenantContext } from '../../context.js';
 import { prepareQuery } from '../../db/database.js';
@@ -34,22 +34,25 @@ export const isMoodVisibleToParents = sql`(${moodEntries.isSharedWithParents} an
 ))`;
 
 const isInHistory = sql`(
-  ${eq(moodEntries.studentId, sql.placeholder('studentId'))}
-  and ${moodEntries.date} > ${sql.placeholder('today')}::date - ${HISTORY_DAY_COUNT}::int
+  ${moodEntries.date} > ${sql.placeholder('today')}::date - ${HISTORY_DAY_COUNT}::int
   and ${moodEntries.date} <= ${sql.placeholder('today')}
 )`;
 
-/** The entries that a parent may see, without notes. Placeholders: `studentId`, `today`. */
+/** For a row of `students`: what a parent may see, without notes. Placeholder: `today`. */
 export function selectSharedMoodEntries(): SQL<MoodEntry[]> {
   return selectJsonArray(sql`
     select ${buildJsonObject({ ...moodEntryColumns, note: sql`null` })} from ${moodEntries}
-    where ${isInHistory} and ${isMoodVisibleToParents}
+    where ${moodEntries.studentId} = students.id and ${isInHistory} and ${isMoodVisibleToParents}
     order by ${moodEntries.date}
   `);
 }
 
 const moodHistoryQuery = prepareQuery('moodHistory', (db) =>
-  db.select(moodEntryColumns).from(moodEntries).where(isInHistory).orderBy(moodEntries.date),
+  db
+    .select(moodEntryColumns)
+    .from(moodEntries)
+    .where(and(eq(moodEntries.studentId, sql.placeholder('studentId')), isInHistory))
+    .orderBy(moodEntries.date),
 );
 
 /** Every entry with its note: for the student and their teachers only. It checks no access. */

@@ -1,14 +1,13 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { z } from 'zod';
 import type { CallerContext } from '../../context.js';
 import { prepareQuery } from '../../db/database.js';
 import { buildJsonObject, selectJsonArray } from '../../db/jsonSelect.js';
-import { classes, classTeachers, parentLinks, students } from '../../db/schema/classes.js';
+import { classes, classTeachers, students } from '../../db/schema/classes.js';
 import { users } from '../../db/schema/users.js';
 import { collateTurkish, requireRow } from '../../db/sqlHelpers.js';
 import { getToday } from '../../utils/calendar.js';
 import { toTimePageParameters } from '../../utils/paging.js';
-import type { AccessibleStudent } from '../access/studentAccess.js';
 import { isCountedCoStudy } from '../coStudies/readCoStudies.js';
 import { MAX_CO_STUDIES_PER_DAY } from '../coStudies/recordCoStudy.js';
 import { selectKumbaraTotal } from '../kumbara/readDeposits.js';
@@ -58,25 +57,34 @@ export const parentHomeSchema = z
   })
   .meta({ id: 'ParentHome' });
 
-const childrenQuery = prepareQuery('parentHomeChildren', (db) =>
-  db
-    .select({
-      id: students.id,
-      displayName: students.displayName,
-      points: students.points,
-      className: classes.name,
-      moodVisibleToParents: classes.moodVisibleToParents,
-    })
-    .from(parentLinks)
-    .innerJoin(students, eq(students.id, parentLinks.studentId))
-    .innerJoin(classes, eq(classes.id, students.classId))
-    .where(and(eq(parentLinks.parentUserId, sql.placeholder('userId')), students.isActive))
-    .orderBy(parentLinks.createdAt, sql`${classes.grade} desc`, students.id),
-);
+const childColumns = {
+  id: students.id,
+  displayName: students.displayName,
+  className: classes.name,
+};
 
-const childActivityQuery = prepareQuery('childActivity', (db) =>
+/** Selects `field` of the caller's active children that meet `condition`, first linked first. */
+function selectChildren(field: SQLWrapper, condition: SQL = sql`true`): SQL {
+  return sql`
+    select ${field} from parent_links
+    join students on students.id = parent_links.student_id
+    join classes on classes.id = students.class_id
+    where parent_user_id = ${sql.placeholder('userId')} and students.is_active and ${condition}
+    order by parent_links.created_at, classes.grade desc, students.id
+  `;
+}
+
+const isRequestedChild = sql`(students.id = ${sql.placeholder('studentId')}) is not false`;
+
+const parentHomeQuery = prepareQuery('parentHome', (db) =>
   db
     .select({
+      children: selectJsonArray<z.infer<typeof childSchema>>(
+        selectChildren(buildJsonObject(childColumns)),
+      ),
+      child: childColumns,
+      points: students.points,
+      moodVisibleToParents: classes.moodVisibleToParents,
       planEntries: selectPlanEntries(),
       kumbaraTotal: selectKumbaraTotal(),
       week: weekActivityColumns,
@@ -84,7 +92,7 @@ const childActivityQuery = prepareQuery('childActivity', (db) =>
       moodEntries: selectSharedMoodEntries(),
       todayCoStudyCount: sql<number>`(
         select count(*)::int from co_studies
-        where ${isCountedCoStudy} and date = ${sql.placeholder('today')}
+        where ${isCountedCoStudy(students.id)} and date = ${sql.placeholder('today')}
       )`,
       teachers: selectJsonArray<z.infer<typeof teacherSchema>>(sql`
         select ${buildJsonObject({ id: users.id, displayName: users.displayName })}
@@ -96,46 +104,42 @@ const childActivityQuery = prepareQuery('childActivity', (db) =>
     })
     .from(students)
     .innerJoin(classes, eq(classes.id, students.classId))
-    .where(eq(students.id, sql.placeholder('studentId'))),
+    .where(sql`${students.id} = (${selectChildren(students.id, isRequestedChild)} limit 1)`),
 );
-
-async function loadChildOverview(
-  context: CallerContext,
-  child: Omit<AccessibleStudent, 'userId' | 'classId' | 'grade' | 'passingGrade'>,
-): Promise<z.infer<typeof childOverviewSchema>> {
-  const today = getToday(context);
-  const weekStartDate = getWeekStartDate(today);
-  const activity = requireRow(
-    await childActivityQuery(context.db).execute({
-      studentId: child.id,
-      timeZone: context.timeZone,
-      today,
-      weekStartDate,
-      ...toTimePageParameters({ limit: RECENT_EVENT_COUNT }),
-    }),
-  );
-
-  return {
-    child,
-    today,
-    rankProgress: getRankProgress(child.points),
-    kumbaraTotal: activity.kumbaraTotal,
-    week: buildStudyWeek(weekStartDate, activity.week),
-    planEntries: activity.planEntries,
-    activeEntries: filterActiveEntries(activity.planEntries),
-    coStudyLimit: { todayCount: activity.todayCoStudyCount, maxCount: MAX_CO_STUDIES_PER_DAY },
-    recentEvents: activity.events.slice(0, RECENT_EVENT_COUNT),
-    moodHistory: child.moodVisibleToParents ? { today, entries: activity.moodEntries } : null,
-    teachers: activity.teachers,
-  };
-}
 
 /** The caller's children, with the overview of `studentId` or else of the first child. */
 export async function getParentHome(
   context: CallerContext,
   studentId: string | undefined,
 ): Promise<z.infer<typeof parentHomeSchema>> {
-  const children = await childrenQuery(context.db).execute({ userId: context.caller.userId });
-  const child = studentId ? requireRow(children.filter(({ id }) => id === studentId)) : children[0];
-  return { children, overview: child ? await loadChildOverview(context, child) : null };
+  const today = getToday(context);
+  const weekStartDate = getWeekStartDate(today);
+  const rows = await parentHomeQuery(context.db).execute({
+    userId: context.caller.userId,
+    studentId: studentId ?? null,
+    timeZone: context.timeZone,
+    today,
+    weekStartDate,
+    ...toTimePageParameters({ limit: RECENT_EVENT_COUNT }),
+    rowLimit: RECENT_EVENT_COUNT,
+  });
+  if (rows.length === 0 && !studentId) return { children: [], overview: null };
+
+  const home = requireRow(rows);
+  return {
+    children: home.children,
+    overview: {
+      child: home.child,
+      today,
+      rankProgress: getRankProgress(home.points),
+      kumbaraTotal: home.kumbaraTotal,
+      week: buildStudyWeek(weekStartDate, home.week),
+      planEntries: home.planEntries,
+      activeEntries: filterActiveEntries(home.planEntries),
+      coStudyLimit: { todayCount: home.todayCoStudyCount, maxCount: MAX_CO_STUDIES_PER_DAY },
+      recentEvents: home.events,
+      moodHistory: home.moodVisibleToParents ? { today, entries: home.moodEntries } : null,
+      teachers: home.teachers,
+    },
+  };
 }

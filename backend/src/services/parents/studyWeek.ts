@@ -24,7 +24,7 @@ interface WeekActivity {
   activeDays: { date: CalendarDate; minutes: number }[];
 }
 
-const studentId = sql.placeholder('studentId');
+const studentId = sql`students.id`;
 const timeZone = sql.placeholder('timeZone');
 const startDate = sql`${sql.placeholder('weekStartDate')}::date`;
 const endDate = sql`(${startDate} + ${DAYS_PER_WEEK}::int)`;
@@ -35,7 +35,7 @@ function isTimeInWeek(column: SQL): SQL {
     and ${column} < ${endDate}::timestamp at time zone ${timeZone}`;
 }
 
-/** The select fields of a `WeekActivity`. Placeholders: `studentId`, `timeZone`, `weekStartDate`. */
+/** The `WeekActivity` of a row of `students`. Placeholders: `timeZone`, `weekStartDate`. */
 export const weekActivityColumns = {
   passedItemCount: sql<number>`(
     select count(*)::int from plan_progress
@@ -46,7 +46,7 @@ export const weekActivityColumns = {
       select date, counted_seconds as seconds from practice_sessions
       where student_id = ${studentId} and ${isDateInWeek}
       union all
-      select date, minutes * 60 from co_studies where ${isCountedCoStudy} and ${isDateInWeek}
+      select date, minutes * 60 from co_studies where ${isCountedCoStudy(studentId)} and ${isDateInWeek}
       union all
       select (created_at at time zone ${timeZone})::date, 0 from recitations
       where student_id = ${studentId} and ${isTimeInWeek(sql`created_at`)}

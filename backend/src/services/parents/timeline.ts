@@ -56,7 +56,7 @@ const EVENT_SOURCES: EventSource[] = [
     createdAt: sql`coalesce(${recitations.gradedAt}, ${recitations.createdAt})`,
     subject: buildJsonObject(recitationSummaryColumns),
     tables: sql`${recitations} join ${planItems} on ${planItems.id} = ${recitations.planItemId}`,
-    condition: eq(recitations.studentId, sql.placeholder('studentId')),
+    condition: eq(recitations.studentId, students.id),
   },
   {
     type: 'deposit',
@@ -64,7 +64,7 @@ const EVENT_SOURCES: EventSource[] = [
     createdAt: characterDeposits.createdAt,
     subject: buildJsonObject(depositColumns),
     tables: sql`${characterDeposits} join ${users} on ${users.id} = ${characterDeposits.teacherId}`,
-    condition: isCountedDeposit,
+    condition: isCountedDeposit(students.id),
   },
   {
     type: 'coStudy',
@@ -74,7 +74,7 @@ const EVENT_SOURCES: EventSource[] = [
     tables: sql`${coStudies}
       join ${users} on ${users.id} = ${coStudies.parentUserId}
       join ${planItems} on ${planItems.id} = ${coStudies.planItemId}`,
-    condition: isCountedCoStudy,
+    condition: isCountedCoStudy(students.id),
   },
   {
     type: 'award',
@@ -94,7 +94,7 @@ function selectSourcePage({ type, id, createdAt, subject, tables, condition }: E
   )`;
 }
 
-/** Newest first. Placeholders: `studentId` and those of `toTimePageParameters`. */
+/** For a row of `students`, newest first. Placeholders: those of `toTimePageParameters`. */
 export function selectTimelineEvents(): SQL<TimelineEvent[]> {
   return selectJsonArray(sql`
     select to_json(events)

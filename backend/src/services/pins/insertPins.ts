@@ -2,7 +2,7 @@ import { and, isNull, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { TenantContext } from '../../context.js';
 import { registrationPins } from '../../db/schema/pins.js';
-import { isAnyId } from '../../db/sqlHelpers.js';
+import { isAnyId, requireRow } from '../../db/sqlHelpers.js';
 import { ApiError } from '../../errors/apiError.js';
 import { MS_PER_DAY } from '../../utils/calendar.js';
 import { roleSchema } from '../sessions/currentUser.js';
@@ -42,6 +42,12 @@ function drawUniquePin(
   return { pin, pinHash };
 }
 
+/** One JSON value is read several times faster than a row per PIN. */
+async function loadPinHashes({ db }: TenantContext): Promise<Set<string>> {
+  const pinHashes = sql<string[] | null>`json_agg(${registrationPins.pinHash})`;
+  return new Set(requireRow(await db.select({ pinHashes }).from(registrationPins)).pinHashes);
+}
+
 /** Applies a plan in three statements. The caller holds `acquirePinLock`. */
 export async function insertPins(
   context: TenantContext,
@@ -51,15 +57,14 @@ export async function insertPins(
   if (recipients.length === 0) throw new ApiError('noPinsToIssue');
 
   // Read before the deletion, so that the digits of a replaced slip go to nobody else.
-  const storedPins = await db.select({ pinHash: registrationPins.pinHash }).from(registrationPins);
-  if (storedPins.length + recipients.length > MAX_STORED_PIN_COUNT) {
+  const takenHashes = await loadPinHashes(context);
+  if (takenHashes.size + recipients.length > MAX_STORED_PIN_COUNT) {
     throw new ApiError('tooManyPins', { maxPinCount: MAX_STORED_PIN_COUNT });
   }
   await db
     .delete(registrationPins)
     .where(and(isAnyId(registrationPins.id, replacedPinIds), isNull(registrationPins.usedAt)));
 
-  const takenHashes = new Set(storedPins.map((storedPin) => storedPin.pinHash));
   const slips = recipients.map((recipient) => ({
     ...recipient,
     ...drawUniquePin(context, takenHashes),
