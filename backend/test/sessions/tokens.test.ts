@@ -1,5 +1,6 @@
 import supertest from 'supertest';
 import { describe, expect, it } from 'vitest';
+import { signAccessToken } from '../../src/services/sessions/accessTokens.js';
 import { MS_PER_DAY } from '../../src/utils/calendar.js';
 import { connectSocket, startTestServer, waitUntil } from '../support/testServer.js';
 
@@ -19,6 +20,23 @@ describe('access token', () => {
     server.clock.advanceBy(minutes * 60_000);
 
     expect((await getPlan(student.accessToken)).status).toBe(expectedStatus);
+  });
+
+  it('is refused when signed with another secret', async () => {
+    const { student } = await server.createSchool();
+    const config = { ...server.dependencies.config, tokenSecret: 'x'.repeat(32) };
+
+    const token = signAccessToken({ config, clock: server.clock }, student);
+
+    expect((await getPlan(token)).status).toBe(401);
+  });
+
+  it('is refused without a signature', async () => {
+    const { student } = await server.createSchool();
+    const header = Buffer.from('{"alg":"none"}').toString('base64url');
+    const [, payload] = student.accessToken.split('.');
+
+    expect((await getPlan(`${header}.${payload}.`)).status).toBe(401);
   });
 
   it('is required to open a socket', async () => {
