@@ -9,13 +9,11 @@ const PROPERTY_OPTIONS = { seed: 114, numRuns: 100 };
 
 const verseRangeArbitrary = fc.constantFrom(...listSurahs()).chain(({ number, verseCount }) => {
   const verseArbitrary = fc.integer({ min: 1, max: verseCount });
-  return fc
-    .tuple(verseArbitrary, verseArbitrary)
-    .map((verses) => ({
-      surahNumber: number,
-      firstVerse: Math.min(...verses),
-      lastVerse: Math.max(...verses),
-    }));
+  return fc.tuple(verseArbitrary, verseArbitrary).map((verses) => ({
+    surahNumber: number,
+    firstVerse: Math.min(...verses),
+    lastVerse: Math.max(...verses),
+  }));
 });
 
 describe('listSurahs', () => {

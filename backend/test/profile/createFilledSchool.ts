@@ -149,18 +149,16 @@ async function fillAccountTables(fixture: Fixture) {
     const holder =
       role === 'student' || role === 'parent' ? { studentId: student.studentId } : { userId };
     await server.runIn(fixture, ({ db, now }) =>
-      db
-        .insert(registrationPins)
-        .values({
-          ...holder,
-          role,
-          pinHash: randomUUID(),
-          nameHash: randomUUID(),
-          createdAt: now,
-          expiresAt: now,
-          usedAt: now,
-          usedByUserId: userId,
-        }),
+      db.insert(registrationPins).values({
+        ...holder,
+        role,
+        pinHash: randomUUID(),
+        nameHash: randomUUID(),
+        createdAt: now,
+        expiresAt: now,
+        usedAt: now,
+        usedByUserId: userId,
+      }),
     );
   }
 }
