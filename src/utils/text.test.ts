@@ -45,6 +45,7 @@ describe('abbreviateName', () => {
     ['Zeynep Nur Demir', 'Zeynep Nur Demir'],
     ['Abdurrahman Karahisarlıoğlu', 'Abdurrahman Karahisarlıoğlu'],
     ['MUHAMMED MUSTAFA KARAHİSARLIOĞLU', 'M. Mustafa Karahisarlıoğlu'],
+    ['Muhammed Abdurrahman Karahisarlıoğlu', 'M. A. Karahisarlıoğlu'],
   ])('converts %s to %s', (name, expected) => {
     expect(abbreviateName(name)).toBe(expected);
   });

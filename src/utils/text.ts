@@ -1,4 +1,6 @@
 const MAX_UNABBREVIATED_NAME_LENGTH = 20;
+/** Above this length, every given name becomes an initial. */
+const MAX_LENGTH_WITH_GIVEN_NAME = 32;
 
 function splitWords(text: string): string[] {
   return text.split(/\s+/).filter(Boolean);
@@ -37,7 +39,8 @@ function normalizeNameCase(name: string): string {
 /** Shortens a long name the Turkish way: "Muhammed Mustafa Karaca" becomes "M. Mustafa Karaca". */
 export function abbreviateName(name: string): string {
   const words = splitWords(normalizeNameCase(name));
-  const initialCount = name.length > MAX_UNABBREVIATED_NAME_LENGTH ? words.length - 2 : 0;
+  if (name.length <= MAX_UNABBREVIATED_NAME_LENGTH) return words.join(' ');
+  const initialCount = words.length - (name.length > MAX_LENGTH_WITH_GIVEN_NAME ? 1 : 2);
   return words.map((word, index) => (index < initialCount ? `${word[0]}.` : word)).join(' ');
 }
 

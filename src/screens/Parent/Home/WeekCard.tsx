@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import type { Schemas } from '../../../api/types';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
@@ -9,11 +9,9 @@ import { Icon } from '../../../components/Icon';
 import { Pill } from '../../../components/Pill';
 import { ProgressRing } from '../../../components/ProgressRing';
 import { Row } from '../../../components/Row';
+import { useIsNarrowScreen } from '../../../components/useIsNarrowScreen';
 import { makeStyles } from '../../../context/ThemeContext';
 import { useFormatters } from '../../../utils/useFormatters';
-
-/** Below this window width, the two pills do not fit beside the ring. */
-const MIN_INLINE_PILLS_WIDTH = 380;
 
 export function WeekCard({ overview }: { overview: Schemas['ChildOverview'] }): ReactElement {
   const { t } = useTranslation('parent');
@@ -24,7 +22,7 @@ export function WeekCard({ overview }: { overview: Schemas['ChildOverview'] }): 
     rank: t(`ranks.${rankProgress.rank.key}`),
     points: t('units.points', { count: rankProgress.points }),
   });
-  const isNarrow = useWindowDimensions().width < MIN_INLINE_PILLS_WIDTH;
+  const isNarrow = useIsNarrowScreen();
   const pills = (
     <Row wrap gap="xs" style={!isNarrow && styles.pills}>
       <Pill tone="green" label={rankLabel} />

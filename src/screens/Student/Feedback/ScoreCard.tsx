@@ -7,7 +7,7 @@ import { Card } from '../../../components/Card';
 import { Pill } from '../../../components/Pill';
 import { ProgressRing } from '../../../components/ProgressRing';
 import { Row } from '../../../components/Row';
-import { useIsShortScreen } from '../../../components/useIsShortScreen';
+import { useIsNarrowScreen } from '../../../components/useIsNarrowScreen';
 import { useReaderContext } from '../../../i18n/useReaderContext';
 import { spacing } from '../../../theme';
 
@@ -23,7 +23,7 @@ export function ScoreCard({ recitation, score }: ScoreCardProps): ReactElement {
   const { t } = useTranslation('feedback');
   const context = useReaderContext();
   const { passed, aiScore, appliedPassingGrade, passOverride, isPendingReview } = recitation;
-  const ringSize = useIsShortScreen() ? 72 : 84;
+  const ringSize = useIsNarrowScreen() ? 72 : 84;
   const isGraded = recitation.status === 'graded';
   const passingVerdict = score >= EXCELLENT_SCORE ? 'excellent' : 'passed';
   const criterion =

@@ -8,6 +8,7 @@ import { ListRow } from '../../../components/ListRow';
 import { Pill } from '../../../components/Pill';
 import { QueryList } from '../../../components/QueryList';
 import { useGradedRecitations } from '../../../hooks/useReviewQueue';
+import { abbreviateName } from '../../../utils/text';
 import { useFormatters } from '../../../utils/useFormatters';
 
 function GradedRow({ recitation }: { recitation: Schemas['GradedRecitation'] }): ReactElement {
@@ -21,7 +22,7 @@ function GradedRow({ recitation }: { recitation: Schemas['GradedRecitation'] }):
     <ListRow
       card
       leading={<IconTile tone={tone} text={String(recitation.teacherGrade)} />}
-      title={recitation.studentName}
+      title={abbreviateName(recitation.studentName)}
       subtitle={`${recitation.planItemTitle} · ${recitation.className}\n${details}`}
       trailing={
         <Pill tone={tone} label={t(recitation.passed ? 'gradeForm.pass' : 'gradeForm.repeat')} />

@@ -13,6 +13,7 @@ import { useGradeRecitation } from '../../../hooks/useGrading';
 import { useReviewQueue, type QueueFilter } from '../../../hooks/useReviewQueue';
 import { spacing } from '../../../theme';
 import { countDaysBetween } from '../../../utils/calendarDate';
+import { abbreviateName } from '../../../utils/text';
 import { useFormatters } from '../../../utils/useFormatters';
 
 type QueueEntry = Schemas['ReviewQueueEntry'];
@@ -76,7 +77,7 @@ export function PendingList({ filter, onClearFilter }: PendingListProps): ReactE
       <ListRow
         card
         leading={<ScoreTile entry={entry} />}
-        title={studentName}
+        title={abbreviateName(studentName)}
         subtitle={describeEntry(entry)}
         onPress={() => navigation.navigate('Review', { recitationId, queueFilter: filter })}
         action={
