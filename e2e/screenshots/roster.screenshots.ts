@@ -51,7 +51,10 @@ test('file import', async ({ openApp, runDevAction }) => {
 
   await captureQueryStates(page, 'roster-preview', {
     pathPattern: /^\/roster-imports\/[^/]+$/,
-    openScreen: () => pickRosterFile(page, FIRST_LIST),
+    openScreen: async () => {
+      await pickRosterFile(page, FIRST_LIST);
+      await expect(page.getByRole('heading', { name: 'Önizleme' })).toBeVisible();
+    },
   });
   await expect(page.getByText('YUSUF ÇELİK')).toBeVisible();
   await captureScreen(page, 'roster-preview');

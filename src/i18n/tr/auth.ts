@@ -74,7 +74,7 @@ export const auth = {
   addChild: {
     title: 'Çocuk ekle',
     heading: "Veli PIN'ini girin",
-    message: 'Okulun, eklemek istediğiniz çocuğunuz için verdiği veli kâğıdında yazan 6 rakam.',
+    message: 'Eklemek istediğiniz çocuğun veli kâğıdında yazan 6 rakam.',
     slipNameHint: 'Çocuğunuzun adını kâğıtta yazdığı gibi girin.',
     submit: 'Çocuğumu ekle',
     success: '{{name}} hesabınıza eklendi.',

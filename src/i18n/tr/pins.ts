@@ -105,7 +105,7 @@ export const pins = {
     cutHint: 'Kesik çizgilerden kesin; her kâğıdı yalnızca sahibine verin.',
     institutionCode: 'Okul kodu',
     pin: "Kayıt PIN'i",
-    expiry: 'Son gün: {{date}}',
+    expiry: 'Geçerlilik sonu: {{date}}',
     parentSuffix: 'adlı öğrencinin velisi için',
     childSteps: {
       open: 'Rahle uygulamasında “PIN ile kayıt ol”a dokun.',

@@ -48,7 +48,7 @@ export const roster = {
     conflict: {
       label: 'Çakışan',
       description:
-        'Bu numaralar başka bir adla ya da uzak bir sınıfta kayıtlı. Siz “Aynı öğrenci” demedikçe yeni öğrenci olarak eklenirler.',
+        'Bu numaralar başka bir adla ya da çok farklı bir sınıf düzeyinde kayıtlı. Siz “Aynı öğrenci” demedikçe yeni öğrenci olarak eklenirler.',
     },
     namesake: {
       label: 'Aynı adlı',

@@ -7,6 +7,7 @@ import { ListRow } from '../../../components/ListRow';
 import { Notice } from '../../../components/Notice';
 import { QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
+import { SkeletonList } from '../../../components/SkeletonList';
 import { useConfirmedAction } from '../../../components/useConfirmedAction';
 import { useCurrentUser } from '../../../context/SessionContext';
 import { useRemoveStaffMember, useStaffMember } from '../../../hooks/useStaff';
@@ -20,7 +21,9 @@ export function StaffMemberScreen({ route }: ScreenProps<'StaffMember'>): ReactE
   const query = useStaffMember(route.params.userId);
   return (
     <Screen title={t(`roles.${query.data?.role ?? 'teacher'}`)} onRefresh={query.refetch}>
-      <QueryState query={query}>{(member) => <StaffMemberDetails member={member} />}</QueryState>
+      <QueryState query={query} skeleton={<SkeletonList featureCard rowCount={4} />}>
+        {(member) => <StaffMemberDetails member={member} />}
+      </QueryState>
     </Screen>
   );
 }

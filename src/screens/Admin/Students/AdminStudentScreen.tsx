@@ -6,6 +6,7 @@ import { ListRow } from '../../../components/ListRow';
 import { Notice } from '../../../components/Notice';
 import { QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
+import { SkeletonList } from '../../../components/SkeletonList';
 import { useConfirmedAction } from '../../../components/useConfirmedAction';
 import { useToast } from '../../../context/ToastContext';
 import { useAdminStudent, useUpdateStudent } from '../../../hooks/useAdminStudents';
@@ -21,7 +22,9 @@ export function AdminStudentScreen({ route }: ScreenProps<'AdminStudent'>): Reac
   const query = useAdminStudent(route.params.studentId);
   return (
     <Screen title={t('roles.student')} onRefresh={query.refetch}>
-      <QueryState query={query}>{(student) => <StudentDetails student={student} />}</QueryState>
+      <QueryState query={query} skeleton={<SkeletonList featureCard rowCount={4} />}>
+        {(student) => <StudentDetails student={student} />}
+      </QueryState>
     </Screen>
   );
 }
