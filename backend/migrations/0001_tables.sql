@@ -681,6 +681,7 @@ CREATE INDEX "radar_alerts_class_id_created_at_id_index" ON "radar_alerts" USING
 CREATE INDEX "radar_alerts_open_index" ON "radar_alerts" USING btree ("class_id") WHERE handled_at is null;--> statement-breakpoint
 CREATE INDEX "radar_alerts_missing_reason_index" ON "radar_alerts" USING btree ("institution_id") WHERE reason is null;--> statement-breakpoint
 CREATE INDEX "radar_flags_student_id_index" ON "radar_flags" USING btree ("student_id");--> statement-breakpoint
+CREATE INDEX "plan_progress_passed_index" ON "plan_progress" USING btree ("student_id","plan_item_id","institution_id") WHERE status = 'passed';--> statement-breakpoint
 CREATE INDEX "plan_progress_pending_index" ON "plan_progress" USING btree ("student_id") WHERE pending_since is not null;--> statement-breakpoint
 CREATE INDEX "practice_sessions_totals_index" ON "practice_sessions" USING btree ("student_id","date","institution_id","counted_seconds");--> statement-breakpoint
 CREATE INDEX "recitations_student_id_created_at_id_index" ON "recitations" USING btree ("student_id","created_at","id");--> statement-breakpoint
