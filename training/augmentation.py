@@ -3,6 +3,7 @@
 import numpy as np
 import scipy.fft
 import torch
+from scipy.ndimage import minimum_filter1d
 from scipy.signal import lfilter
 
 from dataset import SILENCE_STATE
@@ -64,11 +65,12 @@ def remove_studio_effects(
 
 
 def add_room(mel_power: np.ndarray, generator: np.random.Generator) -> np.ndarray:
-    """Varies the loudness over time and adds the reverb of a small room."""
-    loudness = generator.uniform(0, 5) * draw_curve(generator, len(mel_power), 7)
+    """Varies the loudness over time and adds reverb, from a small room's to a mosque's."""
+    knot_count = generator.integers(3, 14)
+    loudness = generator.triangular(0, 2, 12) * draw_curve(generator, len(mel_power), knot_count)
     mel_power = mel_power * convert_decibels(loudness)[:, None]
     if generator.random() < 0.35:
-        tail = compute_reverb_tail(mel_power, generator.uniform(0.55, 0.88), delay=2)
+        tail = compute_reverb_tail(mel_power, 1 - draw_log_uniform(generator, 0.03, 0.45), delay=2)
         fluctuation = generator.lognormal(0, 0.4, tail.shape)
         mel_power += draw_log_uniform(generator, 0.03, 0.8) * tail * fluctuation
     return mel_power
@@ -83,18 +85,29 @@ def add_noise(
     spectrum *= convert_decibels(5 * draw_curve(generator, MEL_COUNT, 6))
     noise_power = noise_power / (noise_power.mean(axis=0) + 1e-12) * spectrum / spectrum.sum()
     levels = generator.uniform(0, 3) * draw_curve(generator, len(mel_power), 10)
-    gains = convert_decibels(levels - generator.uniform(6, 60))
+    gains = convert_decibels(levels - generator.uniform(6, 65))
     if generator.random() < 0.2:
-        impulses = (generator.random(len(gains)) < 0.008) * draw_log_uniform(generator, 0.02, 3)
-        gains += lfilter([1], [1, -generator.uniform(0.2, 0.7)], impulses)
+        is_click = generator.random(len(gains)) < draw_log_uniform(generator, 0.005, 0.12)
+        impulses = is_click * draw_log_uniform(generator, 0.01, 1.5)
+        gains += lfilter([1, 0.5], [1, -generator.uniform(0, 0.5)], impulses)
     return mel_power + noise_power * speech_spectrum.sum() * gains[:, None]
+
+
+def suppress_noise(mel_power: np.ndarray, generator: np.random.Generator) -> np.ndarray:
+    """Imitates a phone's noise suppression, which also fades a held vowel as if it were noise."""
+    size = 2 * generator.integers(8, 20) + 1
+    steady_power = minimum_filter1d(mel_power, size, axis=0, origin=size // 2)
+    threshold = compute_reverb_tail(steady_power, 0.85, delay=0) * draw_log_uniform(
+        generator, 2, 25
+    )
+    gains = (mel_power / (mel_power + threshold)) ** 2
+    return mel_power * np.maximum(gains, draw_log_uniform(generator, 0.003, 0.1))
 
 
 def apply_phone_processing(mel_power: np.ndarray, generator: np.random.Generator) -> np.ndarray:
     """Imitates noise suppression, automatic gain control, a lossy codec and a narrow band."""
-    if generator.random() < 0.2:
-        threshold = np.percentile(mel_power, 10, axis=0) * generator.uniform(1, 5)
-        mel_power = mel_power * (mel_power / (mel_power + threshold)) ** 2
+    if generator.random() < 0.3:
+        mel_power = suppress_noise(mel_power, generator)
     if generator.random() < 0.15:
         level = compute_reverb_tail(mel_power.sum(axis=1, keepdims=True), 0.85, delay=0)
         mel_power = mel_power / (level / level.mean() + 0.01) ** generator.uniform(0.2, 0.7)
@@ -113,7 +126,7 @@ def compute_perturbed_features(
 ) -> torch.Tensor:
     """Normalizes a chunk as if it were part of a longer recording, and masks some bands."""
     mean_spectrum = mel_power.mean(axis=0) + 1e-12
-    offsets = generator.triangular(-7, 1, 5) + 1.5 * draw_curve(generator, MEL_COUNT, 8)
+    offsets = generator.triangular(-7, 0, 12) + 2 * draw_curve(generator, MEL_COUNT, 8)
     recording_spectrum = mean_spectrum * convert_decibels(offsets)
     features = normalize_mel_power(
         torch.tensor(mel_power, dtype=torch.float32),

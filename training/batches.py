@@ -29,13 +29,13 @@ class SourceSettings:
 
 
 SOURCE_SETTINGS = {
-    "professional": SourceSettings(0.66, 0.06, 1.42, studio_removal_probability=0.8),
+    "professional": SourceSettings(0.66, 0.06, 1.42, studio_removal_probability=0.7),
     "amateur": SourceSettings(0.07, 0.55, 1.25),
     "commands": SourceSettings(0.10, 0.08, 1.3),
     "speechocean": SourceSettings(0.14, 0.25, 1.12),
     "synthetic": SourceSettings(0.03, 0.1, 1.15),
 }
-NOISE_ONLY_PROBABILITY = 0.015
+NOISE_ONLY_PROBABILITY = 0.02
 BABBLE_PROBABILITY = 0.15
 BABBLE_VOICE_COUNT = 6
 NOISE_SAMPLE_COUNT = 120 * SAMPLE_RATE

@@ -8,5 +8,4 @@ dependencies:
   - numpy
   - onnx
   - pysoundfile
-  - ruff
   - scipy

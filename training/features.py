@@ -49,7 +49,7 @@ def normalize_mel_power(mel_power: torch.Tensor, mean_spectrum: torch.Tensor) ->
     """Divides mel power by the recording's `mean_spectrum` and takes the scaled logarithm."""
     # The floor keeps bands that a codec removed from being amplified to the level of speech.
     floor = 1e-6 * mean_spectrum.mean(dim=-1, keepdim=True) + 1e-10
-    return (torch.log(mel_power / (mean_spectrum + floor) + 1e-4) + 3) / 3
+    return (torch.log(mel_power / (mean_spectrum + floor) + 1e-5) + 3) / 3
 
 
 class MelPower(nn.Module):

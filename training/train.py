@@ -21,7 +21,9 @@ WARMUP_STEP_COUNT = 20
 CHECKPOINT_STEP_COUNT = 40
 
 
-def run_worker(rank: int, network: AcousticNetwork, duration_seconds: float) -> None:
+def run_worker(
+    rank: int, network: AcousticNetwork, duration_seconds: float, rate_scale: float
+) -> None:
     torch.set_num_threads(1)
     torch.set_flush_denormal(True)
     sampler = BatchSampler()
@@ -35,7 +37,7 @@ def run_worker(rank: int, network: AcousticNetwork, duration_seconds: float) -> 
 
     def get_rate_factor(step: int) -> float:
         remaining_share = max(0, deadline - time.monotonic()) / duration_seconds
-        return min((step + 1) / WARMUP_STEP_COUNT, remaining_share)
+        return rate_scale * min((step + 1) / WARMUP_STEP_COUNT, remaining_share)
 
     schedulers = [LambdaLR(optimizer, get_rate_factor) for optimizer in optimizers]
     losses = []
@@ -60,11 +62,14 @@ def main() -> None:
     parser.add_argument("--minutes", type=float, required=True)
     parser.add_argument("--processes", type=int, default=2)
     parser.add_argument("--resume", action="store_true", help="start from the last checkpoint")
+    parser.add_argument("--rate-scale", type=float, default=1, help="scales the learning rates")
     arguments = parser.parse_args()
 
     network = load_network() if arguments.resume else AcousticNetwork()
     network.share_memory()
-    torch.multiprocessing.spawn(run_worker, (network, arguments.minutes * 60), arguments.processes)
+    torch.multiprocessing.spawn(
+        run_worker, (network, arguments.minutes * 60, arguments.rate_scale), arguments.processes
+    )
     torch.save(network.state_dict(), CHECKPOINT_PATH)
 
 
