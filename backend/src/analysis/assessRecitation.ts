@@ -1,5 +1,5 @@
 import type { Observations } from './acoustics/buildObservations.js';
-import { detectSpeech } from './acoustics/detectSpeech.js';
+import { hasCertainSpeech, hasPossibleSpeech } from './acoustics/detectSpeech.js';
 import { alignRecitation } from './alignment/alignRecitation.js';
 import type { AnalysisResult, Prosody } from './analyzer.js';
 import { assessStyle } from './feedback/assessStyle.js';
@@ -34,10 +34,13 @@ export function assessRecitation(
   text: string,
   reference?: Prosody,
 ): Assessment {
-  if (!detectSpeech(samples, observations)) return createFailure('noSpeech');
+  if (!hasPossibleSpeech(samples, observations)) return createFailure('noSpeech');
 
   const words = phonemizeText(text);
   const alignment = alignRecitation(words, observations);
+  const isMostlyMissed = alignment.heardWords.length < words.length / 2;
+  if (isMostlyMissed && !hasCertainSpeech(observations)) return createFailure('noSpeech');
+
   const prosody = measureProsody(alignment.heardWords, samples);
   const lengthNotes = findLengthNotes(alignment.heardWords);
   const style = assessStyle(words, alignment.heardWords, prosody, reference);

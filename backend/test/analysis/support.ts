@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { onTestFinished } from 'vitest';
 import { FRAME_MS } from '../../src/analysis/acoustics/frames.js';
-import type { HeardWord } from '../../src/analysis/alignment/alignRecitation.js';
+import type { HeardWord } from '../../src/analysis/alignment/findReadings.js';
 import type { LengthRule } from '../../src/analysis/phonetics/phonemes.js';
 import { phonemizeText } from '../../src/analysis/phonetics/phonemizeText.js';
 import { getVerseText, loadSurahFile } from '../../src/catalog/quran.js';
@@ -61,6 +61,13 @@ export function buildReading(text: string, options: ReadingOptions = {}): HeardW
     const endFrame = frame;
     const pauseMs = options.pausesMs?.[wordIndex] ?? (word.allowsPause ? 600 : 0);
     frame += pauseMs / FRAME_MS;
-    return { wordIndex, startFrame, endFrame, phones, pauseFrameCount: frame - endFrame };
+    return {
+      wordIndex,
+      startFrame,
+      endFrame,
+      phones,
+      uncertainty: 0,
+      pauseFrameCount: frame - endFrame,
+    };
   });
 }

@@ -1,15 +1,16 @@
 import type { Phoneme } from '../phonetics/phonemes.js';
-import { GARBAGE_STATE, getStates, SILENCE_STATE, STATE_COUNT } from './frames.js';
+import { getStates, SILENCE_STATE, STATE_COUNT } from './frames.js';
+import { writeGarbageScores } from './writeGarbageScores.js';
 
 /** In nats, tuned on the validation split. */
 export const OBSERVATION_COSTS = {
   maxMismatch: 10,
-  garbage: 1.9,
-  similarPhoneme: 1.5,
+  similarPhoneme: 1.8,
   /** Any phoneme during silence, for quiet speech and a hesitation inside a word. */
   silencedPhoneme: 5,
-  maxSteps: 3,
 };
+/** A run of frames with the same best state becomes at most this many steps. */
+const MAX_STEPS_PER_RUN = 2;
 
 /** Phonemes that learners, Turkish speakers above all, pronounce alike. */
 const SIMILAR_PHONEMES: Phoneme[][] = [
@@ -64,7 +65,7 @@ function findStepFrames(frameScores: Float32Array): number[] {
     const state = frame < frameCount ? findBestState(frameScores, frame) : -1;
     if (state === runState) continue;
     const runLength = frame - runStart;
-    const stepCount = Math.min(runLength, OBSERVATION_COSTS.maxSteps);
+    const stepCount = Math.min(runLength, MAX_STEPS_PER_RUN);
     for (let step = 0; step < stepCount; step++) {
       stepFrames.push(runStart + Math.round((step * runLength) / stepCount));
     }
@@ -75,7 +76,7 @@ function findStepFrames(frameScores: Float32Array): number[] {
 }
 
 function normalizeStep(row: Float32Array): void {
-  const { maxMismatch, garbage, similarPhoneme, silencedPhoneme } = OBSERVATION_COSTS;
+  const { maxMismatch, similarPhoneme, silencedPhoneme } = OBSERVATION_COSTS;
   const bestScore = row[findBestState(row, 0)]!;
   const floor = Math.max(bestScore - maxMismatch, row[SILENCE_STATE]! - silencedPhoneme);
   for (let state = 0; state < STATE_COUNT; state++) {
@@ -86,7 +87,6 @@ function normalizeStep(row: Float32Array): void {
     for (const state of states) groupScore = Math.max(groupScore, row[state]!);
     for (const state of states) row[state] = Math.max(row[state]!, groupScore - similarPhoneme);
   }
-  row[GARBAGE_STATE] = -garbage;
 }
 
 export function buildObservations(frameScores: Float32Array): Observations {
@@ -104,5 +104,6 @@ export function buildObservations(frameScores: Float32Array): Observations {
     }
     normalizeStep(row);
   }
+  writeGarbageScores(scores);
   return { stepCount, scores, stepFrames };
 }

@@ -8,10 +8,11 @@ import { FRAME_SAMPLE_COUNT, SILENCE_STATE, STATE_COUNT, STATES_PER_PHONEME } fr
 const MIN_PEAK = 0.0005;
 const LEVEL_SLICE_SAMPLE_COUNT = 3 * FRAME_SAMPLE_COUNT;
 /** Speech rises and falls in level by more than this factor; hum and steady noise do not. */
-const MIN_LEVEL_RATIO = 1.5;
-/** By how many nats a phoneme must outscore silence to count. */
-const MIN_SILENCE_MARGIN = 3;
-const MIN_SYLLABLE_COUNT = 2;
+const MIN_LEVEL_RATIO = 1.2;
+/** By how many nats a phoneme must outscore silence to be likely, and to be certain. */
+const LIKELY_MARGIN = 3;
+const CERTAIN_MARGIN = 8;
+const MIN_CERTAIN_STEP_COUNT = 10;
 
 function hasVaryingLevel(samples: Float32Array): boolean {
   const peaks = measurePeaks(samples, Math.floor(samples.length / LEVEL_SLICE_SAMPLE_COUNT));
@@ -19,21 +20,34 @@ function hasVaryingLevel(samples: Float32Array): boolean {
   return highestPeak > Math.max(MIN_PEAK, MIN_LEVEL_RATIO * computeQuantile(peaks, 0.05));
 }
 
-/** Counts clearly recognized vowels that directly follow a clearly recognized consonant. */
-export function countSyllables({ stepCount, scores }: Observations): number {
+/** Counts the likely vowels that directly follow a likely consonant. */
+export function countSyllables(
+  { scores }: Observations,
+  startStep: number,
+  endStep: number,
+): number {
   let syllableCount = 0;
   let followsConsonant = false;
-  for (let step = 0; step < stepCount; step++) {
-    const isClear = scores[step * STATE_COUNT + SILENCE_STATE]! < -MIN_SILENCE_MARGIN;
+  for (let step = startStep; step < endStep; step++) {
+    const isLikely = scores[step * STATE_COUNT + SILENCE_STATE]! < -LIKELY_MARGIN;
     const phoneme = PHONEMES[Math.floor(findBestState(scores, step) / STATES_PER_PHONEME)]!;
     const isVowel = SHORT_VOWELS.has(phoneme) || LONG_VOWELS.has(phoneme);
-    if (isClear && isVowel && followsConsonant) syllableCount++;
-    followsConsonant = isClear && !isVowel;
+    if (isLikely && isVowel && followsConsonant) syllableCount++;
+    followsConsonant = isLikely && !isVowel;
   }
   return syllableCount;
 }
 
-/** Decides without the text, so that silence and noise cannot be matched to words. */
-export function detectSpeech(samples: Float32Array, observations: Observations): boolean {
-  return hasVaryingLevel(samples) && countSyllables(observations) >= MIN_SYLLABLE_COUNT;
+/** Decides without the text, so that silence and steady noise cannot be matched to words. */
+export function hasPossibleSpeech(samples: Float32Array, observations: Observations): boolean {
+  return hasVaryingLevel(samples) && countSyllables(observations, 0, observations.stepCount) > 0;
+}
+
+/** Tells another passage, which scores 0, from music or clatter, which gets no score. */
+export function hasCertainSpeech({ stepCount, scores }: Observations): boolean {
+  let certainStepCount = 0;
+  for (let step = 0; step < stepCount; step++) {
+    if (scores[step * STATE_COUNT + SILENCE_STATE]! < -CERTAIN_MARGIN) certainStepCount++;
+  }
+  return certainStepCount >= MIN_CERTAIN_STEP_COUNT;
 }

@@ -2,10 +2,10 @@ import type { GraphNode } from './buildGraph.js';
 
 /** In nats, tuned on the validation split. */
 export const JUMP_COSTS = {
-  skip: 4,
-  skipPerWord: 2,
-  repeat: 16,
-  repeatPerWord: 1.5,
+  /** Costs by phone, so that garbage does not replace a long word that is merely unclear. */
+  shortSkip: { direction: 1, base: 0, perWord: 0, perPhone: 1.5 },
+  longSkip: { direction: 1, base: 25, perWord: 2, perPhone: 0 },
+  repeat: { direction: -1, base: 16, perWord: 1.5, perPhone: 0 },
   /** Added for each end of a skip or repeat that lies inside a verse. */
   midVerse: 2,
   /** To the start of any verse, however far. */
@@ -26,23 +26,22 @@ function offerToken(tokens: Tokens, node: number, score: number, traceIndex: num
 }
 
 /** One sweep serves every distance, because the cost of a jump is linear in its length. */
-function sweepNodes(nodes: GraphNode[], tokens: Tokens, direction: 1 | -1): void {
+function sweepNodes(nodes: GraphNode[], tokens: Tokens, jump: typeof JUMP_COSTS.repeat): void {
+  const { direction, base, perWord, perPhone } = jump;
   const isForward = direction === 1;
-  const jumpCost = isForward ? JUMP_COSTS.skip : JUMP_COSTS.repeat;
-  const wordCost = isForward ? JUMP_COSTS.skipPerWord : JUMP_COSTS.repeatPerWord;
   const { scores, traceIndexes } = tokens;
   let carriedScore = -Infinity;
   let carriedTraceIndex = 0;
   const firstNode = isForward ? 0 : nodes.length - 1;
   for (let node = firstNode; node >= 0 && node < nodes.length; node += direction) {
-    const { isVerseBoundary, bypassSource } = nodes[node]!;
+    const { isVerseBoundary, phoneCount, bypassSource } = nodes[node]!;
     const positionCost = isVerseBoundary ? 0 : JUMP_COSTS.midVerse;
-    carriedScore -= wordCost;
+    carriedScore -= perWord + perPhone * phoneCount;
     offerToken(tokens, node, carriedScore - positionCost, carriedTraceIndex);
     if (isForward && bypassSource !== null) {
       offerToken(tokens, node, scores[bypassSource]!, traceIndexes[bypassSource]!);
     }
-    const departureScore = scores[node]! - jumpCost - positionCost;
+    const departureScore = scores[node]! - base - positionCost;
     if (departureScore > carriedScore) {
       carriedScore = departureScore;
       carriedTraceIndex = traceIndexes[node]!;
@@ -61,6 +60,7 @@ export function applyJumps(nodes: GraphNode[], tokens: Tokens): void {
   for (let node = 0; node < nodes.length; node++) {
     if (nodes[node]!.isVerseBoundary) offerToken(tokens, node, verseScore, traceIndexes[bestNode]!);
   }
-  sweepNodes(nodes, tokens, -1);
-  sweepNodes(nodes, tokens, 1);
+  sweepNodes(nodes, tokens, JUMP_COSTS.repeat);
+  sweepNodes(nodes, tokens, JUMP_COSTS.shortSkip);
+  sweepNodes(nodes, tokens, JUMP_COSTS.longSkip);
 }

@@ -6,7 +6,6 @@ import { phonemizeText, type TextWord } from '../phonetics/phonemizeText.js';
 export const ARC_COSTS = {
   pause: 2,
   insertion: 14,
-  substitution: 20,
   formulaWord: 3,
   garbageStates: 7,
 };
@@ -33,6 +32,8 @@ export interface Arc {
 /** A position between two words. */
 export interface GraphNode {
   isVerseBoundary: boolean;
+  /** The length of the word that ends here. */
+  phoneCount: number;
   /** At the end of a formula, the node at its start, from which this one is reached at no cost. */
   bypassSource: number | null;
 }
@@ -60,8 +61,12 @@ export function buildGraph(words: TextWord[]): Graph {
     arcs.push({ source, target: source + span, states, cost, label });
   }
 
-  function addNode(isVerseBoundary: boolean, bypassSource: number | null = null): void {
-    nodes.push({ isVerseBoundary, bypassSource });
+  function addNode(
+    word: TextWord | null,
+    isVerseBoundary: boolean,
+    bypassSource: number | null = null,
+  ): void {
+    nodes.push({ isVerseBoundary, phoneCount: word?.pronunciations[0]!.length ?? 0, bypassSource });
     addArc(0, [SILENCE_STATE], ARC_COSTS.pause, { kind: 'pause' });
     addArc(0, GARBAGE_STATES, ARC_COSTS.insertion, { kind: 'garbage' });
   }
@@ -73,11 +78,11 @@ export function buildGraph(words: TextWord[]): Graph {
         addArc(1, states, ARC_COSTS.formulaWord, { kind: 'formula' });
       }
       const isLast = word === formulaWords.at(-1);
-      addNode(isLast, isLast ? startNode : null);
+      addNode(word, isLast, isLast ? startNode : null);
     }
   }
 
-  addNode(true);
+  addNode(null, true);
   OPENING_FORMULAS.forEach(addFormula);
   for (const [wordIndex, word] of words.entries()) {
     for (const pronunciation of word.pronunciations) {
@@ -87,8 +92,7 @@ export function buildGraph(words: TextWord[]): Graph {
         pronunciation,
       });
     }
-    addArc(1, GARBAGE_STATES, ARC_COSTS.substitution, { kind: 'garbage' });
-    addNode(words[wordIndex + 1]?.verseIndex !== word.verseIndex);
+    addNode(word, words[wordIndex + 1]?.verseIndex !== word.verseIndex);
   }
   CLOSING_FORMULAS.forEach(addFormula);
   return { nodes, arcs };

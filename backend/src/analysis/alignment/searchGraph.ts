@@ -3,7 +3,7 @@ import { STATE_COUNT } from '../acoustics/frames.js';
 import { applyJumps, type Tokens } from './applyJumps.js';
 import type { ArcLabel, Graph } from './buildGraph.js';
 
-export const SEARCH = { beam: 60, stateSkip: 3 };
+export const SEARCH = { beam: 60, stateSkip: 5 };
 const NO_TRACE = -1;
 
 /** An arc of the best path and the steps that it covers. `endStep` is exclusive. */

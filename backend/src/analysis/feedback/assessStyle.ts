@@ -1,5 +1,5 @@
 import { FRAME_MS } from '../acoustics/frames.js';
-import type { HeardWord } from '../alignment/alignRecitation.js';
+import type { HeardWord } from '../alignment/findReadings.js';
 import type { FeedbackError, FeedbackNote, FeedbackStrength, Prosody } from '../analyzer.js';
 import type { TextWord } from '../phonetics/phonemizeText.js';
 import {

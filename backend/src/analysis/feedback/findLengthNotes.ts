@@ -1,5 +1,5 @@
 import { FRAME_MS } from '../acoustics/frames.js';
-import { countFrames, type FrameRange, type HeardWord } from '../alignment/alignRecitation.js';
+import { countFrames, type FrameRange, type HeardWord } from '../alignment/findReadings.js';
 import type { FeedbackError } from '../analyzer.js';
 import type { LengthRule, Phoneme } from '../phonetics/phonemes.js';
 import { computeMedian } from '../statistics.js';
@@ -7,26 +7,26 @@ import { listShortSyllableDurations } from './measureTempo.js';
 
 type CheckedRule = Exclude<LengthRule, 'tabii'>;
 
-/** `minElifs` is in measured length, tuned on the validation split. */
-export const LENGTH_CHECKS: Record<
-  CheckedRule,
-  Omit<FeedbackError, 'wordIndex'> & { minElifs: number }
-> = {
-  lazim: { type: 'tajweed', note: 'shortMeddLazim', minElifs: 3 },
-  muttasil: { type: 'tajweed', note: 'shortMeddMuttasil', minElifs: 2 },
-  gunne: { type: 'tajweed', note: 'shortGunne', minElifs: 1.2 },
-  munfasil: { type: 'style', note: 'shortMeddMunfasil', minElifs: 1.6 },
-};
+/** Tuned on the validation split. They lie below the least lengths that a teacher accepts. */
+const LENGTH_CHECKS: Record<CheckedRule, Omit<FeedbackError, 'wordIndex'> & { minElifs: number }> =
+  {
+    lazim: { type: 'tajweed', note: 'shortMeddLazim', minElifs: 2.3 },
+    muttasil: { type: 'tajweed', note: 'shortMeddMuttasil', minElifs: 1.8 },
+    gunne: { type: 'tajweed', note: 'shortGunne', minElifs: 1.05 },
+    munfasil: { type: 'style', note: 'shortMeddMunfasil', minElifs: 1.5 },
+  };
 
 /** The typical length of a medd-i tabiî's vowel, in short syllables. */
 const ELIF_PER_SHORT_SYLLABLE = 1.2;
-const MIN_ELIF_SAMPLE_COUNT = 3;
+const MIN_ELIF_SAMPLE_COUNT = 2;
+const SHORT_VOWEL_ELIFS = 0.5;
 /** The consonants into which a gunne continues. */
 const IDGAM_CONSONANTS = new Set<Phoneme>(['n', 'm', 'w', 'y']);
 
 export interface HeldSound extends FrameRange {
   wordIndex: number;
   rule: LengthRule;
+  previousPhoneFrameCount: number;
 }
 
 /** Lists every madd and gunne whose rule applies as the words were read. */
@@ -38,19 +38,22 @@ export function listHeldSounds(heardWords: HeardWord[]): HeldSound[] {
       const next = phones[index + 1] ?? (isJoined ? nextWord.phones[0] : undefined);
       // A pause lifts the rule of a word's last sound.
       if (!phone.lengthRule || !next) return [];
+      const previous = phones[index - 1] ?? heardWords[position - 1]?.phones.at(-1);
       const isIdgam = phone.lengthRule === 'gunne' && IDGAM_CONSONANTS.has(next.phoneme);
       return {
         wordIndex,
         rule: phone.lengthRule,
         startFrame: phone.startFrame,
         endFrame: (isIdgam ? next : phone).endFrame,
+        previousPhoneFrameCount:
+          previous?.endFrame === phone.startFrame ? countFrames(previous) : 0,
       };
     });
   });
 }
 
 /** Returns the reciter's own elif in frames, or null if the recitation is too short to tell. */
-export function measureElif(heardWords: HeardWord[], heldSounds: HeldSound[]): number | null {
+function estimateElifFrameCount(heardWords: HeardWord[], heldSounds: HeldSound[]): number | null {
   const estimates = [
     ...heldSounds.filter((sound) => sound.rule === 'tabii').map(countFrames),
     ...listShortSyllableDurations(heardWords).map(
@@ -60,16 +63,24 @@ export function measureElif(heardWords: HeardWord[], heldSounds: HeldSound[]): n
   return estimates.length < MIN_ELIF_SAMPLE_COUNT ? null : computeMedian(estimates);
 }
 
+/** A gunne often starts as a nasalized vowel, so that vowel's extra length counts toward it. */
+function measureElifs(sound: HeldSound, elifFrameCount: number): number {
+  const vowelExcess = sound.previousPhoneFrameCount / elifFrameCount - SHORT_VOWEL_ELIFS;
+  return (
+    countFrames(sound) / elifFrameCount + (sound.rule === 'gunne' ? Math.max(0, vowelExcess) : 0)
+  );
+}
+
 /** Returns a note per word and rule that was held too briefly, the shortest first. */
 export function findLengthNotes(heardWords: HeardWord[]): FeedbackError[] {
   const heldSounds = listHeldSounds(heardWords);
-  const elifFrameCount = measureElif(heardWords, heldSounds);
+  const elifFrameCount = estimateElifFrameCount(heardWords, heldSounds);
   if (elifFrameCount === null) return [];
   const shortSounds = heldSounds
     .flatMap((sound) => {
       if (sound.rule === 'tabii') return [];
       const { type, note, minElifs } = LENGTH_CHECKS[sound.rule];
-      const lengthRatio = countFrames(sound) / (elifFrameCount * minElifs);
+      const lengthRatio = measureElifs(sound, elifFrameCount) / minElifs;
       return lengthRatio < 1
         ? { lengthRatio, error: { type, wordIndex: sound.wordIndex, note } }
         : [];

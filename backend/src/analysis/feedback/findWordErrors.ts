@@ -1,5 +1,6 @@
 import { FRAME_MS } from '../acoustics/frames.js';
-import type { Alignment, FrameRange, HeardWord } from '../alignment/alignRecitation.js';
+import type { Alignment } from '../alignment/alignRecitation.js';
+import type { FrameRange, HeardWord } from '../alignment/findReadings.js';
 import type { FeedbackError } from '../analyzer.js';
 
 /** Speech this far before the first word or after the last is talk, not part of the recitation. */
@@ -14,8 +15,8 @@ function getGapRange(previous: HeardWord | undefined, next: HeardWord | undefine
 
 /** Returns the missed and added words in text order, from the gaps between heard words. */
 export function findWordErrors(alignment: Alignment, wordCount: number): FeedbackError[] {
-  const { heardWords, unmatchedSpeech, rejectedWords } = alignment;
-  const rejectedIndexes = new Set(rejectedWords.map((word) => word.wordIndex));
+  const { heardWords, unmatchedSpeech, readings } = alignment;
+  const attemptedIndexes = new Set(readings.map((word) => word.wordIndex));
   return [undefined, ...heardWords].flatMap((previous, gapIndex): FeedbackError[] => {
     const next = heardWords[gapIndex];
     const gap = getGapRange(previous, next);
@@ -29,7 +30,7 @@ export function findWordErrors(alignment: Alignment, wordCount: number): Feedbac
     }
     return Array.from({ length: missedCount }, (_, offset) => {
       const wordIndex = firstIndex + offset;
-      const isSubstituted = hasOtherSpeech || rejectedIndexes.has(wordIndex);
+      const isSubstituted = hasOtherSpeech || attemptedIndexes.has(wordIndex);
       return {
         type: 'missedWord',
         wordIndex,

@@ -1,11 +1,13 @@
 import { FRAME_MS, FRAME_SAMPLE_COUNT } from '../acoustics/frames.js';
-import { countFrames, type HeardWord } from '../alignment/alignRecitation.js';
+import { countFrames, type HeardWord } from '../alignment/findReadings.js';
 import type { Prosody } from '../analyzer.js';
 import { estimatePitch } from '../audio/estimatePitch.js';
 import { LONG_VOWELS, SHORT_VOWELS } from '../phonetics/phonemes.js';
 import { computeMedian } from '../statistics.js';
 
 const MEASURED_VOWEL_COUNT = 3;
+/** A word further than this many semitones from the median is taken for an octave error. */
+const MAX_PITCH_OFFSET = 10;
 
 /** Returns the median pitch in semitones at the centers of the word's longest vowels. */
 function measureWordPitch(word: HeardWord, samples: Float32Array): number | null {
@@ -30,7 +32,9 @@ export function measureProsody(heardWords: HeardWord[], samples: Float32Array): 
       endMs: endFrame * FRAME_MS,
     })),
     wordPitches: pitches.map((pitch) =>
-      pitch === null ? null : Number((pitch - medianPitch).toFixed(1)),
+      pitch === null || Math.abs(pitch - medianPitch) > MAX_PITCH_OFFSET
+        ? null
+        : Number((pitch - medianPitch).toFixed(1)),
     ),
   };
 }

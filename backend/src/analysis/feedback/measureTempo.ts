@@ -1,5 +1,5 @@
 import { FRAME_MS } from '../acoustics/frames.js';
-import type { HeardWord } from '../alignment/alignRecitation.js';
+import type { HeardWord } from '../alignment/findReadings.js';
 import { SHORT_VOWELS } from '../phonetics/phonemes.js';
 
 /**

@@ -29,14 +29,14 @@ const REPLACEMENTS: [RegExp, string][] = [
   // A combining hamza on a tatweel, then on any other carrier.
   [/\u0640([\u064B-\u0652\u0670]*)[\u0654-\u0655]/gu, 'ء$1'],
   [/([\u064B-\u0652]?)[\u0654-\u0655]/gu, 'ء$1'],
-  [/[^\u0621-\u063A\u0641-\u0652\u0670-\u0671]/gu, ''],
+  [/[^\u0670\u0671\u0621-\u063A\u0641-\u0652]/gu, ''],
   // The lam's marks typed after a lam-alif ligature, and a tanwin typed on its alif.
   [/(?<!^[اٱ])ل(\u0651?)ا(\u064E\u0651?)/gu, 'ل$1$2ا'],
   [/([اى])\u064B$/gu, `${FATHATAN}$1`],
   // A madda that only marks length, unlike the hamza and long vowel in آمَنَ.
   [/(?<=\u064E\u0651?)آ(?=$|[ء-ئ]|.[\u064B-\u0650]?\u0651)/gu, 'ا'],
   // The silent waw of أُولَٰئِكَ, أُولَاءِ, أُولَاتِ, أُولُو and أُولِي.
-  [/(?<=[أا]\u064F)و(?=ل(?:\u064E?[ا\u0670][ئءت]|\u064Fو|\u0650[يى]))/gu, ''],
+  [/(?<=[أا]\u064F)و(?=ل(?:\u064E?(?:ا|\u0670)[ئءت]|\u064Fو|\u0650[يى]))/gu, ''],
   // The unwritten long vowel in the name Allah.
   [/(?<=ل\u0650?ل)[\u064E\u0651\u0670]*(?=ه\p{M}*(?:م\p{M}*)?$)/gu, SHADDA + DAGGER_ALIF],
 ];

@@ -1,0 +1,67 @@
+import type { Observations } from '../acoustics/buildObservations.js';
+import { countSyllables } from '../acoustics/detectSpeech.js';
+import { GARBAGE_STATE, STATE_COUNT } from '../acoustics/frames.js';
+import type { TextWord } from '../phonetics/phonemizeText.js';
+import { alignPhones, type AlignedPhone } from './alignPhones.js';
+import { buildGraph } from './buildGraph.js';
+import { searchGraph, type PathSegment } from './searchGraph.js';
+
+export interface FrameRange {
+  startFrame: number;
+  /** Exclusive. */
+  endFrame: number;
+}
+
+export interface HeardWord extends FrameRange {
+  wordIndex: number;
+  phones: AlignedPhone[];
+  /** The mean cost of garbage over the word, which is high where the model is unsure. */
+  uncertainty: number;
+  /** The length of the silence right after the word. */
+  pauseFrameCount: number;
+}
+
+export interface Readings {
+  /** Every stretch that the search assigned to a word of the text, in time order. */
+  readings: HeardWord[];
+  /** Speech that matches no word of the text. */
+  unmatchedSpeech: FrameRange[];
+}
+
+export function countFrames(range: FrameRange): number {
+  return range.endFrame - range.startFrame;
+}
+
+function measureUncertainty({ scores }: Observations, { startStep, endStep }: PathSegment): number {
+  let sum = 0;
+  for (let step = startStep; step < endStep; step++)
+    sum -= scores[step * STATE_COUNT + GARBAGE_STATE]!;
+  return sum / (endStep - startStep);
+}
+
+export function findReadings(words: TextWord[], observations: Observations): Readings {
+  const { stepFrames } = observations;
+  const path = searchGraph(buildGraph(words), observations);
+  const readings: HeardWord[] = [];
+  const unmatchedSpeech: FrameRange[] = [];
+  for (const [index, segment] of path.entries()) {
+    const { label, startStep, endStep } = segment;
+    const startFrame = stepFrames[startStep]!;
+    const endFrame = stepFrames[endStep]!;
+    // Garbage without a syllable is a breath, an echo or a noise.
+    if (label.kind === 'garbage' && countSyllables(observations, startStep, endStep) > 0) {
+      unmatchedSpeech.push({ startFrame, endFrame });
+    }
+    if (label.kind !== 'word') continue;
+    const next = path[index + 1];
+    readings.push({
+      wordIndex: label.wordIndex,
+      startFrame,
+      endFrame,
+      phones: alignPhones(label.pronunciation, segment, observations),
+      uncertainty: measureUncertainty(observations, segment),
+      pauseFrameCount: next?.label.kind === 'pause' ? stepFrames[next.endStep]! - endFrame : 0,
+    });
+  }
+  return { readings, unmatchedSpeech };
+}
