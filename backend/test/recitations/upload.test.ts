@@ -10,6 +10,17 @@ const server = await startTestServer();
 const readFixture = (fileName) => readFileSync(new URL(`fixtures/${fileName}`, import.meta.url));
 const truncateFile = (file) => file.subarray(0, Math.floor(file.length * 0.9));
 
+function createMp4Box(type, children = []) {
+  const box = Buffer.concat([Buffer.from(`size${type}`), ...children]);
+  box.writeUInt32BE(box.length);
+  return box;
+}
+
+function createM4aWithEmptyBoxes() {
+  const container = createMp4Box('udta', Array(15_000).fill(createMp4Box('free')));
+  return Buffer.concat([readFixture('tone.m4a'), container, container]);
+}
+
 function uploadRecitation({ student, planItemId }, file = createToneWav(4), id = randomUUID()) {
   return server.upload(student, '/recitations', { file, fields: { id, planItemId } });
 }
@@ -58,6 +69,7 @@ describe('POST /recitations', () => {
     ['WebM', readFixture('tone.webm'), 'audioFormatUnsupported'],
     ['a truncated wav', truncateFile(createToneWav(10)), 'audioCorrupt'],
     ['a truncated mp3', truncateFile(readFixture('tone.mp3')), 'audioCorrupt'],
+    ['an m4a of 30,000 boxes', createM4aWithEmptyBoxes(), 'audioCorrupt'],
     ['a truncated m4a', truncateFile(readFixture('tone.m4a')), 'audioCorrupt'],
     [
       'an mp3 with 5 MB that is not audio',

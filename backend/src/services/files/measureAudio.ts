@@ -5,6 +5,9 @@ import { parseFile, type IFormat } from 'music-metadata';
 /** Room for cover art and frame tables. It bounds the work that a crafted file causes. */
 const MAX_METADATA_BYTE_COUNT = 4 * 1024 * 1024;
 
+/** The metadata parser reads from disk once per chunk or box, however small it is. */
+const MAX_CHUNK_COUNT = 20_000;
+
 const MP3_HEADER_BYTE_COUNT = 4;
 const ID3_HEADER_BYTE_COUNT = 10;
 const MPEG1_KILOBIT_RATES = [0, 32, 40, 48, 56, 64, 80, 96, 112, 128, 160, 192, 224, 256, 320];
@@ -30,6 +33,7 @@ const RIFF_HEADER_BYTE_COUNT = 12;
 const AAC_SAMPLES_PER_FRAME = 1024;
 /** A file omits a sample rate that does not fit its 16-bit field. */
 const MAX_AAC_SAMPLE_RATE = 96_000;
+const MP4_CONTAINER_TYPE = /^(moov|trak|tref|mdia|minf|stbl|udta|meta|ilst|moof|traf)$/;
 const MP4_FRAME_TABLES = [
   { boxTypes: ['moov', 'trak', 'mdia', 'minf', 'stbl', 'stsz'], countOffset: 8 },
   { boxTypes: ['moof', 'traf', 'trun'], countOffset: 4 },
@@ -77,6 +81,12 @@ function checkMetadataSize(metadataByteCount: number): void {
   }
 }
 
+function checkChunkCount(chunkCount: number): void {
+  if (chunkCount > MAX_CHUNK_COUNT) {
+    throw new RangeError(`The file has more than ${MAX_CHUNK_COUNT} chunks`);
+  }
+}
+
 async function measureMp3(bytes: Buffer, filePath: string): Promise<Measurement> {
   let seconds = 0;
   let offset = readId3TagByteCount(bytes);
@@ -95,6 +105,7 @@ async function measureMp3(bytes: Buffer, filePath: string): Promise<Measurement>
 async function measureWav(bytes: Buffer, filePath: string): Promise<Measurement> {
   let offset = RIFF_HEADER_BYTE_COUNT;
   let metadataByteCount = offset;
+  let chunkCount = 0;
   while (offset + CHUNK_HEADER_BYTE_COUNT <= bytes.length) {
     const type = bytes.toString('latin1', offset, offset + 4);
     const size = bytes.readUInt32LE(offset + 4);
@@ -103,6 +114,7 @@ async function measureWav(bytes: Buffer, filePath: string): Promise<Measurement>
 
     metadataByteCount += CHUNK_HEADER_BYTE_COUNT + (type === 'data' ? 0 : size);
     checkMetadataSize(metadataByteCount);
+    checkChunkCount(++chunkCount);
     offset = endOffset + (size % 2);
   }
 
@@ -112,11 +124,8 @@ async function measureWav(bytes: Buffer, filePath: string): Promise<Measurement>
   return { format, seconds: (bytes.length - metadataByteCount) / bytesPerSecond };
 }
 
-/** The contents of every box that the list of nested box types leads to. */
-function findMp4Boxes(bytes: Buffer, [expectedType, ...nestedTypes]: string[]): Buffer[] {
-  if (!expectedType) return [bytes];
-
-  const contents: Buffer[] = [];
+function listMp4Boxes(bytes: Buffer): { type: string; content: Buffer }[] {
+  const boxes = [];
   let offset = 0;
   let metadataByteCount = 0;
   while (offset + CHUNK_HEADER_BYTE_COUNT <= bytes.length) {
@@ -130,13 +139,34 @@ function findMp4Boxes(bytes: Buffer, [expectedType, ...nestedTypes]: string[]): 
     metadataByteCount +=
       (type === 'mdat' ? contentOffset : Math.min(endOffset, bytes.length)) - offset;
     checkMetadataSize(metadataByteCount);
-    if (type === expectedType) contents.push(bytes.subarray(contentOffset, endOffset));
+    boxes.push({ type, content: bytes.subarray(contentOffset, endOffset) });
+    checkChunkCount(boxes.length);
     offset = endOffset;
   }
-  return contents.flatMap((content) => findMp4Boxes(content, nestedTypes));
+  return boxes;
+}
+
+/** The contents of every box that the list of nested box types leads to. */
+function findMp4Boxes(bytes: Buffer, [expectedType, ...nestedTypes]: string[]): Buffer[] {
+  if (!expectedType) return [bytes];
+  return listMp4Boxes(bytes)
+    .filter(({ type }) => type === expectedType)
+    .flatMap(({ content }) => findMp4Boxes(content, nestedTypes));
+}
+
+function countMp4Boxes(bytes: Buffer, parentType = ''): number {
+  // Except in QuickTime files, four bytes of version and flags precede the children of `meta`.
+  const hasVersion = parentType === 'meta' && bytes.toString('latin1', 4, 8) !== 'hdlr';
+  let boxCount = 0;
+  for (const { type, content } of listMp4Boxes(bytes.subarray(hasVersion ? 4 : 0))) {
+    const isContainer = MP4_CONTAINER_TYPE.test(type) || parentType === 'ilst';
+    boxCount += 1 + (isContainer ? countMp4Boxes(content, type) : 0);
+  }
+  return boxCount;
 }
 
 async function measureM4a(bytes: Buffer, filePath: string): Promise<Measurement> {
+  checkChunkCount(countMp4Boxes(bytes));
   const frameCount = MP4_FRAME_TABLES.flatMap(({ boxTypes, countOffset }) =>
     findMp4Boxes(bytes, boxTypes).map((table) => table.readUInt32BE(countOffset)),
   ).reduce((sum, count) => sum + count, 0);
