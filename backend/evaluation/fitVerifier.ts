@@ -29,18 +29,21 @@ async function collectExamples(corpusDirectory: string): Promise<Example[]> {
   for (const recording of recordings) {
     const samples = await decodeAudio(path.join(corpusDirectory, recording.path));
     const { observations } = await scoreAudio(model, samples);
-    const addExamples = (text: string, isOtherWord: boolean, onlyWordIndex?: number): void => {
+    const addExamples = (text: string, isOtherWord: boolean, wordIndexes?: number[]): void => {
       const candidates = findReadings(phonemizeText(text), observations);
       for (const [index, features] of extractFeatures(candidates).entries()) {
         const { wordIndex } = candidates.readings[index]!;
-        if (wordIndex === (onlyWordIndex ?? wordIndex)) examples.push({ features, isOtherWord });
+        if (wordIndexes?.includes(wordIndex) ?? true) examples.push({ features, isOtherWord });
       }
     };
     addExamples(recording.text, false);
-    for (const edits of drawTextEdits(recording.text, texts, createRandom(recording.path))) {
-      addExamples(edits.withInsertedWord, true, edits.wordIndex);
-      addExamples(edits.withReplacedWord, true, edits.wordIndex);
-      addExamples(edits.otherText, true);
+    const trials = drawTextEdits(recording.text, texts, createRandom(recording.path));
+    addExamples(trials[0]!.otherText, true);
+    for (const edits of trials) {
+      addExamples(edits.withInsertedWord, true, [edits.wordIndex]);
+      addExamples(edits.withReplacedWord, true, [edits.wordIndex]);
+      // The words around an added word are correct, though unmatched speech adjoins them.
+      addExamples(edits.withRemovedWord, false, [edits.wordIndex - 1, edits.wordIndex]);
     }
   }
   return examples;

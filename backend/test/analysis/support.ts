@@ -66,7 +66,7 @@ export function buildReading(text: string, options: ReadingOptions = {}): HeardW
       startFrame,
       endFrame,
       phones,
-      uncertainty: 0,
+
       pauseFrameCount: frame - endFrame,
     };
   });

@@ -13,8 +13,8 @@ export interface AcousticModel {
   scoreFrames(samples: Float32Array): Promise<Float32Array>;
 }
 
-export async function loadAcousticModel(modelPath = MODEL_PATH): Promise<AcousticModel> {
-  const session = await InferenceSession.create(modelPath, {
+export async function loadAcousticModel(): Promise<AcousticModel> {
+  const session = await InferenceSession.create(MODEL_PATH, {
     intraOpNumThreads: 1,
     interOpNumThreads: 1,
     // A memory pattern is cached per input length, and nearly every recording has a new one.

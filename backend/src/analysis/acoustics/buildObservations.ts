@@ -3,11 +3,11 @@ import { getStates, SILENCE_STATE, STATE_COUNT } from './frames.js';
 import { writeGarbageScores } from './writeGarbageScores.js';
 
 /** In nats, tuned on the validation split. */
-export const OBSERVATION_COSTS = {
+const OBSERVATION_COSTS = {
   maxMismatch: 10,
-  similarPhoneme: 1.8,
+  similarPhoneme: 2.8,
   /** Any phoneme during silence, for quiet speech and a hesitation inside a word. */
-  silencedPhoneme: 5,
+  silencedPhoneme: 7,
 };
 /** A run of frames with the same best state becomes at most this many steps. */
 const MAX_STEPS_PER_RUN = 2;

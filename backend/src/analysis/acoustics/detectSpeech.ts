@@ -12,6 +12,7 @@ const MIN_LEVEL_RATIO = 1.2;
 /** By how many nats a phoneme must outscore silence to be likely, and to be certain. */
 const LIKELY_MARGIN = 3;
 const CERTAIN_MARGIN = 8;
+const MIN_WORD_MEAN_MARGIN = 5;
 const MIN_CERTAIN_STEP_COUNT = 10;
 
 function hasVaryingLevel(samples: Float32Array): boolean {
@@ -21,11 +22,7 @@ function hasVaryingLevel(samples: Float32Array): boolean {
 }
 
 /** Counts the likely vowels that directly follow a likely consonant. */
-export function countSyllables(
-  { scores }: Observations,
-  startStep: number,
-  endStep: number,
-): number {
+function countSyllables({ scores }: Observations, startStep: number, endStep: number): number {
   let syllableCount = 0;
   let followsConsonant = false;
   for (let step = startStep; step < endStep; step++) {
@@ -36,6 +33,20 @@ export function countSyllables(
     followsConsonant = isLikely && !isVowel;
   }
   return syllableCount;
+}
+
+/** Tells a spoken word from a breath, an echo or a background voice. `endStep` is exclusive. */
+export function isWordLike(
+  observations: Observations,
+  startStep: number,
+  endStep: number,
+): boolean {
+  let marginSum = 0;
+  for (let step = startStep; step < endStep; step++) {
+    marginSum -= observations.scores[step * STATE_COUNT + SILENCE_STATE]!;
+  }
+  const isClear = marginSum / (endStep - startStep) >= MIN_WORD_MEAN_MARGIN;
+  return isClear && countSyllables(observations, startStep, endStep) > 0;
 }
 
 /** Decides without the text, so that silence and steady noise cannot be matched to words. */

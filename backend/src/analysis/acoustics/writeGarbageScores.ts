@@ -1,7 +1,7 @@
 import { GARBAGE_STATE, SILENCE_STATE, STATE_COUNT, STATES_PER_PHONEME } from './frames.js';
 
 /** In nats, tuned on the validation split. */
-export const GARBAGE_COSTS = { perStep: 1.1, perPhoneme: 2 };
+const GARBAGE_COSTS = { perStep: 1.4, perPhoneme: 2 };
 const SMOOTHING_RADIUS = 3;
 
 /** Returns what each step adds to the score of the best unconstrained sequence of phonemes. */

@@ -2,7 +2,7 @@ import type { Observations } from '../acoustics/buildObservations.js';
 import { STATE_COUNT, STATES_PER_PHONEME } from '../acoustics/frames.js';
 import type { Phone, Pronunciation } from '../phonetics/phonemes.js';
 import { getPronunciationStates } from './buildGraph.js';
-import { SEARCH, type PathSegment } from './searchGraph.js';
+import { STATE_SKIP_COST, type PathSegment } from './searchGraph.js';
 
 export interface AlignedPhone extends Phone {
   startFrame: number;
@@ -25,8 +25,8 @@ function findStatePath(states: number[], segment: PathSegment, scores: Float32Ar
         total = totals[index - 1]!;
         moves[step * states.length + index] = 1;
       }
-      if (index >= 2 && totals[index - 2]! - SEARCH.stateSkip > total) {
-        total = totals[index - 2]! - SEARCH.stateSkip;
+      if (index >= 2 && totals[index - 2]! - STATE_SKIP_COST > total) {
+        total = totals[index - 2]! - STATE_SKIP_COST;
         moves[step * states.length + index] = 2;
       }
       totals[index] = total + scores[scoreOffset + states[index]!]!;

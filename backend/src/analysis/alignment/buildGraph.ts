@@ -3,12 +3,9 @@ import type { Pronunciation } from '../phonetics/phonemes.js';
 import { phonemizeText, type TextWord } from '../phonetics/phonemizeText.js';
 
 /** In nats, tuned on the validation split. */
-export const ARC_COSTS = {
-  pause: 2,
-  insertion: 14,
-  formulaWord: 3,
-  garbageStates: 7,
-};
+const ARC_COSTS = { pause: 2, insertion: 10, formulaWord: 3 };
+/** The length of the chain sets the least duration of an added word. */
+const GARBAGE_STATES = Array<number>(14).fill(GARBAGE_STATE);
 
 /** What a reciter may say before and after any text: Eûzü and Besmele; Âmin and Sadakallah. */
 const OPENING_FORMULAS = ['أَعُوذُ بِاللَّهِ مِنَ الشَّيْطَانِ الرَّجِيمِ', 'بِسْمِ اللَّهِ الرَّحْمَٰنِ الرَّحِيمِ'].map(
@@ -51,7 +48,6 @@ export function getPronunciationStates(pronunciation: Pronunciation): number[] {
 }
 
 export function buildGraph(words: TextWord[]): Graph {
-  const GARBAGE_STATES = Array<number>(ARC_COSTS.garbageStates).fill(GARBAGE_STATE);
   const nodes: GraphNode[] = [];
   const arcs: Arc[] = [];
 

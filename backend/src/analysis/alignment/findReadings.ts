@@ -1,6 +1,5 @@
 import type { Observations } from '../acoustics/buildObservations.js';
-import { countSyllables } from '../acoustics/detectSpeech.js';
-import { GARBAGE_STATE, STATE_COUNT } from '../acoustics/frames.js';
+import { isWordLike } from '../acoustics/detectSpeech.js';
 import type { TextWord } from '../phonetics/phonemizeText.js';
 import { alignPhones, type AlignedPhone } from './alignPhones.js';
 import { buildGraph } from './buildGraph.js';
@@ -15,8 +14,6 @@ export interface FrameRange {
 export interface HeardWord extends FrameRange {
   wordIndex: number;
   phones: AlignedPhone[];
-  /** The mean cost of garbage over the word, which is high where the model is unsure. */
-  uncertainty: number;
   /** The length of the silence right after the word. */
   pauseFrameCount: number;
 }
@@ -32,13 +29,6 @@ export function countFrames(range: FrameRange): number {
   return range.endFrame - range.startFrame;
 }
 
-function measureUncertainty({ scores }: Observations, { startStep, endStep }: PathSegment): number {
-  let sum = 0;
-  for (let step = startStep; step < endStep; step++)
-    sum -= scores[step * STATE_COUNT + GARBAGE_STATE]!;
-  return sum / (endStep - startStep);
-}
-
 export function findReadings(words: TextWord[], observations: Observations): Readings {
   const { stepFrames } = observations;
   const path = searchGraph(buildGraph(words), observations);
@@ -48,8 +38,7 @@ export function findReadings(words: TextWord[], observations: Observations): Rea
     const { label, startStep, endStep } = segment;
     const startFrame = stepFrames[startStep]!;
     const endFrame = stepFrames[endStep]!;
-    // Garbage without a syllable is a breath, an echo or a noise.
-    if (label.kind === 'garbage' && countSyllables(observations, startStep, endStep) > 0) {
+    if (label.kind === 'garbage' && isWordLike(observations, startStep, endStep)) {
       unmatchedSpeech.push({ startFrame, endFrame });
     }
     if (label.kind !== 'word') continue;
@@ -59,7 +48,6 @@ export function findReadings(words: TextWord[], observations: Observations): Rea
       startFrame,
       endFrame,
       phones: alignPhones(label.pronunciation, segment, observations),
-      uncertainty: measureUncertainty(observations, segment),
       pauseFrameCount: next?.label.kind === 'pause' ? stepFrames[next.endStep]! - endFrame : 0,
     });
   }

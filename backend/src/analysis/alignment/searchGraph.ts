@@ -3,7 +3,10 @@ import { STATE_COUNT } from '../acoustics/frames.js';
 import { applyJumps, type Tokens } from './applyJumps.js';
 import type { ArcLabel, Graph } from './buildGraph.js';
 
-export const SEARCH = { beam: 60, stateSkip: 5 };
+/** Tokens further than this many nats below the best are dropped. */
+const BEAM_WIDTH = 60;
+/** Skipping a state lets a phoneme of fast speech take a single step. */
+export const STATE_SKIP_COST = 6;
 const NO_TRACE = -1;
 
 /** An arc of the best path and the steps that it covers. `endStep` is exclusive. */
@@ -34,7 +37,7 @@ class BeamSearch {
     endSteps: [] as number[],
     previousIndexes: [] as number[],
   };
-  private threshold = -SEARCH.beam;
+  private threshold = -BEAM_WIDTH;
 
   constructor(
     private readonly graph: Graph,
@@ -66,7 +69,7 @@ class BeamSearch {
       if (score > bestScore) bestScore = score;
       if (activeCounts[arcIndex] === states.length) completedArcIndexes.push(arcIndex);
     }
-    this.threshold = bestScore - SEARCH.beam;
+    this.threshold = bestScore - BEAM_WIDTH;
     nodeTokens.scores.fill(-Infinity);
     for (const arcIndex of completedArcIndexes) this.completeArc(arcIndex, step + 1);
     applyJumps(nodes, nodeTokens);
@@ -93,8 +96,8 @@ class BeamSearch {
         score = scores[index - 1]!;
         traceIndexes[index] = traceIndexes[index - 1]!;
       }
-      if (index > first + 1 && scores[index - 2]! - SEARCH.stateSkip > score) {
-        score = scores[index - 2]! - SEARCH.stateSkip;
+      if (index > first + 1 && scores[index - 2]! - STATE_SKIP_COST > score) {
+        score = scores[index - 2]! - STATE_SKIP_COST;
         traceIndexes[index] = traceIndexes[index - 2]!;
       }
       score += stepScores[stepOffset + states[index]!]!;

@@ -2,24 +2,23 @@ import { computeMean, computeMedian, computeSum } from '../statistics.js';
 import { countFrames, type HeardWord, type Readings } from './findReadings.js';
 
 /** A logistic regression for "this is another word". evaluation/fitVerifier.ts prints it. */
-export const VERIFY = {
-  bias: -6.3,
-  phoneMismatch: 1.86,
-  stepMismatch: 0.48,
-  worstMismatch: -0.05,
-  totalMismatch: -0.13,
-  logPhoneCount: -0.56,
-  logDurationRatio: -0.93,
-  singleStepShare: 0.56,
-  uncertainty: -0.71,
-  neighborMismatch: 0.09,
-  adjacentUnmatchedCount: 2.48,
-  recordingMismatch: 0.92,
-  unmatchedShare: 4.15,
-  inverseWordCount: 2.74,
+const WEIGHTS = {
+  bias: -4.75,
+  phoneMismatch: 1.2,
+  stepMismatch: 0.39,
+  logPhoneCount: -1.18,
+  logDurationRatio: -0.81,
+  meanInverseStepCount: 1.03,
+  adjacentUnmatchedCount: 0.66,
+  recordingMismatch: 1.08,
+  unmatchedShare: 5.13,
+  inverseWordCount: 1.07,
 };
 
-export type WordFeatures = typeof VERIFY;
+/** Above 0, because calling a correct word wrong is the worse error. Tuned on validation. */
+const REJECTION_LOG_ODDS = 0.7;
+
+export type WordFeatures = typeof WEIGHTS;
 
 function listPhoneMismatches(word: HeardWord): number[] {
   return word.phones.map((phone) => -computeMean(phone.stepScores));
@@ -39,20 +38,15 @@ export function extractFeatures({ readings, unmatchedSpeech }: Readings): WordFe
     unmatchedSpeech.flatMap((range) => [range.startFrame, range.endFrame]),
   );
 
-  return readings.map(({ phones, startFrame, endFrame, uncertainty }, index) => {
+  return readings.map(({ phones, startFrame, endFrame }, index) => {
     const mismatches = phoneMismatches[index]!;
     return {
       bias: 1,
       phoneMismatch: computeMean(mismatches),
       stepMismatch: -computeMean(phones.flatMap((phone) => phone.stepScores)),
-      worstMismatch: Math.max(...mismatches),
-      totalMismatch: Math.log1p(computeSum(mismatches)),
       logPhoneCount: Math.log(phones.length),
       logDurationRatio: logDurations[index]! - medianLogDuration,
-      singleStepShare: computeMean(phones.map((phone) => 1 / phone.stepScores.length)),
-      uncertainty,
-      neighborMismatch:
-        (phoneMismatches[index - 1]?.at(-1) ?? 0) + (phoneMismatches[index + 1]?.[0] ?? 0),
+      meanInverseStepCount: computeMean(phones.map((phone) => 1 / phone.stepScores.length)),
       adjacentUnmatchedCount:
         Number(unmatchedEdges.has(startFrame)) + Number(unmatchedEdges.has(endFrame)),
       recordingMismatch,
@@ -63,12 +57,12 @@ export function extractFeatures({ readings, unmatchedSpeech }: Readings): WordFe
 }
 
 function computeLogOdds(features: WordFeatures): number {
-  const names = Object.keys(VERIFY) as (keyof WordFeatures)[];
-  return computeSum(names.map((name) => VERIFY[name] * features[name]));
+  const names = Object.keys(WEIGHTS) as (keyof WordFeatures)[];
+  return computeSum(names.map((name) => WEIGHTS[name] * features[name]));
 }
 
 /** Returns the readings that sound like their word. The search alone accepts a similar one. */
 export function verifyWords(candidates: Readings): HeardWord[] {
   const logOdds = extractFeatures(candidates).map(computeLogOdds);
-  return candidates.readings.filter((_, index) => logOdds[index]! < 0);
+  return candidates.readings.filter((_, index) => logOdds[index]! < REJECTION_LOG_ODDS);
 }

@@ -10,9 +10,9 @@ type CheckedRule = Exclude<LengthRule, 'tabii'>;
 /** Tuned on the validation split. They lie below the least lengths that a teacher accepts. */
 const LENGTH_CHECKS: Record<CheckedRule, Omit<FeedbackError, 'wordIndex'> & { minElifs: number }> =
   {
-    lazim: { type: 'tajweed', note: 'shortMeddLazim', minElifs: 2.3 },
-    muttasil: { type: 'tajweed', note: 'shortMeddMuttasil', minElifs: 1.8 },
-    gunne: { type: 'tajweed', note: 'shortGunne', minElifs: 1.05 },
+    lazim: { type: 'tajweed', note: 'shortMeddLazim', minElifs: 2.5 },
+    muttasil: { type: 'tajweed', note: 'shortMeddMuttasil', minElifs: 1.9 },
+    gunne: { type: 'tajweed', note: 'shortGunne', minElifs: 1.1 },
     munfasil: { type: 'style', note: 'shortMeddMunfasil', minElifs: 1.5 },
   };
 
