@@ -47,7 +47,7 @@ export const DEGRADED_CONDITIONS: Condition[] = [
   },
   {
     title: `Pink noise at ${SIGNAL_TO_NOISE_DB} dB`,
-    async loadSamples(audioPath) {
+    async loadSamples(audioPath: string): Promise<Float32Array> {
       const samples = await decodeAudio(audioPath);
       const noise = generatePinkNoise(samples.length, createRandom(path.basename(audioPath)));
       const energyRatio = computeEnergy(samples) / computeEnergy(noise);

@@ -1,10 +1,12 @@
 import { readFileSync } from 'node:fs';
+import decode from 'audio-decode';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { createToneWav } from '../../dev/fixtures/audio.js';
 import { createResampler } from '../../src/analysis/audio/createResampler.js';
 import { decodeAudio } from '../../src/analysis/audio/decodeAudio.js';
 import { estimatePitch } from '../../src/analysis/audio/estimatePitch.js';
+import { moveMp4IndexFirst } from '../../src/analysis/audio/moveMp4IndexFirst.js';
 import { concatenateSamples, measurePeaks, SAMPLE_RATE } from '../../src/analysis/audio/samples.js';
 import { getFixturePath, writeTemporaryFile } from './support.js';
 
@@ -42,6 +44,26 @@ describe('decodeAudio', () => {
 
   it('refuses an unsupported format by name', async () => {
     await expect(decodeAudio(writeTemporaryFile('fLaC'.padEnd(100)))).rejects.toThrow('"flac"');
+  });
+});
+
+describe('moveMp4IndexFirst', () => {
+  const readOriginal = () => readFileSync(getFixturePath('ihlas.m4a'));
+  const reordered = Buffer.concat(moveMp4IndexFirst(readOriginal()));
+
+  it('puts the index before the audio', () => {
+    const isIndexFirst = (file: Buffer) => file.indexOf('moov') < file.indexOf('mdat');
+    expect([readOriginal(), reordered].map(isIndexFirst)).toEqual([false, true]);
+  });
+
+  it('keeps the audio', async () => {
+    const decodePeaks = async (file: Buffer) =>
+      measurePeaks((await decode(file)).channelData[0]!, 100);
+    expect(await decodePeaks(reordered)).toEqual(await decodePeaks(readOriginal()));
+  });
+
+  it('leaves a file whose index is already first unchanged', () => {
+    expect(Buffer.concat(moveMp4IndexFirst(Buffer.from(reordered))).equals(reordered)).toBe(true);
   });
 });
 

@@ -3,7 +3,7 @@ import { isWordLike } from '../acoustics/detectSpeech.js';
 import type { TextWord } from '../phonetics/phonemizeText.js';
 import { alignPhones, type AlignedPhone } from './alignPhones.js';
 import { buildGraph } from './buildGraph.js';
-import { searchGraph, type PathSegment } from './searchGraph.js';
+import { searchGraph } from './searchGraph.js';
 
 export interface FrameRange {
   startFrame: number;
