@@ -1,6 +1,6 @@
 import { measurePeaks } from '../audio/samples.js';
 import { LONG_VOWELS, PHONEMES, SHORT_VOWELS } from '../phonetics/phonemes.js';
-import { computeQuantile } from '../statistics.js';
+import { computeMean, computeQuantile } from '../statistics.js';
 import { findBestState, type Observations } from './buildObservations.js';
 import { FRAME_SAMPLE_COUNT, SILENCE_STATE, STATE_COUNT, STATES_PER_PHONEME } from './frames.js';
 
@@ -13,6 +13,7 @@ const MIN_LEVEL_RATIO = 1.2;
 const LIKELY_MARGIN = 3;
 const CERTAIN_MARGIN = 8;
 const MIN_WORD_MEAN_MARGIN = 5;
+const MIN_RECORDING_MEAN_MARGIN = 3.3;
 const MIN_CERTAIN_STEP_COUNT = 10;
 
 function hasVaryingLevel(samples: Float32Array): boolean {
@@ -35,30 +36,43 @@ function countSyllables({ scores }: Observations, startStep: number, endStep: nu
   return syllableCount;
 }
 
-/** Tells a spoken word from a breath, an echo or a background voice. `endStep` is exclusive. */
+/** Returns by how much each step's best state outscores silence. `endStep` is exclusive. */
+function listMargins(
+  { scores, stepCount }: Observations,
+  startStep = 0,
+  endStep = stepCount,
+): number[] {
+  const margins: number[] = [];
+  for (let step = startStep; step < endStep; step++) {
+    margins.push(-scores[step * STATE_COUNT + SILENCE_STATE]!);
+  }
+  return margins;
+}
+
+/** Tells a spoken word from a breath, an echo or a background voice. */
 export function isWordLike(
   observations: Observations,
   startStep: number,
   endStep: number,
 ): boolean {
-  let marginSum = 0;
-  for (let step = startStep; step < endStep; step++) {
-    marginSum -= observations.scores[step * STATE_COUNT + SILENCE_STATE]!;
-  }
-  const isClear = marginSum / (endStep - startStep) >= MIN_WORD_MEAN_MARGIN;
-  return isClear && countSyllables(observations, startStep, endStep) > 0;
+  return (
+    computeMean(listMargins(observations, startStep, endStep)) >= MIN_WORD_MEAN_MARGIN &&
+    countSyllables(observations, startStep, endStep) > 0
+  );
 }
 
-/** Decides without the text, so that silence and steady noise cannot be matched to words. */
+/** Tells another passage, which scores 0, from an unintelligible one, which gets no score. */
+export function hasCertainSpeech(observations: Observations): boolean {
+  const certainMargins = listMargins(observations).filter((margin) => margin > CERTAIN_MARGIN);
+  return certainMargins.length >= MIN_CERTAIN_STEP_COUNT;
+}
+
+/** Decides without the text, so that silence, noise and music cannot be matched to words. */
 export function hasPossibleSpeech(samples: Float32Array, observations: Observations): boolean {
-  return hasVaryingLevel(samples) && countSyllables(observations, 0, observations.stepCount) > 0;
-}
-
-/** Tells another passage, which scores 0, from music or clatter, which gets no score. */
-export function hasCertainSpeech({ stepCount, scores }: Observations): boolean {
-  let certainStepCount = 0;
-  for (let step = 0; step < stepCount; step++) {
-    if (scores[step * STATE_COUNT + SILENCE_STATE]! < -CERTAIN_MARGIN) certainStepCount++;
-  }
-  return certainStepCount >= MIN_CERTAIN_STEP_COUNT;
+  const meanMargin = computeMean(listMargins(observations).filter((margin) => margin > 0));
+  return (
+    (meanMargin >= MIN_RECORDING_MEAN_MARGIN || hasCertainSpeech(observations)) &&
+    countSyllables(observations, 0, observations.stepCount) > 0 &&
+    hasVaryingLevel(samples)
+  );
 }
