@@ -64,16 +64,7 @@ export function defineRoute<
   return {
     ...route,
     async serve(dependencies, request, response) {
-      const claims = authorizeRequest(dependencies, request, route.roles);
-      const input = parseRequest(route, request);
-      const result = await runAsCaller(
-        dependencies,
-        claims,
-        (context) => route.handle(context, input),
-        {
-          usesGenericPlans: route.method === 'get',
-        },
-      );
+      const result = await runHandler(dependencies, route, request);
       sendResult(response, route.response, result);
     },
   };
@@ -157,19 +148,31 @@ export function defineDownloadRoute<
     ...route,
     isDownload: true,
     async serve(dependencies, request, response) {
-      const claims = authorizeRequest(dependencies, request, route.roles);
-      const input = parseRequest(route, request);
-      const download = await runAsCaller(
-        dependencies,
-        claims,
-        (context) => route.handle(context, input),
-        {
-          usesGenericPlans: route.method === 'get',
-        },
-      );
+      const download = await runHandler(dependencies, route, request);
       sendDownload(response, download);
     },
   };
+}
+
+/** Authorizes and parses the request, and runs `route.handle` in the caller's transaction. */
+function runHandler<
+  Params extends OptionalObject,
+  Query extends OptionalObject,
+  Body extends OptionalSchema,
+  Output,
+>(
+  dependencies: Dependencies,
+  route: Operation<Params, Query, Body, unknown> & {
+    roles: readonly Role[];
+    handle(context: CallerContext, input: Input<Params, Query, Body>): Promise<Output>;
+  },
+  request: Request,
+): Promise<Output> {
+  const claims = authorizeRequest(dependencies, request, route.roles);
+  const input = parseRequest(route, request);
+  return runAsCaller(dependencies, claims, (context) => route.handle(context, input), {
+    usesGenericPlans: route.method === 'get',
+  });
 }
 
 function authorizeRequest(

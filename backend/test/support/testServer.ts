@@ -1,7 +1,8 @@
 import pg from 'pg';
-import { io, type Socket } from 'socket.io-client';
+import type { Socket } from 'socket.io-client';
 import supertest from 'supertest';
 import { afterAll, afterEach, onTestFinished, vi } from 'vitest';
+import { connectSocket as openSocket } from '../../benchmarks/sockets.js';
 import type { Person } from '../../dev/fixtures/people.js';
 import { createSchool, type SchoolOptions } from '../../dev/fixtures/school.js';
 import { startTemporaryServer, type TemporaryServerOptions } from '../../dev/temporaryServer.js';
@@ -15,12 +16,10 @@ export function waitUntil<Result>(assertion: () => Result | Promise<Result>) {
 }
 
 /** Opens a socket that is closed when the test ends. Rejects with the server's refusal. */
-export function connectSocket(url: string, token: string) {
-  const socket = io(url, { transports: ['websocket'], auth: { token }, reconnection: false });
+export async function connectSocket(url: string, token: string) {
+  const socket = await openSocket(url, token);
   onTestFinished(() => void socket.close());
-  return new Promise<Socket>((resolve, reject) => {
-    socket.once('connect', () => resolve(socket)).once('connect_error', reject);
-  });
+  return socket;
 }
 
 /** Returns an array that grows as the socket receives `eventName`. */

@@ -1,11 +1,11 @@
 import { readFile } from 'node:fs/promises';
 import { fileTypeFromBuffer } from 'file-type';
+import { MAX_ITEM_DURATION_SEC } from '../../catalog/recitationDuration.js';
 import { ApiError } from '../../errors/apiError.js';
 import { measureAudio } from './measureAudio.js';
 
 export const MAX_AUDIO_MEGABYTES = 60;
 const MIN_RECORDING_SECONDS = 3;
-const MAX_RECORDING_SECONDS = 300;
 const HEADER_BYTE_COUNT = 4096;
 
 export interface AudioProperties {
@@ -68,8 +68,8 @@ export async function inspectRecording(filePath: string): Promise<AudioPropertie
     throw new ApiError('audioTooShort', { minSeconds: MIN_RECORDING_SECONDS });
   }
   // Whole seconds, because an encoder pads 300 s of audio by a frame or two.
-  if (Math.round(audio.durationMs / 1000) > MAX_RECORDING_SECONDS) {
-    throw new ApiError('audioTooLong', { maxSeconds: MAX_RECORDING_SECONDS });
+  if (Math.round(audio.durationMs / 1000) > MAX_ITEM_DURATION_SEC) {
+    throw new ApiError('audioTooLong', { maxSeconds: MAX_ITEM_DURATION_SEC });
   }
   return audio;
 }

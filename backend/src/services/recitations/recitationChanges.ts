@@ -1,6 +1,7 @@
-import { sql, type SQL } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import type { TenantContext } from '../../context.js';
-import type { recitations } from '../../db/schema/recitations.js';
+import { recitations } from '../../db/schema/recitations.js';
+import { requireRow } from '../../db/sqlHelpers.js';
 import { emitToUsers } from '../../realtime/emit.js';
 import { collectUserIds, type StudentAudience } from '../access/audiences.js';
 import { publishActivity } from '../progress/publishActivity.js';
@@ -11,12 +12,25 @@ type ChangedRecitation = Pick<
   'id' | 'studentId' | 'planItemId' | 'status'
 >;
 
-/** The caller holds `lockStudents`. */
-export function selectNextAttemptNumber(studentId: string, planItemId: string): SQL<number> {
-  return sql`(
+/**
+ * Inserts the student's next attempt at an item. An `id` that any other recitation has, also in
+ * another institution, gives `notFound`. The caller holds `lockStudents`.
+ */
+export async function insertAttempt(
+  { db, now }: TenantContext,
+  attempt: Omit<typeof recitations.$inferInsert, 'attemptNumber' | 'createdAt'>,
+): Promise<ChangedRecitation> {
+  const attemptNumber = sql`(
     select coalesce(max(attempt_number), 0) + 1 from recitations
-    where student_id = ${studentId} and plan_item_id = ${planItemId}
+    where student_id = ${attempt.studentId} and plan_item_id = ${attempt.planItemId}
   )`;
+  return requireRow(
+    await db
+      .insert(recitations)
+      .values({ ...attempt, attemptNumber, createdAt: now })
+      .onConflictDoNothing({ target: recitations.id })
+      .returning(),
+  );
 }
 
 /** Follows every insert or update of a recitation. The caller holds `lockStudents`. */

@@ -17,7 +17,7 @@ import {
 import { inspectRecording } from '../files/inspectAudio.js';
 import { storeFile } from '../files/storedFiles.js';
 import { getRecitation, type RecitationDetail } from './readRecitations.js';
-import { propagateRecitationChange, selectNextAttemptNumber } from './recitationChanges.js';
+import { insertAttempt, propagateRecitationChange } from './recitationChanges.js';
 
 const MAX_UPLOADS_PER_DAY = 200;
 
@@ -95,23 +95,14 @@ export async function submitRecitation(
   await checkDailyUploadLimit(context, student.id);
 
   const file = await storeFile(context, temporaryAudioPath, extension);
-  const recitation = requireRow(
-    await db
-      .insert(recitations)
-      .values({
-        id,
-        studentId: student.id,
-        planItemId,
-        attemptNumber: selectNextAttemptNumber(student.id, planItemId),
-        fileId: file.id,
-        durationMs,
-        status: 'analyzing',
-        createdAt: context.now,
-      })
-      // The id can still belong to a recitation of another institution.
-      .onConflictDoNothing({ target: recitations.id })
-      .returning(),
-  );
+  const recitation = await insertAttempt(context, {
+    id,
+    studentId: student.id,
+    planItemId,
+    fileId: file.id,
+    durationMs,
+    status: 'analyzing',
+  });
   await propagateRecitationChange(context, recitation);
 
   const delayMs = context.dependencies.config.analysisTimeoutMs;

@@ -8,7 +8,7 @@ import { lockAccessibleStudent, type AccessibleStudent } from '../access/student
 import { isAssignedToClass } from '../plans/studentPlan.js';
 import { gradeRecitation, gradeSchema } from '../recitations/gradeRecitation.js';
 import type { RecitationDetail } from '../recitations/readRecitations.js';
-import { selectNextAttemptNumber } from '../recitations/recitationChanges.js';
+import { insertAttempt } from '../recitations/recitationChanges.js';
 
 export const inClassRecitationSchema = gradeSchema.extend({
   /** Chosen by the phone. Sending the same id again regrades that recitation and adds none. */
@@ -19,10 +19,10 @@ export const inClassRecitationSchema = gradeSchema.extend({
 
 type InClassRecitation = z.infer<typeof inClassRecitationSchema>;
 
-async function insertAttempt(
-  { db, now }: CallerContext,
+async function requireAssignedItem(
+  { db }: CallerContext,
   student: AccessibleStudent,
-  { id, planItemId }: InClassRecitation,
+  planItemId: string,
 ): Promise<void> {
   requireRow(
     await db
@@ -31,21 +31,6 @@ async function insertAttempt(
       .where(and(eq(planItems.id, planItemId), isAssignedToClass(student.classId, student.grade)))
       // Blocks an edit or a deletion of the item until the recitation is committed.
       .for('share'),
-  );
-  requireRow(
-    await db
-      .insert(recitations)
-      .values({
-        id,
-        studentId: student.id,
-        planItemId,
-        attemptNumber: selectNextAttemptNumber(student.id, planItemId),
-        status: 'awaitingReview',
-        createdAt: now,
-      })
-      // An `id` that belongs to any other recitation gives `notFound`.
-      .onConflictDoNothing({ target: recitations.id })
-      .returning({ id: recitations.id }),
   );
 }
 
@@ -64,6 +49,10 @@ export async function recordInClassRecitation(
       isNull(recitations.fileId),
     ),
   );
-  if (storedCount === 0) await insertAttempt(context, student, input);
+  if (storedCount === 0) {
+    const { id, studentId, planItemId } = input;
+    await requireAssignedItem(context, student, planItemId);
+    await insertAttempt(context, { id, studentId, planItemId, status: 'awaitingReview' });
+  }
   return gradeRecitation(context, input.id, input);
 }
