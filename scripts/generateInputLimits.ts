@@ -1,6 +1,6 @@
 /**
- * Writes the limits of every request body in the server's OpenAPI file, by operation and field, so
- * that a form and the server cannot disagree: `inputLimits.createGoal.title.maxLength`.
+ * Writes the limits of every body and query in the server's OpenAPI file, by operation and field,
+ * so that a form and the server cannot disagree: `inputLimits.createGoal.title.maxLength`.
  */
 import { readFileSync, writeFileSync } from 'node:fs';
 
@@ -14,7 +14,10 @@ const LIMIT_NAMES_BY_KEYWORD = {
   minimum: 'min',
   maximum: 'max',
   maxItems: 'maxItems',
+  'x-code-length': 'codeLength',
   'x-max-megabytes': 'maxMegabytes',
+  'x-min-seconds': 'minSeconds',
+  'x-max-seconds': 'maxSeconds',
 };
 
 interface Schema extends Record<string, unknown> {
@@ -27,6 +30,7 @@ interface Schema extends Record<string, unknown> {
 
 interface Operation {
   operationId: string;
+  parameters?: { name: string; schema: Schema }[];
   requestBody?: { content: Record<string, { schema: Schema }> };
 }
 
@@ -60,14 +64,19 @@ function extractLimits(schema: Schema): [string, unknown][] {
   ];
 }
 
-const bodySchemas = Object.values(paths)
-  .flatMap((operationsByMethod) => Object.values(operationsByMethod))
-  .flatMap(({ operationId, requestBody }) =>
-    Object.values(requestBody?.content ?? {}).map(({ schema }): [string, Schema] => [
-      operationId,
-      schema,
-    ]),
-  );
+/** An operation's parameters and body fields, as one object. */
+function mergeInputSchemas({ parameters = [], requestBody }: Operation): Schema {
+  // The app only passes a cursor back.
+  const inputParameters = parameters.filter(({ name }) => name !== 'cursor');
+  return {
+    allOf: Object.values(requestBody?.content ?? {}).map(({ schema }) => schema),
+    properties: Object.fromEntries(inputParameters.map(({ name, schema }) => [name, schema])),
+  };
+}
 
-const inputLimits = Object.fromEntries(extractLimitsByName(bodySchemas));
+const inputSchemas = Object.values(paths)
+  .flatMap((operationsByMethod) => Object.values(operationsByMethod))
+  .map((operation): [string, Schema] => [operation.operationId, mergeInputSchemas(operation)]);
+
+const inputLimits = Object.fromEntries(extractLimitsByName(inputSchemas));
 writeFileSync(OUTPUT_PATH, `${JSON.stringify(inputLimits, null, 2)}\n`);

@@ -14,14 +14,19 @@ type RequestBody = NonNullable<RouteConfig['request']>['body'];
 
 const binarySchema = z.string().meta({ format: 'binary' });
 
-function describeRequestBody({ body, maxFileMegabytes }: Route): RequestBody {
-  if (maxFileMegabytes) {
+function describeRequestBody({ body, fileLimits }: Route): RequestBody {
+  if (fileLimits) {
+    const { maxMegabytes, minSeconds, maxSeconds } = fileLimits;
     const fields = body instanceof z.ZodObject ? body : z.object({});
-    const file = binarySchema.meta({ 'x-max-megabytes': maxFileMegabytes });
+    const file = binarySchema.meta({
+      'x-max-megabytes': maxMegabytes,
+      'x-min-seconds': minSeconds,
+      'x-max-seconds': maxSeconds,
+    });
     const schema = fields.safeExtend({ file });
     return {
       required: true,
-      description: `file is at most ${maxFileMegabytes} MB.`,
+      description: `file is at most ${maxMegabytes} MB.`,
       content: { 'multipart/form-data': { schema } },
     };
   }

@@ -34,6 +34,13 @@ interface Input<Params, Query, Body> {
   body: Parsed<Body>;
 }
 
+/** The transfer enforces `maxMegabytes`. The route's own inspection enforces the duration. */
+interface FileLimits {
+  maxMegabytes: number;
+  minSeconds?: number;
+  maxSeconds?: number;
+}
+
 /** One declaration gives a route its validation, its handler's types and its OpenAPI entry. */
 export interface Route extends Operation<
   OptionalObject,
@@ -44,7 +51,7 @@ export interface Route extends Operation<
   /** Undefined for a public route. */
   roles?: readonly Role[];
   /** Defined for a multipart upload. */
-  maxFileMegabytes?: number;
+  fileLimits?: FileLimits;
   isDownload?: boolean;
   serve(dependencies: Dependencies, request: Request, response: Response): Promise<void>;
 }
@@ -103,7 +110,7 @@ export function defineUploadRoute<
 >(
   route: Operation<Params, undefined, Body, Result> & {
     roles: readonly Role[];
-    maxFileMegabytes: number;
+    fileLimits: FileLimits;
     /** Slow work on the file, which runs before the transaction opens. */
     parseFile?(file: UploadedFile): Promise<ParsedFile>;
     handle(
@@ -116,7 +123,7 @@ export function defineUploadRoute<
     ...route,
     async serve(dependencies, request, response) {
       const claims = authorizeRequest(dependencies, request, route.roles);
-      const upload = { request, response, maxMegabytes: route.maxFileMegabytes };
+      const upload = { request, response, maxMegabytes: route.fileLimits.maxMegabytes };
       // The transaction opens after the transfer, so a slow phone holds no database connection.
       const result = await withUploadedFile(dependencies.storage, upload, async (file) => {
         const fields = parseRequest(route, request);

@@ -9,7 +9,6 @@ import {
   pinPreviewSchema,
 } from '../services/accounts/checkRegistration.js';
 import { createInstitution, newInstitutionSchema } from '../services/accounts/createInstitution.js';
-import { institutionCodeSchema } from '../services/accounts/credentials.js';
 import {
   issueResetPin,
   listOwnPasswordResets,
@@ -18,6 +17,7 @@ import {
 } from '../services/accounts/issueResetPin.js';
 import { registerUser, registrationSchema } from '../services/accounts/registerUser.js';
 import { resetPassword, resetPasswordSchema } from '../services/accounts/resetPassword.js';
+import { institutionCodeSchema } from '../services/institutions/institutionCode.js';
 import { pinAttemptSchema } from '../services/pins/pinGuard.js';
 import { authSessionSchema } from '../services/sessions/sessions.js';
 

@@ -76,7 +76,7 @@ export const materialRoutes = [
     operationId: 'saveMaterialWithFile',
     summary: 'Create or update a material with a new PDF or audio file',
     roles: ['teacher'],
-    maxFileMegabytes: MAX_MATERIAL_MEGABYTES,
+    fileLimits: { maxMegabytes: MAX_MATERIAL_MEGABYTES },
     params: materialParams,
     body: materialFieldsSchema,
     parseFile: (file) => inspectMaterialFile(file.path),

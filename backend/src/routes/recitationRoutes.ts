@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { defineDownloadRoute, defineRoute, defineUploadRoute } from '../http/route.js';
 import { getOwnStudentId, JOURNEY_ROLES } from '../services/access/studentAccess.js';
-import { MAX_AUDIO_MEGABYTES } from '../services/files/inspectAudio.js';
+import { RECORDING_LIMITS } from '../services/files/inspectAudio.js';
 import { gradeRecitation, gradeSchema } from '../services/recitations/gradeRecitation.js';
 import {
   getRecitation,
@@ -20,9 +20,9 @@ export const recitationRoutes = [
     method: 'post',
     path: '/recitations',
     operationId: 'submitRecitation',
-    summary: 'Upload a recitation of 3 to 300 seconds for analysis',
+    summary: 'Upload a recitation for analysis',
     roles: ['student'],
-    maxFileMegabytes: MAX_AUDIO_MEGABYTES,
+    fileLimits: RECORDING_LIMITS,
     body: submissionSchema,
     response: recitationDetailSchema,
     handle: (context, { body, file }) => submitRecitation(context, body, file.path),

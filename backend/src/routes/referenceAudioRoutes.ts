@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { defineRoute, defineUploadRoute } from '../http/route.js';
-import { inspectRecording, MAX_AUDIO_MEGABYTES } from '../services/files/inspectAudio.js';
+import { inspectRecording, RECORDING_LIMITS } from '../services/files/inspectAudio.js';
 import {
   realignReferenceAudio,
   referenceUploadSchema,
@@ -15,9 +15,9 @@ export const referenceAudioRoutes = [
     method: 'put',
     path: '/plan-items/{planItemId}/reference-audio',
     operationId: 'saveReferenceAudio',
-    summary: "Replace an item's reference audio with 3 to 300 seconds, and queue its alignment",
+    summary: "Replace an item's reference audio and queue its alignment",
     roles: ['teacher'],
-    maxFileMegabytes: MAX_AUDIO_MEGABYTES,
+    fileLimits: RECORDING_LIMITS,
     params: planItemParams,
     body: referenceUploadSchema,
     parseFile: async ({ path }) => ({ ...(await inspectRecording(path)), temporaryPath: path }),

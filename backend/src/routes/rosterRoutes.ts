@@ -28,7 +28,7 @@ export const rosterRoutes = [
     operationId: 'previewRosterFile',
     summary: 'Upload a roster file and get the preview of importing it',
     roles: ['admin'],
-    maxFileMegabytes: MAX_ROSTER_FILE_BYTES / BYTES_PER_MEGABYTE,
+    fileLimits: { maxMegabytes: MAX_ROSTER_FILE_BYTES / BYTES_PER_MEGABYTE },
     response: rosterImportSchema,
     parseFile: parseUploadedRoster,
     handle: (context, { parsedFile }) => previewRosterFile(context, parsedFile),

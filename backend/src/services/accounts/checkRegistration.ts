@@ -2,10 +2,10 @@ import { z } from 'zod';
 import type { Dependencies } from '../../context.js';
 import { runInInstitution } from '../../db/transaction.js';
 import { ApiError } from '../../errors/apiError.js';
+import { institutionCodeSchema } from '../institutions/institutionCode.js';
 import { findInstitutionId } from '../institutions/institutionLookup.js';
 import { isSlipNameRequired, pinAttemptSchema, verifyPin } from '../pins/pinGuard.js';
 import { roleSchema } from '../sessions/currentUser.js';
-import { institutionCodeSchema } from './credentials.js';
 
 export const pinCheckSchema = z.object({
   institutionCode: institutionCodeSchema,

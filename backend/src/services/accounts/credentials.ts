@@ -6,9 +6,8 @@ import { foldText } from '../../utils/foldText.js';
 import { languageSchema } from '../sessions/currentUser.js';
 import { hashPassword } from '../sessions/passwords.js';
 import type { AuthSession } from '../sessions/sessions.js';
-import { signIn, signInSchema } from '../sessions/signIn.js';
+import { signIn, type signInSchema } from '../sessions/signIn.js';
 
-export const institutionCodeSchema = signInSchema.shape.institutionCode;
 export const newPasswordSchema = z.string().min(8).max(200);
 export const accountNameSchema = z.string().trim().min(1).max(100);
 

@@ -13,5 +13,4 @@ export function createLineSchema(maxLength: number): z.ZodString {
 }
 
 export const personNameSchema = createLineSchema(MAX_NAME_LENGTH);
-export const searchTextSchema = z.string().trim().max(MAX_NAME_LENGTH).default('');
 export const assignedIdsSchema = z.array(z.uuid()).max(MAX_ASSIGNMENT_COUNT);

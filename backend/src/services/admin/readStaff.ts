@@ -5,7 +5,7 @@ import { prepareQuery } from '../../db/database.js';
 import { isCurrentStaff, users } from '../../db/schema/users.js';
 import { collateTurkish, containsText, requireRow } from '../../db/sqlHelpers.js';
 import { offsetPageQuerySchema, toOffsetPage, type Page } from '../../utils/paging.js';
-import { searchTextSchema } from './inputSchemas.js';
+import { searchTextSchema } from '../../utils/searchText.js';
 
 export const staffRoleSchema = z.enum(['teacher', 'admin']).meta({ id: 'StaffRole' });
 

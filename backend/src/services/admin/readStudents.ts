@@ -6,7 +6,7 @@ import { classes, students } from '../../db/schema/classes.js';
 import { users } from '../../db/schema/users.js';
 import { collateTurkish, requireRow } from '../../db/sqlHelpers.js';
 import { offsetPageQuerySchema, toOffsetPage, type Page } from '../../utils/paging.js';
-import { searchTextSchema } from './inputSchemas.js';
+import { searchTextSchema } from '../../utils/searchText.js';
 
 /** Roster data only: admins see no points, moods, recordings, grades or messages. */
 export const adminStudentSchema = z

@@ -6,6 +6,7 @@ import { classes, students } from '../../db/schema/classes.js';
 import { collateTurkish, containsText } from '../../db/sqlHelpers.js';
 import type { RadarAlertType } from '../../radar/evidence.js';
 import { offsetPageQuerySchema, toOffsetPage, type Page } from '../../utils/paging.js';
+import { searchTextSchema } from '../../utils/searchText.js';
 import { isTaughtBy, requireTaughtClass } from '../access/classAccess.js';
 import { isInAlertClass } from '../radar/currentFlags.js';
 import { radarAlertSchema } from '../radar/radarAlerts.js';
@@ -15,7 +16,7 @@ export const studentListQuerySchema = offsetPageQuerySchema.extend({
   /** Defaults to all of the caller's classes. */
   classId: z.uuid().optional(),
   /** Part of a name, or a whole student number. */
-  search: z.string().trim().max(100).default(''),
+  search: searchTextSchema,
 });
 
 export const taughtStudentSchema = z

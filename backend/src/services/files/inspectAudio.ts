@@ -4,8 +4,13 @@ import { MAX_ITEM_DURATION_SEC } from '../../catalog/recitationDuration.js';
 import { ApiError } from '../../errors/apiError.js';
 import { measureAudio } from './measureAudio.js';
 
-export const MAX_AUDIO_MEGABYTES = 60;
-const MIN_RECORDING_SECONDS = 3;
+/** The limits of a recitation or a reference recording. */
+export const RECORDING_LIMITS = {
+  maxMegabytes: 60,
+  minSeconds: 3,
+  maxSeconds: MAX_ITEM_DURATION_SEC,
+};
+
 const HEADER_BYTE_COUNT = 4096;
 
 export interface AudioProperties {
@@ -61,15 +66,16 @@ export async function inspectAudio(filePath: string): Promise<AudioProperties> {
   return { extension, durationMs: Math.round(seconds * 1000) };
 }
 
-/** `inspectAudio`, with the length limits of a recitation or a reference recording. */
+/** `inspectAudio`, with the duration range of `RECORDING_LIMITS`. */
 export async function inspectRecording(filePath: string): Promise<AudioProperties> {
+  const { minSeconds, maxSeconds } = RECORDING_LIMITS;
   const audio = await inspectAudio(filePath);
-  if (audio.durationMs < MIN_RECORDING_SECONDS * 1000) {
-    throw new ApiError('audioTooShort', { minSeconds: MIN_RECORDING_SECONDS });
+  if (audio.durationMs < minSeconds * 1000) {
+    throw new ApiError('audioTooShort', { minSeconds });
   }
   // Whole seconds, because an encoder pads 300 s of audio by a frame or two.
-  if (Math.round(audio.durationMs / 1000) > MAX_ITEM_DURATION_SEC) {
-    throw new ApiError('audioTooLong', { maxSeconds: MAX_ITEM_DURATION_SEC });
+  if (Math.round(audio.durationMs / 1000) > maxSeconds) {
+    throw new ApiError('audioTooLong', { maxSeconds });
   }
   return audio;
 }

@@ -5,10 +5,10 @@ import type { TenantContext } from '../../context.js';
 import { institutions } from '../../db/schema/institutions.js';
 import { materials } from '../../db/schema/materials.js';
 import { planItems } from '../../db/schema/plans.js';
+import { INSTITUTION_CODE_LENGTH } from './institutionCode.js';
 
 /** Omits characters that are confused in print: 0, O, 1, I and L. */
 const CODE_ALPHABET = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
-const INSTITUTION_CODE_LENGTH = 6;
 
 export function generateCode(length: number): string {
   return Array.from({ length }, () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)]).join('');

@@ -16,10 +16,10 @@ import {
   toTimePageParameters,
   type Page,
 } from '../../utils/paging.js';
+import { searchTextSchema } from '../../utils/searchText.js';
 import { storedFileColumns, storedFileSchema, toDownload } from '../files/storedFiles.js';
 
 const EXCERPT_LENGTH = 160;
-const MAX_SEARCH_LENGTH = 80;
 
 export const materialCategorySchema = z.enum(MATERIAL_CATEGORIES).meta({ id: 'MaterialCategory' });
 
@@ -43,7 +43,7 @@ export const materialDetailSchema = z
 export const materialQuerySchema = timePageQuerySchema.extend({
   category: materialCategorySchema.optional(),
   /** Every word must occur in the title or the body. */
-  search: z.string().trim().max(MAX_SEARCH_LENGTH).default(''),
+  search: searchTextSchema,
 });
 
 export type MaterialSummary = z.infer<typeof materialSummarySchema>;

@@ -14,6 +14,7 @@ import {
   toTimePageParameters,
   type Page,
 } from '../../utils/paging.js';
+import { searchTextSchema } from '../../utils/searchText.js';
 import {
   canSendToThread,
   counterpartId,
@@ -25,7 +26,7 @@ const PREVIEW_LENGTH = 120;
 
 export const threadListQuerySchema = timePageQuerySchema.extend({
   /** Part of the name of the counterpart, the student or the class. */
-  search: z.string().trim().max(100).default(''),
+  search: searchTextSchema,
   filter: z.enum(['all', 'unread', 'announcements']).default('all'),
 });
 

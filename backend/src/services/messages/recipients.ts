@@ -12,6 +12,7 @@ import {
   type OffsetPageQuery,
   type Page,
 } from '../../utils/paging.js';
+import { searchTextSchema } from '../../utils/searchText.js';
 import { isTaughtBy, requireTaughtClass } from '../access/classAccess.js';
 import { isOwnStudent, requireThreadAccess } from './threadAccess.js';
 
@@ -19,7 +20,7 @@ export const recipientQuerySchema = offsetPageQuerySchema.extend({
   /** For a teacher. Defaults to all of their classes. */
   classId: z.uuid().optional(),
   /** Part of the recipient's or the student's name. */
-  search: z.string().trim().max(100).default(''),
+  search: searchTextSchema,
 });
 
 /** A person, with the student through whom the caller may message them. */

@@ -5,7 +5,7 @@ import { foldText } from '../../utils/foldText.js';
 
 const PIN_LENGTH = 6;
 
-export const pinDigitsSchema = z.string().regex(/^\d{6}$/);
+export const pinDigitsSchema = z.string().length(PIN_LENGTH).regex(/^\d+$/);
 
 export function generatePinDigits(): string {
   return String(randomInt(10 ** PIN_LENGTH)).padStart(PIN_LENGTH, '0');

@@ -6,12 +6,13 @@ import { users } from '../../db/schema/users.js';
 import { runInInstitution } from '../../db/transaction.js';
 import { ApiError } from '../../errors/apiError.js';
 import { foldText } from '../../utils/foldText.js';
+import { institutionCodeSchema } from '../institutions/institutionCode.js';
 import { findInstitutionId } from '../institutions/institutionLookup.js';
 import { verifyPassword } from './passwords.js';
 import { createSession, type AuthSession } from './sessions.js';
 
 export const signInSchema = z.object({
-  institutionCode: z.string().min(1).max(20),
+  institutionCode: institutionCodeSchema,
   username: z.string().min(1).max(100),
   password: z.string().min(1).max(200),
 });
