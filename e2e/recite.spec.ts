@@ -3,8 +3,15 @@ import { expect, test } from './support/fixtures';
 import { attachIhlasAudio } from './support/ihlasAudio';
 import { getButton, getTab } from './support/locators';
 import { setOffline } from './support/network';
-import { openRecite, recordAndSend, refuseNextUpload } from './support/recite';
+import {
+  openPractice,
+  openRecite,
+  recordAndSend,
+  refuseNextUpload,
+  waitForRecordedSeconds,
+} from './support/recite';
 import { setAnalyzerBehavior } from './support/schoolData';
+import { leaveAndReturn } from './support/settings';
 
 test('acceptance 4: a recording of 2 s is rejected with the minimum length', async ({
   school,
@@ -81,6 +88,43 @@ test('leaving Recite asks before a recording is deleted', async ({ school, openA
   await getButton(page, 'Vazgeç').click();
 
   await expect(getButton(page, 'Kaydı bitir')).toBeVisible();
+});
+
+test('a running recording that is deleted on leaving leaves no draft', async ({
+  school,
+  openApp,
+}) => {
+  const page = await openApp(school.student);
+  await openRecite(page);
+  await getButton(page, 'Kaydı başlat').click();
+  await waitForRecordedSeconds(page, 4);
+
+  await getButton(page, 'Kapat').click();
+  await getButton(page, 'Kaydı sil').click();
+  await getButton(page, 'Okumaya başla').click();
+
+  await expect(getButton(page, 'Kaydı başlat')).toBeVisible();
+});
+
+test('a recording that backgrounding interrupted can be sent after a relaunch', async ({
+  school,
+  openApp,
+  runDevAction,
+}) => {
+  await setAnalyzerBehavior(runDevAction, school, { score: 55 });
+  const page = await openApp(school.student);
+  await openRecite(page);
+  await getButton(page, 'Kaydı başlat').click();
+  await waitForRecordedSeconds(page, 4);
+  await leaveAndReturn(page);
+  await expect(page.getByText('Kayıt yarıda kesildi')).toBeVisible();
+
+  await page.reload();
+  await openPractice(page);
+  await getButton(page, 'Kaydımı aç').click();
+  await getButton(page, 'Gönder').click();
+
+  await expect(page.getByRole('heading', { name: 'Tekrar deneyelim' })).toBeVisible();
 });
 
 test('without the microphone, settings are offered and listening still works', async ({

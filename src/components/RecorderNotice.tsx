@@ -5,7 +5,7 @@ import { useReaderContext } from '../i18n/useReaderContext';
 import type { RecorderProblem } from '../services/RecordingController';
 import { Notice } from './Notice';
 
-/** Explains why nothing was recorded, with a settings button if the permission is missing. */
+/** Explains a missing or incomplete recording, with a settings button if the permission is missing. */
 export function RecorderNotice({
   problem,
 }: {

@@ -1,3 +1,4 @@
+import inputLimits from '../api/inputLimits.json';
 import type {
   PlatformServices,
   Recording,
@@ -6,15 +7,33 @@ import type {
 } from './platformServices';
 import { createStore, type ReadonlyStore } from './store';
 
-export const MIN_RECORDING_SECONDS = 3;
-/** The server accepts 300 s. The margin covers a late progress report and encoder padding. */
-export const AUTO_STOP_SECONDS = 298;
+/** Covers a late progress report and encoder padding. */
+const AUTO_STOP_MARGIN_SECONDS = 2;
 
-export type RecorderProblem = 'permissionDenied' | 'interrupted' | 'deviceError';
+export const MIN_RECORDING_SECONDS = inputLimits.submitRecitation.file.minSeconds;
+export const AUTO_STOP_SECONDS =
+  inputLimits.submitRecitation.file.maxSeconds - AUTO_STOP_MARGIN_SECONDS;
+
+/** An interruption gives `truncated` if it left a usable recording, and otherwise `interrupted`. */
+export type RecorderProblem = 'permissionDenied' | 'interrupted' | 'truncated' | 'deviceError';
+
+export interface FinishedRecording extends Recording {
+  levels: readonly number[];
+  isTruncated: boolean;
+}
+
+/** Keeps a finished recording beyond the lifetime of the controller. */
+export interface DraftStorage {
+  /** The recording that the controller starts with. */
+  draft: FinishedRecording | null;
+  /** Moves the file, and resolves to the recording at its new path. */
+  saveDraft: (recording: FinishedRecording) => Promise<FinishedRecording>;
+  removeDraft: () => Promise<void>;
+}
 
 export interface RecorderState {
   status: 'idle' | 'starting' | 'recording' | 'stopping' | 'recorded';
-  /** Why the last attempt produced no recording. */
+  /** Why the last attempt produced no recording, or an incomplete one. */
   problem: RecorderProblem | null;
   durationSeconds: number;
   /** One input level from 0 to 1 per progress report. */
@@ -39,7 +58,10 @@ export class RecordingController {
 
   constructor(
     private readonly platform: Pick<PlatformServices, 'recorder' | 'files' | 'triggerHaptic'>,
-  ) {}
+    private readonly draftStorage?: DraftStorage,
+  ) {
+    if (draftStorage?.draft) this.setRecording(draftStorage.draft);
+  }
 
   /** Asks for the microphone permission if needed, and replaces a finished recording. */
   readonly start = async (): Promise<void> => {
@@ -55,7 +77,7 @@ export class RecordingController {
       if (!isGranted) return this.reset('permissionDenied');
       const session = await recorder.start({
         onProgress: (progress) => this.handleProgress(progress),
-        onInterrupted: () => this.reset('interrupted'),
+        onInterrupted: () => void this.finishSession({ isTruncated: true }),
       });
       if (!this.hasStatus('starting')) return await session.cancel();
       this.session = session;
@@ -67,27 +89,14 @@ export class RecordingController {
 
   readonly stop = async (): Promise<void> => {
     if (this.hasStatus('starting')) return this.cancel();
-    const { session } = this;
-    if (!session) return;
-    this.session = null;
-    this.updateState({ status: 'stopping' });
-    try {
-      const recording = await session.stop();
-      this.updateState({
-        status: 'recorded',
-        recording,
-        durationSeconds: recording.durationSeconds,
-      });
-      this.platform.triggerHaptic('impact');
-    } catch {
-      this.reset('deviceError');
-    }
+    await this.finishSession({ isTruncated: false });
   };
 
   /** Deletes the running or finished recording. */
   readonly discard = (): void => {
     const { recording } = this.store.getState();
     if (recording) void this.platform.files.delete(recording.path);
+    void this.draftStorage?.removeDraft();
     this.cancel();
   };
 
@@ -102,6 +111,41 @@ export class RecordingController {
     if (this.store.getState().problem !== 'permissionDenied') return;
     const permission = await this.platform.recorder.getPermission();
     if (permission === 'granted') this.updateState({ problem: null });
+  }
+
+  private async finishSession({ isTruncated }: { isTruncated: boolean }): Promise<void> {
+    const { session } = this;
+    if (!session) return;
+    this.session = null;
+    this.updateState({ status: 'stopping' });
+    const { levels } = this.store.getState();
+    try {
+      const recording = { ...(await session.stop()), levels, isTruncated };
+      const isTooShort = recording.durationSeconds < MIN_RECORDING_SECONDS;
+      if (isTooShort && isTruncated) {
+        await this.platform.files.delete(recording.path);
+        return this.reset('interrupted');
+      }
+      this.setRecording(isTooShort ? recording : await this.trySaveDraft(recording));
+      this.platform.triggerHaptic('impact');
+    } catch {
+      this.reset(isTruncated ? 'interrupted' : 'deviceError');
+    }
+  }
+
+  /** A recording that cannot be saved as a draft remains usable at its temporary path. */
+  private async trySaveDraft(recording: FinishedRecording): Promise<FinishedRecording> {
+    return (await this.draftStorage?.saveDraft(recording).catch(() => null)) ?? recording;
+  }
+
+  private setRecording({ path, durationSeconds, levels, isTruncated }: FinishedRecording): void {
+    this.store.setState({
+      status: 'recorded',
+      problem: isTruncated ? 'truncated' : null,
+      durationSeconds,
+      levels,
+      recording: { path, durationSeconds },
+    });
   }
 
   private handleProgress({ durationSeconds, level }: RecordingProgress): void {

@@ -81,7 +81,7 @@ export interface RecordingProgress {
 export interface RecordingListeners {
   /** Called every `RECORDING_PROGRESS_INTERVAL_MS`. */
   onProgress: (progress: RecordingProgress) => void;
-  /** A phone call, backgrounding or a recorder error ended the session and its audio is discarded. */
+  /** A phone call, backgrounding or a recorder error halted recording. Call `stop` or `cancel`. */
   onInterrupted: () => void;
 }
 

@@ -46,3 +46,7 @@ export async function listStorageKeys(prefix: string): Promise<string[]> {
   const keys = await AsyncStorage.getAllKeys();
   return keys.filter((key) => key.startsWith(prefix));
 }
+
+export async function removeStorageKeys(prefix: string): Promise<void> {
+  await AsyncStorage.multiRemove(await listStorageKeys(prefix));
+}

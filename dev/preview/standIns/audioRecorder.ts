@@ -1,3 +1,5 @@
+import { AppState } from 'react-native';
+
 import { convertDecibelsToLevel } from '../../../src/services/audioLevel';
 import { createTemporaryPath } from '../../../src/services/filePaths';
 import {
@@ -53,7 +55,7 @@ export const audioRecorder: AudioRecorder = {
     }
   },
 
-  async start({ onProgress }) {
+  async start({ onProgress, onInterrupted }) {
     const stream = await openMicrophone();
     const recorder = new MediaRecorder(stream, { audioBitsPerSecond: 128_000 });
     const encodedAudio = new Promise<Blob>((resolve) => {
@@ -70,10 +72,15 @@ export const audioRecorder: AudioRecorder = {
       onProgress({ durationSeconds, level: measureLevel(analyser) });
     }, RECORDING_PROGRESS_INTERVAL_MS);
 
+    const appStateSubscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'background') onInterrupted();
+    });
+
     let hasEnded = false;
     async function endSession(): Promise<void> {
       hasEnded = true;
       clearInterval(progressTimer);
+      appStateSubscription.remove();
       recorder.stop();
       closeMicrophone(stream);
       await audioContext.close();

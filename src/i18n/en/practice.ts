@@ -152,6 +152,11 @@ export const practice: typeof turkish = {
         "A call or leaving the app stops the recording. Let's start again when you are ready.",
       message_adult: 'A call or leaving the app stops the recording. You can start again.',
     },
+    truncated: {
+      title: 'The recording was interrupted',
+      message: 'I kept it up to there. Listen, and delete it if a part is missing.',
+      message_adult: 'It was kept up to there. Listen, and record again if a part is missing.',
+    },
     deviceError: {
       title: 'Could not record',
       message: 'Another app may be using the microphone. Try once more.',
@@ -177,6 +182,11 @@ export const practice: typeof turkish = {
     limit: 'Up to 5 minutes',
     secondsLeft_one: '{{count}} second left',
     secondsLeft_other: '{{count}} seconds left',
+  },
+  draft: {
+    title: 'You have an unsent recording',
+    message: 'Listen and send it, or delete it and start over.',
+    open: 'Open my recording',
   },
   discard: {
     title: 'Delete the recording?',

@@ -104,7 +104,7 @@ export const settings: typeof turkish = {
     action: 'Sign out',
     title: 'Sign out?',
     message:
-      "This account's saved pages, downloaded audio and lock PIN are removed from the phone.",
+      "This account's saved pages, drafts, downloaded audio and lock PIN are removed from the phone.",
     unsentTitle: 'Some things are not sent yet',
     unsentMessage: 'If you keep them, they go out when you next sign in on this phone.',
     recordings_one: '{{count}} recitation',

@@ -152,6 +152,11 @@ export const practice = {
       message_adult:
         'Arama gelince ya da uygulamadan çıkınca kayıt durur. Baştan başlayabilirsiniz.',
     },
+    truncated: {
+      title: 'Kayıt yarıda kesildi',
+      message: 'Buraya kadarını sakladım. Dinle; eksikse silip baştan oku.',
+      message_adult: 'Buraya kadarı saklandı. Dinleyin; eksikse silip yeniden kaydedin.',
+    },
     deviceError: {
       title: 'Kayıt yapılamadı',
       message: 'Mikrofonu başka bir uygulama kullanıyor olabilir. Bir daha dene.',
@@ -177,6 +182,11 @@ export const practice = {
     limit: 'En fazla 5 dakika',
     secondsLeft_one: '{{count}} saniye kaldı',
     secondsLeft_other: '{{count}} saniye kaldı',
+  },
+  draft: {
+    title: 'Gönderilmemiş bir kaydın var',
+    message: 'Dinleyip gönderebilir ya da silip baştan okuyabilirsin.',
+    open: 'Kaydımı aç',
   },
   discard: {
     title: 'Kayıt silinsin mi?',

@@ -103,7 +103,7 @@ export const settings = {
     action: 'Çıkış yap',
     title: 'Çıkış yapılsın mı?',
     message:
-      "Bu hesabın telefona kaydedilen sayfaları, indirilen sesleri ve kilit PIN'i kaldırılır.",
+      "Bu hesabın telefona kaydedilen sayfaları, taslakları, indirilen sesleri ve kilit PIN'i kaldırılır.",
     unsentTitle: 'Gönderilmemiş kayıtlar var',
     unsentMessage: 'Saklanırsa bu hesapla bu telefonda yeniden giriş yapılınca gönderilir.',
     recordings_one: '{{count}} okuma',

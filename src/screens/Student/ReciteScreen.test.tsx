@@ -21,13 +21,33 @@ it('stops by itself before 300 seconds and offers to send the recording', async 
   expect(screen.getByRole('button', { name: 'Gönder' })).toBeEnabled();
 });
 
-it('offers a fresh start after an interruption', async () => {
+it('offers to send what was recorded before an interruption', async () => {
   const { platform } = await recordFor(10);
 
-  act(() => platform.device.interruptRecording());
+  await act(async () => platform.device.interruptRecording());
+
+  expect(screen.getByText('Kayıt yarıda kesildi')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Gönder' })).toBeEnabled();
+});
+
+it('deletes an interrupted recording that is too short to send', async () => {
+  const { platform } = await recordFor(2);
+
+  await act(async () => platform.device.interruptRecording());
 
   expect(screen.getByText('Kayıt yarıda kesildi')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Kaydı başlat' })).toBeEnabled();
+  expect(platform.device.storedFiles.size).toBe(0);
+});
+
+it('sends a recording that could not be saved as a draft', async () => {
+  const { platform } = await recordFor(10);
+  platform.files.move.mockRejectedValueOnce(new Error('Disk full'));
+  await pressButton('Kaydı bitir');
+
+  await pressButton('Gönder');
+
+  expect(platform.files.upload).toHaveBeenCalledTimes(1);
 });
 
 it.each([

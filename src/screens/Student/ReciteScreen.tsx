@@ -15,6 +15,7 @@ import { makeStyles, useTheme } from '../../context/ThemeContext';
 import { useAudioPlayback } from '../../hooks/useAudioPlayback';
 import { useEnqueueRecording } from '../../hooks/useQueuedRecordings';
 import { useRecorder } from '../../hooks/useRecorder';
+import { useRecordingDraft } from '../../hooks/useRecordingDraft';
 import type { ScreenProps } from '../../navigation/types';
 import type { Recording } from '../../services/platformServices';
 import { AUTO_STOP_SECONDS } from '../../services/RecordingController';
@@ -30,12 +31,14 @@ export function ReciteScreen({ route, navigation }: ScreenProps<'Recite'>): Reac
   const { gradients } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const recorder = useRecorder();
+  const draftStorage = useRecordingDraft(route.params.planItemId);
+  const recorder = useRecorder(draftStorage);
   const { recording } = recorder;
   const playback = useAudioPlayback(recording?.path ?? null);
   const enqueueRecording = useEnqueueRecording();
   const confirmDiscard = useConfirmDiscardRecording();
-  const { allowLeave } = useDiscardGuard(recorder.status !== 'idle', confirmDiscard);
+  const hasUnsavedRecording = recorder.status !== 'idle' && !draftStorage.draft;
+  const { allowLeave } = useDiscardGuard(hasUnsavedRecording, discardRecording);
   const remainingSeconds = Math.max(0, Math.ceil(AUTO_STOP_SECONDS - recorder.durationSeconds));
 
   function resetRecorder(): void {
@@ -43,9 +46,11 @@ export function ReciteScreen({ route, navigation }: ScreenProps<'Recite'>): Reac
     recorder.discard();
   }
 
-  async function discardRecording(): Promise<void> {
+  async function discardRecording(): Promise<boolean> {
     playback.pause();
-    if (await confirmDiscard()) resetRecorder();
+    const isConfirmed = await confirmDiscard();
+    if (isConfirmed) resetRecorder();
+    return isConfirmed;
   }
 
   function openFeedback(recitationId: string): void {

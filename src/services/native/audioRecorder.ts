@@ -73,8 +73,9 @@ async function startRecorder(): Promise<NativeRecorder> {
 async function stopRecorder(
   recorder: NativeRecorder,
   finalStatus: Promise<RecordingStatus>,
+  reportedDurationMillis: number,
 ): Promise<Recording> {
-  // stop() resets the duration to 0.
+  // stop() resets the duration to 0, and so does a recorder that the system has stopped.
   const { durationMillis, url: outputUri } = recorder.getStatus();
   try {
     // stop() resolves even if it fails; the outcome arrives through the status listener.
@@ -83,7 +84,7 @@ async function stopRecorder(
     if (hasError || url === null) throw new Error(`The recorder produced no file: ${error}`);
     const path = createTemporaryPath(`recording${RECORDING_OPTIONS.extension}`);
     await moveIntoStore(url, path);
-    return { path, durationSeconds: durationMillis / 1000 };
+    return { path, durationSeconds: Math.max(durationMillis, reportedDurationMillis) / 1000 };
   } catch (error) {
     if (outputUri) deleteIfExists(new File(outputUri));
     throw error;
@@ -94,6 +95,7 @@ async function stopRecorder(
 
 function createSession(recorder: NativeRecorder, listeners: RecordingListeners): RecordingSession {
   let hasEnded = false;
+  let reportedDurationMillis = 0;
 
   const finalStatus = new Promise<RecordingStatus>((resolve) => {
     recorder.addListener('recordingStatusUpdate', (status) => {
@@ -112,6 +114,7 @@ function createSession(recorder: NativeRecorder, listeners: RecordingListeners):
     const { isRecording, durationMillis, metering = -Infinity } = recorder.getStatus();
     // An incoming call pauses the recorder without emitting an event.
     if (!isRecording) return handleInterruption();
+    reportedDurationMillis = durationMillis;
     listeners.onProgress({
       durationSeconds: durationMillis / 1000,
       level: convertDecibelsToLevel(metering),
@@ -123,7 +126,7 @@ function createSession(recorder: NativeRecorder, listeners: RecordingListeners):
     hasEnded = true;
     clearInterval(progressTimer);
     appStateSubscription.remove();
-    const recording = stopRecorder(recorder, finalStatus);
+    const recording = stopRecorder(recorder, finalStatus, reportedDurationMillis);
     previousSessionCleanup = Promise.allSettled([recording]);
     return recording;
   }
@@ -135,9 +138,7 @@ function createSession(recorder: NativeRecorder, listeners: RecordingListeners):
   }
 
   function handleInterruption(): void {
-    if (hasEnded) return;
-    void cancel();
-    listeners.onInterrupted();
+    if (!hasEnded) listeners.onInterrupted();
   }
 
   return { stop, cancel };

@@ -1,4 +1,5 @@
 import { setAudioModeAsync } from 'expo-audio';
+import { Platform } from 'react-native';
 
 import { createTemporaryPath } from '../filePaths';
 import { createNativeServices } from './createNativeServices';
@@ -38,4 +39,13 @@ it("deletes temporary files at launch and keeps a user's files", async () => {
 
   expect(await fileStore.exists(temporaryPath)).toBe(false);
   expect(await fileStore.exists('users/1/queued.m4a')).toBe(true);
+});
+
+it('deletes the file of a recording that was running when the app was killed', async () => {
+  const path = `${Platform.OS === 'ios' ? 'ExpoAudio' : 'Audio'}/recording-1.m4a`;
+  await fileStore.write(path, 'audio');
+
+  createNativeServices(API_URL);
+
+  expect(await fileStore.exists(path)).toBe(false);
 });

@@ -1,5 +1,5 @@
 import * as Haptics from 'expo-haptics';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import { trackSystemDialogs } from '../appLock/appExit';
 import { TEMPORARY_DIRECTORY } from '../filePaths';
@@ -16,6 +16,9 @@ import { createNotifications } from './notifications';
 import { PdfView } from './PdfView';
 import { secureStore } from './secureStore';
 
+/** expo-audio writes a running recording here, and leaves an unplayable file if the app is killed. */
+const RECORDER_OUTPUT_DIRECTORY = Platform.OS === 'ios' ? 'ExpoAudio' : 'Audio';
+
 const HAPTIC_TRIGGERS: Record<HapticFeedback, () => Promise<void>> = {
   selection: () => Haptics.selectionAsync(),
   impact: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light),
@@ -24,7 +27,7 @@ const HAPTIC_TRIGGERS: Record<HapticFeedback, () => Promise<void>> = {
   error: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error),
 };
 
-/** Call once at launch: it also sets the audio mode and empties the temporary directory. */
+/** Call once at launch: it also sets the audio mode and deletes temporary files. */
 export function createNativeServices(configuredApiUrl: string | undefined): PlatformServices {
   if (!configuredApiUrl) {
     throw new Error('EXPO_PUBLIC_API_URL is not set. "npm run dev" sets it for development.');
@@ -33,6 +36,7 @@ export function createNativeServices(configuredApiUrl: string | undefined): Plat
 
   void setAudioMode({ allowsRecording: false });
   void fileStore.deleteDirectory(TEMPORARY_DIRECTORY);
+  void fileStore.deleteDirectory(RECORDER_OUTPUT_DIRECTORY);
 
   return trackSystemDialogs({
     apiUrl,

@@ -37,11 +37,11 @@ export const recordingQueue: QueueDefinition<RecordingPayload> = {
 };
 
 /**
- * Moves a temporary recording into the user's directory, queues it and returns the id of the
- * recitation. After a rejection the file is still at `recording.path`.
+ * Moves a recording into the queue, removes the item's draft and returns the id of the recitation.
+ * After a rejection the file is still at `recording.path`.
  */
 export async function enqueueRecording(
-  { userId, files, queues }: UserServices,
+  { userId, files, queues, recordingDrafts }: UserServices,
   recording: RecordingPayload,
 ): Promise<string> {
   if (recording.durationSeconds < MIN_RECORDING_SECONDS) {
@@ -61,5 +61,6 @@ export async function enqueueRecording(
     await files.move(path, recording.path);
     throw error;
   }
+  await recordingDrafts.removeDraft(recording.planItemId);
   return recitationId;
 }

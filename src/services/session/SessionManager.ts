@@ -2,6 +2,7 @@ import { createPublicClient, getData, type ApiClient } from '../../api/client';
 import { extractTokens, TokenManager, type Tokens } from '../../api/TokenManager';
 import type { Schemas } from '../../api/types';
 import type { AppLock } from '../appLock/AppLock';
+import { removeRecordingDrafts } from '../RecordingDrafts';
 import { createStore, type ReadonlyStore } from '../store';
 import type { StoredValue } from '../storedValue';
 import {
@@ -94,6 +95,7 @@ export class SessionManager {
       const tokens = await this.getStoredTokens(userId).read();
       if (tokens) this.revokeSession(tokens);
       await this.removeAccount(userId, null);
+      await removeRecordingDrafts(this.dependencies.platform.files, userId);
       if (discardUnsentEntries) await removeUnsentEntries(this.dependencies.platform, userId);
     });
   }

@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 
 import type { Tokens } from '../../api/TokenManager';
@@ -7,7 +6,7 @@ import type { LockRecord } from '../appLock/AppLock';
 import { getUserDirectory, TEMPORARY_DIRECTORY } from '../filePaths';
 import type { PlatformServices, SecureStore } from '../platformServices';
 import { getQueueKeyPrefix } from '../queues/QueueRegistry';
-import { createStoredValue, listStorageKeys, type StoredValue } from '../storedValue';
+import { createStoredValue, removeStorageKeys, type StoredValue } from '../storedValue';
 
 export interface DeviceRecord {
   /** Stable for the lifetime of the installation. */
@@ -52,10 +51,6 @@ export function getStoredTokens(storage: SecureStore, userId: string): StoredVal
 
 export function getStoredLock(storage: SecureStore, userId: string): StoredValue<LockRecord> {
   return createStoredValue({ key: getUserStorageKey(userId, 'appLock'), version: 1, storage });
-}
-
-async function removeStorageKeys(prefix: string): Promise<void> {
-  await AsyncStorage.multiRemove(await listStorageKeys(prefix));
 }
 
 /** Removes the user's tokens, lock, cache, downloads and notifications. Unsent entries remain. */

@@ -10,6 +10,7 @@ import { persistQueryCache } from '../query/persistQueryCache';
 import { createQueryClient } from '../query/queryClient';
 import { QueryInvalidator } from '../query/QueryInvalidator';
 import { QueueRegistry, type QueueContext, type QueueDefinition } from '../queues/QueueRegistry';
+import { RecordingDrafts } from '../RecordingDrafts';
 import { SocketService, type SocketFactory } from '../SocketService';
 import { getDownloadDirectory, getStoredLock, getUserStorageKey } from './sessionStorage';
 
@@ -27,6 +28,7 @@ export interface SessionDependencies {
 export interface UserServices extends QueueContext {
   tokenManager: TokenManager;
   queues: QueueRegistry;
+  recordingDrafts: RecordingDrafts;
   appLock: AppLock;
   /** Sends the queued entries and, while the account is active, connects the socket. */
   resume: () => void;
@@ -37,7 +39,7 @@ export interface UserServices extends QueueContext {
   dispose: () => void;
 }
 
-/** Loads the user's lock and queues from the device. It makes no request until `resume`. */
+/** Loads the user's lock, queues and drafts from the device. It makes no request until `resume`. */
 export async function createUserServices(
   { platform, createSocket, queueDefinitions }: SessionDependencies,
   userId: string,
@@ -58,7 +60,8 @@ export async function createUserServices(
     invalidateQueries,
   };
   const queues = new QueueRegistry(queueDefinitions, context);
-  await queues.restore();
+  const recordingDrafts = new RecordingDrafts(platform.files, userId);
+  await Promise.all([queues.restore(), recordingDrafts.restore()]);
   const appLock = await AppLock.restore(getStoredLock(platform.secureStore, userId));
   /** Null while the account is inactive. */
   let stopPersistingCache: Unsubscribe | null = null;
@@ -104,5 +107,15 @@ export async function createUserServices(
     [queues, transfers, invalidator, tokenManager].forEach((service) => service.dispose());
   }
 
-  return { ...context, tokenManager, queues, appLock, resume, activate, deactivate, dispose };
+  return {
+    ...context,
+    tokenManager,
+    queues,
+    recordingDrafts,
+    appLock,
+    resume,
+    activate,
+    deactivate,
+    dispose,
+  };
 }

@@ -9,6 +9,7 @@ import { Screen } from '../../../components/Screen';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { usePracticeSession } from '../../../hooks/usePracticeSession';
 import { useRecorder } from '../../../hooks/useRecorder';
+import { useRecordingDraft } from '../../../hooks/useRecordingDraft';
 import type { ScreenProps } from '../../../navigation/types';
 import { useStableCallback } from '../../../utils/useStableCallback';
 import { ListenControls } from './ListenControls';
@@ -27,7 +28,8 @@ interface PracticeStepsProps extends ScreenProps<'Practice'> {
 
 export function PracticeSteps({ item, route, navigation }: PracticeStepsProps): ReactElement {
   const { t } = useTranslation('practice');
-  const [step, setStep] = useState<Step>('listen');
+  const { draft } = useRecordingDraft(item.id);
+  const [step, setStep] = useState<Step>(draft ? 'recite' : 'listen');
   const [visibility, setVisibility] = useState<TextVisibility>('all');
   const player = useReferencePlayer(item);
   const recorder = useRecorder();
@@ -68,7 +70,13 @@ export function PracticeSteps({ item, route, navigation }: PracticeStepsProps): 
     if (step === 'recite') {
       const openRecite = () =>
         navigation.navigate('Recite', { planItemId: item.id, planItemTitle: item.title });
-      return <Button icon="mic" label={t('recite.open')} onPress={openRecite} />;
+      if (!draft) return <Button icon="mic" label={t('recite.open')} onPress={openRecite} />;
+      return (
+        <>
+          <Notice tone="amber" icon="mic" title={t('draft.title')} message={t('draft.message')} />
+          <Button icon="headset" label={t('draft.open')} onPress={openRecite} />
+        </>
+      );
     }
     if (referenceAudio) return <ListenControls player={player} verses={item.passage.verses} />;
     return (

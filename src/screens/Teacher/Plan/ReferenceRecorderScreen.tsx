@@ -94,6 +94,7 @@ function RecorderControls({ item }: { item: Schemas['PlanItemDetail'] }): ReactE
   }
   return (
     <>
+      <RecorderNotice problem={recorder.problem} />
       <ErrorNotice error={upload.error} />
       <AudioPlayerCard plain playback={playback} levels={recorder.levels} />
       <Row>
