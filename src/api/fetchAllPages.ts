@@ -1,6 +1,5 @@
 import { getData } from './client';
-
-const MAX_PAGE_SIZE = 200;
+import { MAX_PAGE_SIZE } from './sharedLimits';
 
 type FetchPage<Item> = (query: {
   limit: number;

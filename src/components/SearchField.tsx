@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MAX_SEARCH_LENGTH } from '../api/sharedLimits';
 import { makeStyles } from '../context/ThemeContext';
 import { AppTextInput } from './AppTextInput';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
-
-const MAX_QUERY_LENGTH = 80;
 
 interface SearchFieldProps {
   value: string;
@@ -28,7 +27,7 @@ export function SearchField({ label, ...inputProps }: SearchFieldProps): ReactEl
         role="searchbox"
         aria-label={placeholder}
         placeholder={placeholder}
-        maxLength={MAX_QUERY_LENGTH}
+        maxLength={MAX_SEARCH_LENGTH}
         enterKeyHint="search"
         autoCapitalize="none"
         autoCorrect={false}

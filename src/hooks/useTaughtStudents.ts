@@ -1,10 +1,8 @@
+import { MAX_PAGE_SIZE } from '../api/sharedLimits';
 import type { Schemas } from '../api/types';
 import { useDebouncedValue } from '../utils/useDebouncedValue';
 import { useApi, type ApiMutation, type ApiQuery } from './useApi';
 import { usePagedQuery, type PagedQuery } from './usePagedQuery';
-
-/** The server's maximum, so that a whole class arrives in one page. */
-const CLASS_PAGE_SIZE = 200;
 
 /** The students of `classId`, or of all the teacher's classes, that match `searchText`. */
 export function useTaughtStudents(
@@ -12,7 +10,8 @@ export function useTaughtStudents(
   searchText = '',
 ): PagedQuery<Schemas['TaughtStudent']> {
   const search = useDebouncedValue(searchText.trim());
-  const limit = classId ? CLASS_PAGE_SIZE : undefined;
+  // A whole class arrives in one page.
+  const limit = classId ? MAX_PAGE_SIZE : undefined;
   return usePagedQuery({
     queryKey: ['taughtStudents', classId, search],
     fetchPage: (client, cursor) =>

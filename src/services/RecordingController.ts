@@ -1,4 +1,4 @@
-import inputLimits from '../api/inputLimits.json';
+import { MAX_RECORDING_SECONDS, MIN_RECORDING_SECONDS } from '../api/sharedLimits';
 import type {
   PlatformServices,
   Recording,
@@ -10,9 +10,7 @@ import { createStore, type ReadonlyStore } from './store';
 /** Covers a late progress report and encoder padding. */
 const AUTO_STOP_MARGIN_SECONDS = 2;
 
-export const MIN_RECORDING_SECONDS = inputLimits.submitRecitation.file.minSeconds;
-export const AUTO_STOP_SECONDS =
-  inputLimits.submitRecitation.file.maxSeconds - AUTO_STOP_MARGIN_SECONDS;
+export const AUTO_STOP_SECONDS = MAX_RECORDING_SECONDS - AUTO_STOP_MARGIN_SECONDS;
 
 /** An interruption gives `truncated` if it left a usable recording, and otherwise `interrupted`. */
 export type RecorderProblem = 'permissionDenied' | 'interrupted' | 'truncated' | 'deviceError';

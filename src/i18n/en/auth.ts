@@ -1,3 +1,4 @@
+import { INSTITUTION_CODE_LENGTH, PIN_LENGTH } from '../../api/sharedLimits';
 import type { auth as turkish } from '../tr/auth';
 
 export const auth: typeof turkish = {
@@ -29,13 +30,16 @@ export const auth: typeof turkish = {
   register: {
     institution: {
       title: 'Enter the school code',
-      subtitle: 'The 6 characters on the slip from your school.',
+      subtitle: `The ${INSTITUTION_CODE_LENGTH} characters on the slip from your school.`,
     },
     name: {
       title: 'Enter the name on the slip',
       subtitle: "The full name, as printed. A parent's slip shows the child's name.",
     },
-    pin: { title: 'Enter your PIN', subtitle: 'The 6 digits on the slip from your school.' },
+    pin: {
+      title: 'Enter your PIN',
+      subtitle: `The ${PIN_LENGTH} digits on the slip from your school.`,
+    },
     childAccount: { title: 'Create your account', subtitle: "You'll use these to sign in." },
     adultAccount: { title: 'Create your account', subtitle: 'You will use these to sign in.' },
     parentOf: 'Registering as their parent',
@@ -75,7 +79,7 @@ export const auth: typeof turkish = {
   addChild: {
     title: 'Add a child',
     heading: 'Enter the parent PIN',
-    message: 'The 6 digits on the parent slip that the school issued for this child.',
+    message: `The ${PIN_LENGTH} digits on the parent slip that the school issued for this child.`,
     slipNameHint: "Enter your child's name as it is printed on the slip.",
     submit: 'Add my child',
     success: '{{name}} was added to your account.',

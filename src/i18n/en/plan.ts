@@ -1,3 +1,4 @@
+import { MAX_RECORDING_MINUTES } from '../../api/sharedLimits';
 import type { plan as turkish } from '../tr/plan';
 
 export const plan: typeof turkish = {
@@ -47,7 +48,7 @@ export const plan: typeof turkish = {
     duration: 'About {{duration}}',
     alreadyInPlan: 'These verses are already in the plan.',
     partsTitle: 'Divided into {{partCount}} parts',
-    partsMessage: 'A recitation lasts at most 5 minutes. Choose the parts to add.',
+    partsMessage: `A recitation lasts at most ${MAX_RECORDING_MINUTES} minutes. Choose the parts to add.`,
     addParts: 'Add {{partCount}} parts to the plan',
   },
   prayer: {
@@ -116,8 +117,7 @@ export const plan: typeof turkish = {
       failed: 'Unchecked',
     },
     emptyTitle: 'No reference audio yet',
-    emptyMessage:
-      'Students memorize by listening. Record yourself, or upload an mp3, m4a or wav file of up to 5 minutes.',
+    emptyMessage: `Students memorize by listening. Record yourself, or upload an mp3, m4a or wav file of up to ${MAX_RECORDING_MINUTES} minutes.`,
     record: 'Record',
     recordAgain: 'Re-record',
     upload: 'Upload',
@@ -154,7 +154,7 @@ export const plan: typeof turkish = {
   },
   recorder: {
     subtitle: 'Record the reference audio',
-    hint: 'Recite clearly, in a quiet place. Up to 5 minutes.',
+    hint: `Recite clearly, in a quiet place. Up to ${MAX_RECORDING_MINUTES} minutes.`,
     start: 'Start recording',
     save: 'Use this recording',
     discard: 'Delete recording',

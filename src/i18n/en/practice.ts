@@ -1,3 +1,4 @@
+import { MAX_RECORDING_MINUTES } from '../../api/sharedLimits';
 import type { practice as turkish } from '../tr/practice';
 
 export const practice: typeof turkish = {
@@ -179,7 +180,7 @@ export const practice: typeof turkish = {
     listeningHint: 'The text is hidden. Take your time; tap the button when done.',
     recordedHint: 'Listen first if you like. Send it when you are happy with it.',
     autoStoppedHint: 'Time was up, so I stopped recording. You can listen and send it.',
-    limit: 'Up to 5 minutes',
+    limit: `Up to ${MAX_RECORDING_MINUTES} minutes`,
     secondsLeft_one: '{{count}} second left',
     secondsLeft_other: '{{count}} seconds left',
   },

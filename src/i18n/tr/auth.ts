@@ -1,3 +1,5 @@
+import { INSTITUTION_CODE_LENGTH, PIN_LENGTH } from '../../api/sharedLimits';
+
 /** Sentences use neither "sen" nor "siz" until a PIN has shown the reader's role. */
 export const auth = {
   tagline: 'Dinle, tekrar et, ezberle.',
@@ -26,12 +28,18 @@ export const auth = {
       'Gönderilmeyi bekleyen okuma ve mesaj varsa yeniden giriş yapınca gidecek.',
   },
   register: {
-    institution: { title: 'Okul kodunu gir', subtitle: 'Okulun verdiği kâğıtta yazan 6 karakter.' },
+    institution: {
+      title: 'Okul kodunu gir',
+      subtitle: `Okulun verdiği kâğıtta yazan ${INSTITUTION_CODE_LENGTH} karakter.`,
+    },
     name: {
       title: 'Kâğıttaki adı yaz',
       subtitle: 'Ad ve soyad, kâğıtta yazdığı gibi. Veli kâğıdında çocuğun adı yazar.',
     },
-    pin: { title: "Kayıt PIN'ini gir", subtitle: 'Okulun verdiği kâğıtta yazan 6 rakam.' },
+    pin: {
+      title: "Kayıt PIN'ini gir",
+      subtitle: `Okulun verdiği kâğıtta yazan ${PIN_LENGTH} rakam.`,
+    },
     childAccount: { title: 'Hesabını oluştur', subtitle: 'Giriş yaparken bunları kullanacaksın.' },
     adultAccount: {
       title: 'Hesabınızı oluşturun',
@@ -74,7 +82,7 @@ export const auth = {
   addChild: {
     title: 'Çocuk ekle',
     heading: "Veli PIN'ini girin",
-    message: 'Eklemek istediğiniz çocuğun veli kâğıdında yazan 6 rakam.',
+    message: `Eklemek istediğiniz çocuğun veli kâğıdında yazan ${PIN_LENGTH} rakam.`,
     slipNameHint: 'Çocuğunuzun adını kâğıtta yazdığı gibi girin.',
     submit: 'Çocuğumu ekle',
     success: '{{name}} hesabınıza eklendi.',

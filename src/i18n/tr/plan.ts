@@ -1,3 +1,5 @@
+import { MAX_RECORDING_MINUTES } from '../../api/sharedLimits';
+
 export const plan = {
   settings: {
     title: 'Sınıf ayarları',
@@ -45,7 +47,7 @@ export const plan = {
     duration: 'Yaklaşık {{duration}}',
     alreadyInPlan: 'Bu ayetler zaten planda.',
     partsTitle: '{{partCount}} bölüme ayrıldı',
-    partsMessage: 'Bir okuma en fazla 5 dakika sürebilir. Eklemek istediğiniz bölümleri seçin.',
+    partsMessage: `Bir okuma en fazla ${MAX_RECORDING_MINUTES} dakika sürebilir. Eklemek istediğiniz bölümleri seçin.`,
     addParts: '{{partCount}} bölümü plana ekle',
   },
   prayer: {
@@ -62,8 +64,7 @@ export const plan = {
     title: 'Ezberi düzenle',
     name: 'Planda görünen ad',
     textFixed: 'Bu ezberin okumaları olduğu için Arapça metni artık değiştirilemez.',
-    rangeTooLong:
-      'Bu aralık 5 dakikalık bir okumaya sığmıyor. Aralığı kısaltın, kalanını ayrı bir ezber olarak ekleyin.',
+    rangeTooLong: `Bu aralık ${MAX_RECORDING_MINUTES} dakikalık bir okumaya sığmıyor. Aralığı kısaltın, kalanını ayrı bir ezber olarak ekleyin.`,
   },
   order: {
     open: 'Sırala',
@@ -114,8 +115,7 @@ export const plan = {
       failed: 'İncelenemedi',
     },
     emptyTitle: 'Henüz örnek okuma yok',
-    emptyMessage:
-      'Öğrenciler dinleyerek ezberler. Sesinizi kaydedin ya da en fazla 5 dakikalık bir mp3, m4a veya wav dosyası yükleyin.',
+    emptyMessage: `Öğrenciler dinleyerek ezberler. Sesinizi kaydedin ya da en fazla ${MAX_RECORDING_MINUTES} dakikalık bir mp3, m4a veya wav dosyası yükleyin.`,
     record: 'Ses kaydet',
     recordAgain: 'Yeni kayıt',
     upload: 'Dosya yükle',
@@ -153,7 +153,7 @@ export const plan = {
   },
   recorder: {
     subtitle: 'Örnek okuma kaydı',
-    hint: 'Sessiz bir yerde, tane tane okuyun.\nEn fazla 5 dakika.',
+    hint: `Sessiz bir yerde, tane tane okuyun.\nEn fazla ${MAX_RECORDING_MINUTES} dakika.`,
     start: 'Kaydı başlat',
     save: 'Bu kaydı kullan',
     discard: 'Kaydı sil',

@@ -1,3 +1,5 @@
+import { MAX_RECORDING_MINUTES } from '../../api/sharedLimits';
+
 /** A key with the suffix `_adult` replaces its base key for parents and teachers. */
 export const practice = {
   statuses: {
@@ -179,7 +181,7 @@ export const practice = {
     listeningHint: 'Metin gizli. Acele etme, bitirince düğmeye dokun.',
     recordedHint: 'İstersen önce dinle. İçine sindiyse gönder.',
     autoStoppedHint: 'Süre dolduğu için kaydı durdurdum. Dinleyip gönderebilirsin.',
-    limit: 'En fazla 5 dakika',
+    limit: `En fazla ${MAX_RECORDING_MINUTES} dakika`,
     secondsLeft_one: '{{count}} saniye kaldı',
     secondsLeft_other: '{{count}} saniye kaldı',
   },

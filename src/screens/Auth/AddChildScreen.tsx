@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { hasErrorCode } from '../../api/ApiError';
+import { PIN_LENGTH } from '../../api/sharedLimits';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
@@ -12,7 +13,7 @@ import { useToast } from '../../context/ToastContext';
 import { useAddChild } from '../../hooks/useAccounts';
 import type { ScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme';
-import { PIN_LENGTH, RegistrationPinField } from './RegistrationPinField';
+import { RegistrationPinField } from './RegistrationPinField';
 import { SlipNameField } from './SlipNameField';
 import { SubmitButton } from './SubmitButton';
 

@@ -3,6 +3,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { hasErrorCode } from '../../api/ApiError';
+import { PIN_LENGTH } from '../../api/sharedLimits';
 import { DigitBoxes } from '../../components/DigitBoxes';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { Notice } from '../../components/Notice';
@@ -13,7 +14,6 @@ import { AuthLayout } from './AuthLayout';
 import { EnteredValueRow } from './EnteredValueRow';
 import { InstitutionCodeField } from './InstitutionCodeField';
 import { NewPasswordField } from './NewPasswordField';
-import { PIN_LENGTH } from './RegistrationPinField';
 import { StepSummary } from './StepSummary';
 import { SubmitButton } from './SubmitButton';
 import { UsernameField } from './UsernameField';

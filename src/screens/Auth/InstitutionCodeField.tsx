@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { INSTITUTION_CODE_LENGTH } from '../../api/sharedLimits';
 import { FormTextField } from '../../components/FormTextField';
-
-const INSTITUTION_CODE_LENGTH = 6;
 
 interface InstitutionCodeFieldProps<Values extends FieldValues> {
   control: Control<Values>;

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { PIN_LENGTH } from '../../api/sharedLimits';
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { ErrorNotice } from '../../components/ErrorNotice';
@@ -11,7 +12,7 @@ import { AuthLayout } from './AuthLayout';
 import { EnteredValueRow } from './EnteredValueRow';
 import { InstitutionCodeField } from './InstitutionCodeField';
 import { NewAccountFields } from './NewAccountFields';
-import { isPinRefusal, PIN_LENGTH, RegistrationPinField } from './RegistrationPinField';
+import { isPinRefusal, RegistrationPinField } from './RegistrationPinField';
 import { SlipNameField } from './SlipNameField';
 import { StepSummary } from './StepSummary';
 import { SubmitButton } from './SubmitButton';

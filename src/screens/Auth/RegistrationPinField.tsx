@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { ApiError, hasErrorCode } from '../../api/ApiError';
+import { PIN_LENGTH } from '../../api/sharedLimits';
 import { DigitBoxes } from '../../components/DigitBoxes';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { Notice } from '../../components/Notice';
 import { useErrorMessage } from '../../i18n/useErrorMessage';
 
-export const PIN_LENGTH = 6;
 const PIN_REFUSAL_CODES = ['wrongPin', 'pinExpired', 'pinUsed'] as const;
 /** A first typo gets no warning about the device lock. */
 const MAX_ANNOUNCED_ATTEMPT_COUNT = 3;

@@ -1,6 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 
 import { getData, type ApiClient } from '../../api/client';
+import { MAX_PAGE_SIZE } from '../../api/sharedLimits';
 import type { Schemas } from '../../api/types';
 import type { Unsubscribe } from '../platformServices';
 import { QueryInvalidator } from '../query/QueryInvalidator';
@@ -14,7 +15,6 @@ interface MessageServices {
   queryClient: QueryClient;
 }
 
-const CATCH_UP_PAGE_SIZE = 200;
 /** How many messages of a closed chat stay readable offline. */
 const RETAINED_MESSAGE_COUNT = 100;
 
@@ -72,7 +72,7 @@ export async function syncMessages(
   if (!cached) return (await loadMessagePage(services, threadId, {})).messages;
 
   const after = getContiguousMessages(cached).at(-1)?.sequence ?? 0;
-  const page = await loadMessagePage(services, threadId, { after, limit: CATCH_UP_PAGE_SIZE });
+  const page = await loadMessagePage(services, threadId, { after, limit: MAX_PAGE_SIZE });
   return page.hasMore ? syncMessages(services, threadId) : page.messages;
 }
 

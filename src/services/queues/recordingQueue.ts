@@ -1,10 +1,10 @@
 import { randomUUID } from 'expo-crypto';
 
 import { ApiError } from '../../api/ApiError';
+import { MIN_RECORDING_SECONDS } from '../../api/sharedLimits';
 import type { Schemas } from '../../api/types';
 import { getFileExtension, getUserDirectory } from '../filePaths';
 import type { Recording } from '../platformServices';
-import { MIN_RECORDING_SECONDS } from '../RecordingController';
 import type { UserServices } from '../session/userServices';
 import type { QueueEntry } from './PersistentQueue';
 import type { QueueDefinition } from './QueueRegistry';
