@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { LineChart } from 'react-native-chart-kit';
+import { Circle, Polyline } from 'react-native-svg';
 import { MoodChart } from '.';
 import { renderWithProviders } from '../../../test/renderWithProviders';
 import type { Schemas } from '../../api/types';
@@ -28,6 +29,20 @@ it('plots older days for the month', () => {
   fireEvent.press(screen.getByRole('tab', { name: 'Ay' }));
 
   expect(getPlottedLevels()).toEqual([1, 3]);
+});
+
+it('draws a dot without touch handlers on each vertex of a logged day', () => {
+  fireEvent.press(screen.getByRole('tab', { name: 'Ay' }));
+  getPlottedLevels();
+
+  const chart = screen.UNSAFE_getByType(LineChart);
+  const dots = chart.findAllByType(Circle).map(({ props }) => props);
+
+  const vertices = chart.findByType(Polyline).props.points.split(/[ ,]/).map(Number);
+  expect(dots.flatMap(({ cx, cy }) => [cx, cy])).toEqual(
+    vertices.map((value: number) => expect.closeTo(value)),
+  );
+  expect(dots.map(({ onPressIn }) => onPressIn)).toEqual([undefined, undefined]);
 });
 
 it('shows the notes only on request', () => {

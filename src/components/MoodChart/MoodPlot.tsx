@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LineChart } from 'react-native-chart-kit';
+import { Circle } from 'react-native-svg';
 import type { Schemas } from '../../api/types';
 import { makeStyles, useTheme } from '../../context/ThemeContext';
 import { addDays, countDaysBetween } from '../../utils/calendarDate';
@@ -18,6 +19,7 @@ const AXIS_WIDTH = 26;
 const PLOT_HEIGHT = 90;
 /** LineChart plots in the upper three quarters of its height and keeps the rest for labels. */
 const CHART_HEIGHT = PLOT_HEIGHT / 0.75;
+const CHART_PADDING_TOP = ICON_SIZE / 4;
 
 interface MoodPlotProps {
   /** The entries of the period, oldest first. */
@@ -65,10 +67,27 @@ function MoodLine({ entries, startDate, dayCount, width }: MoodPlotProps & { wid
   const isWeek = dayCount === WEEK_DAY_COUNT;
   const strokeWidth = isWeek ? 2.5 : 2;
 
+  // LineChart's own dots each add a touch responder, although the plot takes no touches.
+  const dots = points.map(
+    ({ level, isLogged }, index) =>
+      isLogged && (
+        <Circle
+          key={index}
+          cx={firstPointX + index * dayWidth}
+          cy={CHART_PADDING_TOP + PLOT_HEIGHT * (1 - level / MOOD_LEVELS.great)}
+          r={isWeek ? 4.5 : 2.5}
+          fill={colors.surface}
+          stroke={colors.brand}
+          strokeWidth={strokeWidth}
+        />
+      ),
+  );
+
   return (
     <LineChart
       data={{ labels: [], datasets: [{ data: points.map((point) => point.level) }] }}
-      hidePointsAtIndex={points.flatMap((point, index) => (point.isLogged ? [] : index))}
+      withDots={false}
+      decorator={() => dots}
       width={firstPointX + points.length * dayWidth}
       height={CHART_HEIGHT}
       fromZero
@@ -79,7 +98,7 @@ function MoodLine({ entries, startDate, dayCount, width }: MoodPlotProps & { wid
       withHorizontalLines={false}
       withVerticalLines={false}
       // LineChart draws its first point at `paddingRight`, and applies `paddingTop` twice.
-      style={{ paddingRight: firstPointX, paddingTop: ICON_SIZE / 4 }}
+      style={{ paddingRight: firstPointX, paddingTop: CHART_PADDING_TOP }}
       chartConfig={{
         color: () => colors.brand,
         strokeWidth,
@@ -88,12 +107,6 @@ function MoodLine({ entries, startDate, dayCount, width }: MoodPlotProps & { wid
         fillShadowGradientTo: colors.brand,
         fillShadowGradientFromOpacity: 0.24,
         fillShadowGradientToOpacity: 0.04,
-        propsForDots: {
-          r: isWeek ? 4.5 : 2.5,
-          fill: colors.surface,
-          stroke: colors.brand,
-          strokeWidth,
-        },
       }}
     />
   );
