@@ -111,3 +111,21 @@ test('class settings and the order of the plan are saved', async ({ school, open
       items: [secondId, firstId, ...otherIds].map((id) => ({ id })),
     });
 });
+
+test('the last surah is reached by scrolling the list', async ({ school, openApp }) => {
+  const page = await openApp(school.teacher);
+  await openClassSettings(page);
+  await getButton(page, 'Ezber ekle').click();
+  await getButton(page, /Sure ya da ayet/).click();
+  await getButton(page, /^Sure(?! ya da)/).click();
+  await page.getByRole('radio', { name: '2. Bakara' }).hover();
+  const lastSurah = page.getByRole('radio', { name: '114. Nâs' });
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    await expect(lastSurah).toBeInViewport({ ratio: 1, timeout: 500 });
+  }).toPass();
+  await lastSurah.click();
+
+  await expect(page.getByRole('heading', { name: 'Nâs Suresi' })).toBeVisible();
+});

@@ -7,6 +7,9 @@ const options = [
   ...Array.from({ length: 12 }, (_, index) => ({ value: index, label: `Sure ${index}` })),
 ];
 
+// The list renders further rows from a timer.
+beforeEach(() => jest.useFakeTimers());
+
 it('finds an option without its Turkish letters', async () => {
   await renderWithProviders(
     <SelectField label="Sure" options={options} value={null} onChange={jest.fn()} />,
@@ -39,4 +42,20 @@ it('adds a choice to a multiple selection', async () => {
   fireEvent.press(screen.getByText('İhlâs'));
 
   expect(onChange).toHaveBeenCalledWith([3, 112]);
+});
+
+it('renders only the first rows of a long list, and finds a later one', async () => {
+  const verses = Array.from({ length: 286 }, (_, index) => ({
+    value: index + 1,
+    label: `Ayet ${index + 1}`,
+  }));
+  await renderWithProviders(
+    <SelectField label="Ayet" options={verses} value={null} onChange={jest.fn()} />,
+  );
+  fireEvent.press(screen.getByRole('button', { name: 'Ayet' }));
+  expect(screen.queryByText('Ayet 286')).toBeNull();
+
+  fireEvent.changeText(screen.getByLabelText('Ara'), '286');
+
+  expect(screen.getByText('Ayet 286')).toBeOnTheScreen();
 });

@@ -48,6 +48,8 @@ interface SheetProps {
   confirmClose?: () => Promise<boolean>;
   /** Keeps the height constant, for content that changes size while the user types. */
   fullHeight?: boolean;
+  /** False gives an unpadded body for a `BottomSheetFlatList`. It requires `fullHeight`. */
+  scroll?: boolean;
   /** Mounted only while `visible`, at `BottomSheetModalProvider` and so outside the screen. */
   children: ReactNode;
 }
@@ -65,6 +67,7 @@ function PresentedSheet({
   hasUnsavedChanges = false,
   confirmClose,
   fullHeight = false,
+  scroll = true,
   children,
 }: Omit<SheetProps, 'visible'>): ReactElement {
   const { t } = useTranslation();
@@ -128,6 +131,39 @@ function PresentedSheet({
     [requestClose],
   );
 
+  const dialogProps = {
+    role: 'dialog',
+    'aria-modal': true,
+    'aria-label': title,
+    ...overlayProps,
+  } as const;
+  const header = (
+    <View style={styles.header}>
+      <Row>
+        <View style={styles.titles}>
+          <AppText compact role="heading" variant="title">
+            {title}
+          </AppText>
+          {subtitle ? (
+            <AppText compact variant="caption" color="textSecondary">
+              {subtitle}
+            </AppText>
+          ) : null}
+        </View>
+        {closeLabel ? (
+          <Button variant="text" label={closeLabel} onPress={requestClose} />
+        ) : (
+          <IconButton
+            icon="close"
+            color="textSecondary"
+            label={t('actions.close')}
+            onPress={requestClose}
+          />
+        )}
+      </Row>
+    </View>
+  );
+
   return (
     <BottomSheetModal
       ref={modalRef}
@@ -146,42 +182,23 @@ function PresentedSheet({
       accessibilityRole={null}
       accessibilityLabel={null}
     >
-      <BottomSheetScrollView
-        role="dialog"
-        aria-modal
-        aria-label={title}
-        {...overlayProps}
-        stickyHeaderIndices={[0]}
-        keyboardShouldPersistTaps="handled"
-      >
-        <View style={styles.header}>
-          <Row>
-            <View style={styles.titles}>
-              <AppText compact role="heading" variant="title">
-                {title}
-              </AppText>
-              {subtitle ? (
-                <AppText compact variant="caption" color="textSecondary">
-                  {subtitle}
-                </AppText>
-              ) : null}
-            </View>
-            {closeLabel ? (
-              <Button variant="text" label={closeLabel} onPress={requestClose} />
-            ) : (
-              <IconButton
-                icon="close"
-                color="textSecondary"
-                label={t('actions.close')}
-                onPress={requestClose}
-              />
-            )}
-          </Row>
-        </View>
-        <View style={[styles.content, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}>
+      {scroll ? (
+        <BottomSheetScrollView
+          {...dialogProps}
+          stickyHeaderIndices={[0]}
+          keyboardShouldPersistTaps="handled"
+        >
+          {header}
+          <View style={[styles.content, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}>
+            <SheetContent store={contentStore} />
+          </View>
+        </BottomSheetScrollView>
+      ) : (
+        <View {...dialogProps} style={styles.fixedBody}>
+          {header}
           <SheetContent store={contentStore} />
         </View>
-      </BottomSheetScrollView>
+      )}
     </BottomSheetModal>
   );
 }
@@ -218,6 +235,7 @@ const useStyles = makeStyles(({ colors, radii }) => ({
     paddingBottom: spacing.sm,
     backgroundColor: colors.surface,
   },
+  fixedBody: { flex: 1 },
   titles: { flex: 1 },
   content: { gap: spacing.md, paddingTop: spacing.xs, paddingHorizontal: spacing.lg },
 }));
