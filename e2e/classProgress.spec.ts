@@ -2,10 +2,12 @@ import { readSharedFile } from './support/device';
 import { expect, test } from './support/fixtures';
 import { submitIhlasAudio } from './support/ihlasAudio';
 import { getButton } from './support/locators';
+import { setOffline } from './support/network';
+import { scrollGridToEnd, serveLargeGrid } from './support/progressGrid';
 import { openClassHome } from './support/review';
 import { createRecord } from './support/schoolData';
 
-test('a tap on the grid records a recitation heard in class', async ({
+test('the grade form of a cell records a recitation heard in class', async ({
   school,
   openApp,
   callApi,
@@ -15,7 +17,7 @@ test('a tap on the grid records a recitation heard in class', async ({
   await getButton(page, /Ezber çizelgesi/).click();
 
   await getButton(page, 'Zeynep Demir, Kevser Suresi: Başlamadı').click();
-  await page.getByRole('radio', { name: '95' }).click();
+  await page.getByRole('dialog').getByRole('radio', { name: '95' }).click();
   await getButton(page, 'Kaydet').click();
 
   await expect(
@@ -24,6 +26,48 @@ test('a tap on the grid records a recitation heard in class', async ({
   expect(await callApi(school.student, 'GET', '/recitations')).toMatchObject({
     items: [{ planItemTitle: 'Kevser Suresi', teacherGrade: 95, durationMs: null }],
   });
+});
+
+test('one tap records the preset grade, also offline and across a relaunch', async ({
+  school,
+  openApp,
+  callApi,
+}) => {
+  const page = await openApp(school.teacher);
+  await openClassHome(page);
+  await getButton(page, /Ezber çizelgesi/).click();
+  await page.getByRole('radio', { name: '95' }).click();
+  await setOffline(page, true);
+
+  await getButton(page, 'Zeynep Demir, Kevser Suresi: Başlamadı').click();
+  await expect(getButton(page, 'Zeynep Demir, Kevser Suresi: 95 gönderilecek')).toBeVisible();
+  await page.reload();
+  await setOffline(page, false);
+
+  await expect
+    .poll(() => callApi(school.student, 'GET', '/recitations'))
+    .toMatchObject({ items: [{ planItemTitle: 'Kevser Suresi', teacherGrade: 95 }] });
+});
+
+test('the last cell of a large grid is under its title and beside its name', async ({
+  school,
+  openApp,
+}) => {
+  const page = await openApp(school.teacher);
+  await serveLargeGrid(page);
+  await openClassHome(page);
+  await getButton(page, /Ezber çizelgesi/).click();
+
+  await scrollGridToEnd(page);
+
+  const lastCell = getButton(page, /^Öğrenci 40, Ezber 120:/);
+  await expect(lastCell).toBeInViewport();
+  const { x, y } = (await lastCell.boundingBox())!;
+  expect((await page.getByRole('group', { name: /^Ezber 120/ }).boundingBox())!.x).toBeCloseTo(
+    x,
+    0,
+  );
+  expect((await getButton(page, 'Öğrenci 40').boundingBox())!.y).toBeCloseTo(y, 0);
 });
 
 test("an item's title stays above its column when the grid scrolls sideways", async ({

@@ -2,8 +2,8 @@ import type { ApiPaths } from '../api/types';
 import { useUserServices } from '../context/SessionContext';
 
 /**
- * Mutation options that keep the mutation pending until the queries of `paths` are fresh, so that a
- * switch that shows the pending value does not revert in between.
+ * Mutation options that keep the mutation pending until the queries of `paths` are fresh, so that
+ * a control does not show its previous value in between.
  */
 export function useAwaitedRefetch(...paths: (keyof ApiPaths)[]): {
   onSuccess: () => Promise<unknown>;

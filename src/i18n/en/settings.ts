@@ -109,6 +109,8 @@ export const settings: typeof turkish = {
     unsentMessage: 'If you keep them, they go out when you next sign in on this phone.',
     recordings_one: '{{count}} recitation',
     recordings_other: '{{count}} recitations',
+    grades_one: '{{count}} grade',
+    grades_other: '{{count}} grades',
     messages_one: '{{count}} message',
     messages_other: '{{count}} messages',
     practiceSessions_one: '{{count}} practice session',

@@ -103,6 +103,23 @@ export const review = {
     earlierAttempts: 'Önceki okumaları',
     bestScore: 'en iyi puanı {{score}}',
   },
+  quickGrade: {
+    presets: 'Tek dokunuşla verilecek not',
+    ask: 'Sor',
+    chooseHint: 'Bir not seçin, sonra her öğrenciye tek dokunuşla verin.',
+    presetHint:
+      'Dokunduğunuz kutuya {{grade}} ({{result}}) yazılır. Başka bir not için basılı tutun.',
+    summary: '{{studentName}}, {{planItemTitle}}: {{teacherGrade}}',
+    queued: '{{teacherGrade}} gönderilecek',
+    refused: '{{teacherGrade}} kaydedilemedi',
+    undo: 'Geri al',
+    undoTitle: 'Not geri alınsın mı?',
+    undoMessage: '{{studentName}}, {{planItemTitle}}: {{teacherGrade}} henüz gönderilmedi.',
+    alreadySent: 'Not gönderildi. Düzeltmek için kutuya dokunup önceki okumaları açın.',
+    notFound: 'Not kaydedilemedi: öğrenci ya da ezber artık bu sınıfta değil.',
+    discard: 'Notu sil',
+    resend: 'Yeniden gönder',
+  },
   emptyClass: {
     title: 'Bu sınıfta öğrenci yok',
     message: 'Okul yöneticiniz sınıf listesini eklediğinde öğrenciler burada görünür.',

@@ -108,6 +108,8 @@ export const settings = {
     unsentMessage: 'Saklanırsa bu hesapla bu telefonda yeniden giriş yapılınca gönderilir.',
     recordings_one: '{{count}} okuma',
     recordings_other: '{{count}} okuma',
+    grades_one: '{{count}} not',
+    grades_other: '{{count}} not',
     messages_one: '{{count}} mesaj',
     messages_other: '{{count}} mesaj',
     practiceSessions_one: '{{count}} çalışma kaydı',

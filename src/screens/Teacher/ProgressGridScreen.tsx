@@ -5,10 +5,17 @@ import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { useProgressGrid } from '../../hooks/useClassProgress';
 import type { ScreenProps } from '../../navigation/types';
+import type { QueuedGrade } from '../../services/queues/inClassGradeQueue';
+import { useStableCallback } from '../../utils/useStableCallback';
 import { EmptyPlanState } from './ProgressGrid/EmptyPlanState';
+import { hasAttempts, type GridSelection } from './ProgressGrid/gridCells';
 import { GridSkeleton } from './ProgressGrid/GridSkeleton';
-import { GridTable, type GridSelection } from './ProgressGrid/GridTable';
+import { GridTable } from './ProgressGrid/GridTable';
 import { InClassGradeSheet } from './ProgressGrid/InClassGradeSheet';
+import { QuickGradePanel } from './ProgressGrid/QuickGradePanel';
+import { useQuickGrades } from './ProgressGrid/useQuickGrades';
+
+const DEFAULT_GRADE = 100;
 
 export function ProgressGridScreen({
   route,
@@ -18,9 +25,24 @@ export function ProgressGridScreen({
   const { t } = useTranslation('review');
   const query = useProgressGrid(classId);
   const [selection, setSelection] = useState<GridSelection | null>(null);
+  // Each visit starts without a preset, so that a tap on a grid opened for reading records nothing.
+  const [presetGrade, setPresetGrade] = useState<number | null>(null);
+  const quickGrades = useQuickGrades(classId);
   const grid = query.data;
   const subtitle =
     grid && `${grid.className} · ${t('units.students', { count: grid.students.length })}`;
+
+  const openCell = useStableCallback((target: GridSelection, queuedGrade?: QueuedGrade) => {
+    if (queuedGrade) void quickGrades.confirmUndoGrade(queuedGrade);
+    else setSelection(target);
+  });
+
+  const gradeCell = useStableCallback((target: GridSelection, queuedGrade?: QueuedGrade) => {
+    if (presetGrade === null || queuedGrade || hasAttempts(target.cell)) {
+      return openCell(target, queuedGrade);
+    }
+    void quickGrades.addGrade(target, presetGrade);
+  });
 
   function openHistory({ student, item }: GridSelection): void {
     setSelection(null);
@@ -48,16 +70,31 @@ export function ProgressGridScreen({
   }
 
   return (
-    <Screen title={t('grid.title')} subtitle={subtitle} scroll={false}>
+    <Screen
+      title={t('grid.title')}
+      subtitle={subtitle}
+      scroll={false}
+      footer={
+        <QuickGradePanel
+          presetGrade={presetGrade}
+          passingGrade={grid.passingGrade}
+          quickGrades={quickGrades}
+          onChangePreset={setPresetGrade}
+        />
+      }
+    >
       <GridTable
         grid={grid}
-        onSelectCell={setSelection}
+        queuedGrades={quickGrades.queuedGrades}
+        onPressCell={gradeCell}
+        onLongPressCell={openCell}
         onSelectStudent={(studentId) => navigation.navigate('StudentSummary', { studentId })}
         onRefresh={query.refetch}
       />
       {selection && (
         <InClassGradeSheet
           {...selection}
+          initialGrade={presetGrade ?? DEFAULT_GRADE}
           passingGrade={grid.passingGrade}
           onOpenHistory={() => openHistory(selection)}
           onClose={() => setSelection(null)}

@@ -7,12 +7,18 @@ import { MAX_RETRY_DELAY_MS, PersistentQueue, type QueueEntry } from './Persiste
 const outage = new ApiError('networkUnavailable');
 const refusal = new ApiError('fileTooLarge', 'Too large', { details: { maxMegabytes: 60 } });
 
-async function createQueue(sentPayloads: string[] = []) {
+async function createQueue(sentPayloads: string[] = [], sendDelayMs?: number) {
   const sendEntry = jest.fn(async ({ payload }: QueueEntry<string>) => {
     sentPayloads.push(payload);
   });
   const releaseEntry = jest.fn(async () => {});
-  const queue = new PersistentQueue({ keyPrefix: 'queue.', version: 1, sendEntry, releaseEntry });
+  const queue = new PersistentQueue({
+    keyPrefix: 'queue.',
+    version: 1,
+    sendDelayMs,
+    sendEntry,
+    releaseEntry,
+  });
   await queue.restore();
   return { queue, sendEntry, releaseEntry, sentPayloads };
 }
@@ -50,6 +56,27 @@ it('rejects an entry that cannot be stored, without sending it', async () => {
   await expect(queue.enqueue('first')).rejects.toThrow('Disk full');
 
   expect(sendEntry).not.toHaveBeenCalled();
+});
+
+it('does not send a delayed entry when the queue resumes', async () => {
+  const { queue, sendEntry } = await createQueue([], 5000);
+  await queue.enqueue('first');
+
+  queue.resume();
+  await flushPromises();
+
+  expect(sendEntry).not.toHaveBeenCalled();
+});
+
+it('sends an entry after a relaunch during its delay', async () => {
+  const { queue, sentPayloads } = await createQueue([], 5000);
+  await queue.enqueue('first');
+  queue.dispose();
+
+  (await createQueue(sentPayloads, 5000)).queue.resume();
+  await jest.advanceTimersByTimeAsync(5000);
+
+  expect(sentPayloads).toEqual(['first']);
 });
 
 it('sends one entry at a time', async () => {

@@ -12,7 +12,8 @@ export interface QueueEntry<Payload> {
   sequence: number;
   createdAt: string;
   payload: Payload;
-  status: 'pending' | 'sending' | 'failed';
+  /** `delayed` lasts for the queue's `sendDelayMs`. It is stored as `pending`. */
+  status: 'delayed' | 'pending' | 'sending' | 'failed';
   /** The permanent refusal, if `status` is `failed`. */
   error: Pick<ApiError, 'code' | 'details'> | null;
 }
@@ -20,6 +21,7 @@ export interface QueueEntry<Payload> {
 interface PersistentQueueOptions<Payload> {
   keyPrefix: string;
   version: number;
+  sendDelayMs?: number;
   sendEntry: (entry: QueueEntry<Payload>) => Promise<void>;
   releaseEntry: (entry: QueueEntry<Payload>) => Promise<void>;
 }
@@ -41,6 +43,7 @@ export class PersistentQueue<Payload> {
   private readonly entryStore = createStore<readonly QueueEntry<Payload>[]>([]);
   readonly entries: ReadonlyStore<readonly QueueEntry<Payload>[]> = this.entryStore;
   private readonly backoff = new Backoff(MAX_RETRY_DELAY_MS);
+  private readonly delayTimers = new Map<string, ReturnType<typeof setTimeout>>();
   private lastSequence = 0;
   private isSending = false;
   private isDisposed = false;
@@ -70,8 +73,10 @@ export class PersistentQueue<Payload> {
       status: 'pending',
       error: null,
     };
-    await this.saveEntry(entry);
-    this.resume();
+    const { sendDelayMs } = this.options;
+    await this.getStoredEntry(clientId).write(entry);
+    if (sendDelayMs) this.delayEntry(entry, sendDelayMs);
+    else this.submitEntry(entry);
     return entry;
   }
 
@@ -93,6 +98,7 @@ export class PersistentQueue<Payload> {
   async discardEntry(clientId: string): Promise<void> {
     const entry = this.findEntry(clientId);
     if (!entry) return;
+    this.clearDelay(clientId);
     await this.getStoredEntry(clientId).remove();
     this.setEntries(this.getOtherEntries(clientId));
     await this.options.releaseEntry(entry);
@@ -102,6 +108,26 @@ export class PersistentQueue<Payload> {
   dispose(): void {
     this.isDisposed = true;
     this.backoff.reset();
+    this.delayTimers.forEach((timer) => clearTimeout(timer));
+  }
+
+  private submitEntry(entry: QueueEntry<Payload>): void {
+    this.clearDelay(entry.clientId);
+    this.putEntry(entry);
+    this.resume();
+  }
+
+  private delayEntry(entry: QueueEntry<Payload>, delayMs: number): void {
+    this.putEntry({ ...entry, status: 'delayed' });
+    this.delayTimers.set(
+      entry.clientId,
+      setTimeout(() => this.submitEntry(entry), delayMs),
+    );
+  }
+
+  private clearDelay(clientId: string): void {
+    clearTimeout(this.delayTimers.get(clientId));
+    this.delayTimers.delete(clientId);
   }
 
   private async sendPendingEntries(): Promise<void> {

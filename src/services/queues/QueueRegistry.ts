@@ -24,6 +24,8 @@ export interface QueueDefinition<Payload> {
   name: string;
   /** Version of the `Payload` format. Entries of another version stay stored but are not loaded. */
   version: number;
+  /** Delays each new entry, so that the user can discard it. A relaunch ends the delay. */
+  sendDelayMs?: number;
   /** `false` skips the invalidation of all queries that follows a successful send. */
   invalidate?: boolean;
   /** A retryable `ApiError` keeps the entry pending. Any other rejection marks it as failed. */
@@ -41,6 +43,7 @@ function createQueue<Payload>(definition: QueueDefinition<Payload>, context: Que
   return new PersistentQueue<Payload>({
     keyPrefix: `${getQueueKeyPrefix(context.userId)}${definition.name}.`,
     version: definition.version,
+    sendDelayMs: definition.sendDelayMs,
     async sendEntry(entry) {
       await definition.sendEntry(entry, context);
       if (definition.invalidate !== false) context.invalidateQueries();

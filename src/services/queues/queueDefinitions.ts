@@ -1,3 +1,4 @@
+import { inClassGradeQueue } from './inClassGradeQueue';
 import { messageQueue } from './messageQueue';
 import { practiceSessionQueue } from './practiceSessionQueue';
 import type { QueueDefinition } from './QueueRegistry';
@@ -8,4 +9,5 @@ export const queueDefinitions: readonly QueueDefinition<unknown>[] = [
   recordingQueue,
   practiceSessionQueue,
   messageQueue,
+  inClassGradeQueue,
 ];

@@ -9,6 +9,8 @@ import { Row } from '../../../components/Row';
 import { STATUS_APPEARANCE, type DisplayStatus } from '../../../components/statusAppearance';
 import { makeStyles } from '../../../context/ThemeContext';
 import { useReaderContext } from '../../../i18n/useReaderContext';
+import type { QueuedGrade } from '../../../services/queues/inClassGradeQueue';
+import type { GridCell } from './gridCells';
 
 const TILE_SIZE = 38;
 const LEGEND_STATUSES = ['passed', 'submitted', 'failed', 'practicing'] as const;
@@ -21,16 +23,14 @@ const DISPLAY_STATUSES = {
   failed: 'tryAgain',
 } as const satisfies Record<Schemas['ProgressStatus'], DisplayStatus>;
 
-type Cell = Schemas['ProgressGridCell'];
-
-function useStatusLabel(): (status: Cell['status']) => string {
+function useStatusLabel(): (status: GridCell['status']) => string {
   const { t } = useTranslation('practice');
   const context = useReaderContext();
   return (status) => t(`statuses.${DISPLAY_STATUSES[status]}`, { context });
 }
 
 /** Returns a formatter that gives "Geçti · Not bekliyor · en iyi puanı 84". */
-export function useCellDescription(): (cell: Cell) => string {
+export function useCellDescription(): (cell: GridCell) => string {
   const { t } = useTranslation('review');
   const getStatusLabel = useStatusLabel();
 
@@ -45,7 +45,7 @@ export function useCellDescription(): (cell: Cell) => string {
 }
 
 /** A pass shows its score, with a dot while an attempt awaits the teacher. Other statuses show an icon. */
-export function CellTile({ cell }: { cell: Cell }): ReactElement {
+export function CellTile({ cell }: { cell: GridCell }): ReactElement {
   const styles = useStyles();
   const { icon, tone } = STATUS_APPEARANCE[DISPLAY_STATUSES[cell.status]];
 
@@ -61,6 +61,20 @@ export function CellTile({ cell }: { cell: Cell }): ReactElement {
     <View>
       <IconTile size={TILE_SIZE} tone={tone} text={String(cell.bestScore)} />
       {cell.isAwaitingTeacher && <View style={[styles.dot, styles.pendingDot]} />}
+    </View>
+  );
+}
+
+/** A grade that has not reached the server has a dashed outline. */
+export function QueuedGradeTile({ grade }: { grade: QueuedGrade }): ReactElement {
+  const styles = useStyles();
+  if (grade.error) return <IconTile size={TILE_SIZE} {...STATUS_APPEARANCE.refused} />;
+
+  return (
+    <View style={[styles.emptyTile, styles.queuedTile]}>
+      <AppText compact variant="bodyStrong" color="brand" numberOfLines={1} adjustsFontSizeToFit>
+        {grade.payload.teacherGrade}
+      </AppText>
     </View>
   );
 }
@@ -96,6 +110,11 @@ const useStyles = makeStyles(({ colors, radii, spacing, tones }) => ({
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radii.md,
+  },
+  queuedTile: {
+    borderStyle: 'dashed',
+    borderColor: tones.brand.foreground,
+    backgroundColor: tones.brand.tint,
   },
   dot: { width: 10, height: 10, borderRadius: radii.full, backgroundColor: tones.blue.solid },
   pendingDot: { position: 'absolute', top: -spacing.xxs, right: -spacing.xxs },

@@ -1,116 +1,100 @@
-import { memo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, ScrollView, useWindowDimensions, View } from 'react-native';
-import type { Schemas } from '../../../api/types';
+import {
+  Animated,
+  ScrollView,
+  useWindowDimensions,
+  View,
+  type NativeScrollEvent,
+} from 'react-native';
 import { AppPressable } from '../../../components/AppPressable';
 import { AppText } from '../../../components/AppText';
-import { useBottomInset } from '../../../components/useBottomInset';
 import { useRefreshControl } from '../../../components/useRefreshControl';
 import { makeStyles } from '../../../context/ThemeContext';
+import type { QueuedGrade } from '../../../services/queues/inClassGradeQueue';
 import { sizes } from '../../../theme';
 import { abbreviateName } from '../../../utils/text';
-import { CellTile, GridLegend, useCellDescription } from './CellTile';
+import { CellButton, type CellHandlers } from './CellButton';
+import { GridLegend } from './CellTile';
+import { getCellKey, type Grid, type GridStudent } from './gridCells';
+import { ItemHeader } from './ItemHeader';
+import { useRenderedRange } from './useRenderedRange';
 
 const NAME_COLUMN_WIDTH = 120;
 const END_PADDING = 6;
 const ROW_HEIGHT = 52;
-const TITLE_LENGTH = 96;
+const SCROLL_EVENT_INTERVAL_MS = 16;
 
-type Grid = Schemas['ProgressGrid'];
-type GridStudent = Grid['students'][number];
-
-export interface GridSelection {
-  student: GridStudent;
-  item: Grid['items'][number];
-  cell: Schemas['ProgressGridCell'];
-}
-
-interface CellRowProps {
-  student: GridStudent;
-  items: Grid['items'];
-  onSelectCell: (selection: GridSelection) => void;
-}
-
-/** Memoized, so that saving one grade renders one row and not the whole class. */
-const CellRow = memo(function CellRow({
-  student,
-  items,
-  onSelectCell,
-}: CellRowProps): ReactElement {
-  const styles = useStyles();
-  const describeCell = useCellDescription();
-
-  return (
-    <View style={styles.row}>
-      {items.map((item, index) => {
-        const cell = student.cells[index];
-        return (
-          cell && (
-            <AppPressable
-              key={item.id}
-              aria-label={`${student.displayName}, ${item.title}: ${describeCell(cell)}`}
-              onPress={() => onSelectCell({ student, item, cell })}
-              style={styles.cell}
-            >
-              <CellTile cell={cell} />
-            </AppPressable>
-          )
-        );
-      })}
-    </View>
-  );
-});
-
-function ItemHeaders({ grid: { items, students } }: { grid: Grid }): ReactElement[] {
-  const { t } = useTranslation('review');
-  const styles = useStyles();
-  const total = students.length;
-
-  return items.map(({ id, title }, index) => {
-    const passed = students.filter(({ cells }) => cells[index]?.status === 'passed').length;
-    return (
-      <View
-        key={id}
-        accessible
-        role="group"
-        aria-label={t('grid.passedCount', { title, passed, total })}
-        style={styles.cell}
-      >
-        <View style={styles.titleFrame}>
-          <View style={styles.rotatedTitle}>
-            <AppText compact variant="smallStrong" numberOfLines={2}>
-              {title}
-            </AppText>
-          </View>
-        </View>
-        <AppText compact variant="small" color={passed === total ? 'green' : 'textSecondary'}>
-          {`${passed}/${total}`}
-        </AppText>
-      </View>
-    );
-  });
-}
-
-interface GridTableProps extends Pick<CellRowProps, 'onSelectCell'> {
+interface GridTableProps extends CellHandlers {
   grid: Grid;
+  queuedGrades: QueuedGrade[];
   onSelectStudent: (studentId: string) => void;
   onRefresh: () => Promise<unknown>;
 }
 
-/** Scrolls both ways. The names stay at the left edge and the item titles at the top. */
+function countPasses(students: GridStudent[], columnIndex: number): number {
+  return students.filter(({ cells }) => cells[columnIndex]?.status === 'passed').length;
+}
+
+/**
+ * Scrolls both ways, and renders only the rows and columns near the viewport. The names stay at
+ * the left edge and the item titles at the top.
+ */
 export function GridTable({
-  grid,
-  onSelectCell,
+  grid: { students, items },
+  queuedGrades,
   onSelectStudent,
   onRefresh,
+  ...cellHandlers
 }: GridTableProps): ReactElement {
   const { t } = useTranslation('review');
   const styles = useStyles();
   const refreshControl = useRefreshControl(onRefresh);
-  const paddingBottom = useBottomInset();
+  const windowSize = useWindowDimensions();
   const [scrollX] = useState(() => new Animated.Value(0));
-  const visibleWidth = useWindowDimensions().width - NAME_COLUMN_WIDTH;
-  const width = Math.max(visibleWidth, grid.items.length * sizes.touchTarget + END_PADDING);
+
+  const viewportWidth = windowSize.width - NAME_COLUMN_WIDTH;
+  const columnWidth = Math.max(sizes.touchTarget, (viewportWidth - END_PADDING) / items.length);
+  const width = items.length * columnWidth + END_PADDING;
+  const [rowRange, setScrollTop] = useRenderedRange(ROW_HEIGHT, windowSize.height);
+  const [columnRange, setScrollLeft] = useRenderedRange(columnWidth, viewportWidth);
+  const renderedStudents = students.slice(rowRange.start, rowRange.end);
+  const renderedItems = items.slice(columnRange.start, columnRange.end);
+  const rowsStyle = {
+    height: students.length * ROW_HEIGHT,
+    paddingTop: rowRange.start * ROW_HEIGHT,
+  };
+  const columnsStyle = { width, paddingLeft: columnRange.start * columnWidth };
+  const gradesByCellKey = new Map(
+    queuedGrades.map((grade) => [
+      getCellKey(grade.payload.studentId, grade.payload.planItemId),
+      grade,
+    ]),
+  );
+
+  const handleHorizontalScroll = Animated.event<NativeScrollEvent>(
+    [{ nativeEvent: { contentOffset: { x: scrollX } } }],
+    {
+      useNativeDriver: true,
+      listener: ({ nativeEvent }) => setScrollLeft(nativeEvent.contentOffset.x),
+    },
+  );
+
+  function renderCells(student: GridStudent) {
+    return renderedItems.map((item, index) => {
+      const cell = student.cells[columnRange.start + index];
+      return (
+        cell && (
+          <CellButton
+            key={item.id}
+            {...{ student, item, cell, ...cellHandlers }}
+            queuedGrade={gradesByCellKey.get(getCellKey(student.id, item.id))}
+            width={columnWidth}
+          />
+        )
+      );
+    });
+  }
 
   return (
     <>
@@ -124,17 +108,31 @@ export function GridTable({
           <Animated.View
             style={[
               styles.itemHeaders,
-              { width, transform: [{ translateX: Animated.multiply(scrollX, -1) }] },
+              columnsStyle,
+              { transform: [{ translateX: Animated.multiply(scrollX, -1) }] },
             ]}
           >
-            <ItemHeaders grid={grid} />
+            {renderedItems.map(({ id, title }, index) => (
+              <ItemHeader
+                key={id}
+                title={title}
+                passedCount={countPasses(students, columnRange.start + index)}
+                studentCount={students.length}
+                width={columnWidth}
+              />
+            ))}
           </Animated.View>
         </View>
       </View>
-      <ScrollView refreshControl={refreshControl} contentContainerStyle={{ paddingBottom }}>
+      <ScrollView
+        testID="grid-rows"
+        refreshControl={refreshControl}
+        scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
+        onScroll={({ nativeEvent }) => setScrollTop(nativeEvent.contentOffset.y)}
+      >
         <View style={styles.body}>
-          <View>
-            {grid.students.map(({ id, displayName }) => (
+          <View style={[styles.names, rowsStyle]}>
+            {renderedStudents.map(({ id, displayName }) => (
               <AppPressable
                 key={id}
                 aria-label={displayName}
@@ -148,21 +146,17 @@ export function GridTable({
             ))}
           </View>
           <Animated.ScrollView
+            testID="grid-columns"
             horizontal
             bounces={false}
-            scrollEventThrottle={16}
-            onScroll={Animated.event([{ nativeEvent: { contentOffset: { x: scrollX } } }], {
-              useNativeDriver: true,
-            })}
+            scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
+            onScroll={handleHorizontalScroll}
           >
-            <View style={{ width }}>
-              {grid.students.map((student) => (
-                <CellRow
-                  key={student.id}
-                  student={student}
-                  items={grid.items}
-                  onSelectCell={onSelectCell}
-                />
+            <View style={[rowsStyle, { width }]}>
+              {renderedStudents.map((student) => (
+                <View key={student.id} style={[styles.row, columnsStyle]}>
+                  {renderCells(student)}
+                </View>
               ))}
             </View>
           </Animated.ScrollView>
@@ -187,29 +181,15 @@ const useStyles = makeStyles(({ colors, spacing }) => ({
     paddingRight: spacing.sm,
   },
   headerViewport: { flex: 1, overflow: 'hidden' },
-  itemHeaders: { flexDirection: 'row', paddingRight: END_PADDING },
-  titleFrame: {
-    width: sizes.touchTarget,
-    height: TITLE_LENGTH,
-    alignItems: 'center',
-    justifyContent: 'center',
-    marginBottom: spacing.xs,
-  },
-  rotatedTitle: { width: TITLE_LENGTH, transform: [{ rotate: '-90deg' }] },
+  itemHeaders: { flexDirection: 'row' },
   body: { flexDirection: 'row', backgroundColor: colors.surface },
   row: {
     height: ROW_HEIGHT,
     flexDirection: 'row',
-    paddingRight: END_PADDING,
     borderBottomWidth: 1,
     borderBottomColor: colors.divider,
   },
-  nameCell: {
-    width: NAME_COLUMN_WIDTH,
-    alignItems: 'center',
-    paddingLeft: spacing.lg,
-    paddingRight: 0,
-  },
+  names: { width: NAME_COLUMN_WIDTH },
+  nameCell: { alignItems: 'center', paddingLeft: spacing.lg },
   name: { flex: 1 },
-  cell: { flex: 1, alignItems: 'center', justifyContent: 'center' },
 }));

@@ -18,6 +18,7 @@ it('repeats the same request, id included, after a failed save', async () => {
         bestScore: null,
         isAwaitingTeacher: false,
       }}
+      initialGrade={100}
       passingGrade={70}
       onOpenHistory={jest.fn()}
       onClose={onClose}

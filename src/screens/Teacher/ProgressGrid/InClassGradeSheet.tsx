@@ -9,11 +9,10 @@ import { useRecordInClassRecitation } from '../../../hooks/useGrading';
 import type { GradeDraft, GradeRequest } from '../Review/gradeDraft';
 import { GradeForm } from '../Review/GradeForm';
 import { CellTile, useCellDescription } from './CellTile';
-import type { GridSelection } from './GridTable';
-
-const INITIAL_DRAFT: GradeDraft = { teacherGrade: 100, teacherComment: '', passOverride: null };
+import { hasAttempts, type GridSelection } from './gridCells';
 
 interface InClassGradeSheetProps extends GridSelection {
+  initialGrade: number;
   passingGrade: number;
   onOpenHistory: () => void;
   onClose: () => void;
@@ -23,6 +22,7 @@ export function InClassGradeSheet({
   student,
   item,
   cell,
+  initialGrade,
   passingGrade,
   onOpenHistory,
   onClose,
@@ -34,9 +34,12 @@ export function InClassGradeSheet({
   const recordRecitation = useRecordInClassRecitation();
   // Every retry from this sheet sends the same id, so the server stores one recitation.
   const [id] = useState(() => randomUUID());
-  const [draft, setDraft] = useState(INITIAL_DRAFT);
+  const [draft, setDraft] = useState<GradeDraft>({
+    teacherGrade: initialGrade,
+    teacherComment: '',
+    passOverride: null,
+  });
   const hasComment = draft.teacherComment.trim() !== '';
-  const hasAttempts = cell.status !== 'notStarted' && cell.status !== 'practicing';
 
   function saveRecitation(grade: GradeRequest): void {
     recordRecitation.mutate(
@@ -64,7 +67,7 @@ export function InClassGradeSheet({
       hasUnsavedChanges={hasComment}
       onClose={onClose}
     >
-      {hasAttempts && (
+      {hasAttempts(cell) && (
         <ListRow
           leading={<CellTile cell={cell} />}
           title={t('grid.earlierAttempts')}

@@ -16,11 +16,10 @@ import { CommentField } from './CommentField';
 import {
   getDraftResult,
   getEffectiveOverride,
+  GRADE_PRESETS,
   type GradeDraft,
   type GradeRequest,
 } from './gradeDraft';
-
-const GRADE_PRESETS = [50, 70, 85, 95, 100];
 
 interface GradeFormProps {
   draft: GradeDraft;

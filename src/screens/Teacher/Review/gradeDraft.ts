@@ -1,3 +1,5 @@
+export const GRADE_PRESETS = [50, 70, 85, 95, 100];
+
 /** What the teacher has entered. The field names are those of the grading API. */
 export interface GradeDraft {
   /** Null until a grade is chosen. */
