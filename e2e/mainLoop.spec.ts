@@ -5,12 +5,13 @@ import { createMicrophoneFile, openRecite, recordAndSend } from './support/recit
 import { createStudentSlip, registerWithSlip } from './support/registration';
 import { getQueueRow, getQueueTab } from './support/review';
 
+test.describe.configure({ timeout: 360_000 });
+
 test('a new student recites, the assistant answers, the teacher grades, the parent sees it', async ({
   school,
   openApp,
   runDevAction,
 }) => {
-  test.slow();
   const comment = 'Çok güzel okudun, aferin.';
   const slip = await createStudentSlip(runDevAction, school);
   const parent = await runDevAction<School['parent']>('insertParent', {

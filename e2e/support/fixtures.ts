@@ -12,6 +12,7 @@ import {
 import { dismissCelebrations } from './celebrations';
 import { createLaunchOptions } from './chromium';
 import { API_URL, PREVIEW_URL } from './environment';
+import { waitIfMidnightIsNear } from './midnight';
 import { signIn, type Credentials } from './signIn';
 
 export interface Person extends Credentials {
@@ -54,6 +55,8 @@ export type CallApi = <Output>(
 ) => Promise<Output>;
 
 interface Fixtures {
+  /** Keeps each test within one calendar day, because daily limits and "today" reset at midnight. */
+  singleDay: void;
   runDevAction: RunDevAction;
   callApi: CallApi;
   /** A new institution for each test. */
@@ -77,6 +80,16 @@ async function closeContext(context: BrowserContext): Promise<void> {
 }
 
 export const test = base.extend<Fixtures>({
+  singleDay: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
+    async ({}, use, testInfo) => {
+      await waitIfMidnightIsNear(testInfo.timeout);
+      await use();
+    },
+    // A timeout of its own excludes the wait from the test's.
+    { auto: true, timeout: 0 },
+  ],
+
   runDevAction: async ({ request }, use) => {
     await use(async (name, input = {}) =>
       readJson(await request.post(`${API_URL}/dev/actions/${name}`, { data: input, timeout: 0 })),

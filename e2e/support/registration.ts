@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import type { RunDevAction, School } from './fixtures';
 import { getButton, getField } from './locators';
 
-export interface Slip {
+interface Slip {
   role: string;
   displayName: string;
   institutionCode: string;
