@@ -139,7 +139,7 @@ export interface SharedFile {
 
 export type NotificationData = Record<string, unknown>;
 
-export interface LocalNotification {
+interface LocalNotification {
   /** The notification replaces an earlier one with the same id. */
   id: string;
   title: string;

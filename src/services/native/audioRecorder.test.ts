@@ -5,7 +5,7 @@ import { AppState, Platform } from 'react-native';
 
 import { TEMPORARY_DIRECTORY } from '../filePaths';
 import { RECORDING_PROGRESS_INTERVAL_MS } from '../platformServices';
-import { audioRecorder } from './audioRecorder';
+import { audioRecorder, FINAL_STATUS_TIMEOUT_MS } from './audioRecorder';
 import { fileStore, getStoredFile } from './fileStore';
 
 jest.mock('expo-audio', () => ({
@@ -221,6 +221,16 @@ describe('interruptions', () => {
     await recorder.stop();
 
     expect(await session.stop()).toMatchObject({ durationSeconds: 4.2 });
+  });
+
+  it('returns the audio if no status follows the stop', async () => {
+    const { recorder, session } = await startRecording();
+    recorder.stop.mockResolvedValue(undefined);
+
+    const recording = session.stop();
+    await jest.advanceTimersByTimeAsync(FINAL_STATUS_TIMEOUT_MS);
+
+    expect(await getStoredFile((await recording).path).text()).toBe('audio');
   });
 
   it('reports a recorder error', async () => {

@@ -26,6 +26,7 @@ import { deleteIfExists, fileStore, moveIntoStore } from './fileStore';
 import { getPermissionStatus } from './getPermissionStatus';
 
 const KEEP_AWAKE_TAG = 'recording';
+export const FINAL_STATUS_TIMEOUT_MS = 3000;
 
 const RECORDING_OPTIONS: RecordingOptions = {
   // The system may purge the default cache directory at any time.
@@ -70,6 +71,14 @@ async function startRecorder(): Promise<NativeRecorder> {
   }
 }
 
+/** Resolves to null after the timeout, since iOS may not report the end of an interrupted recorder. */
+function waitForStatus(finalStatus: Promise<RecordingStatus>): Promise<RecordingStatus | null> {
+  return new Promise((resolve) => {
+    const timer = setTimeout(() => resolve(null), FINAL_STATUS_TIMEOUT_MS);
+    void finalStatus.then(resolve).then(() => clearTimeout(timer));
+  });
+}
+
 async function stopRecorder(
   recorder: NativeRecorder,
   finalStatus: Promise<RecordingStatus>,
@@ -80,8 +89,10 @@ async function stopRecorder(
   try {
     // stop() resolves even if it fails; the outcome arrives through the status listener.
     await recorder.stop();
-    const { hasError, error, url } = await finalStatus;
-    if (hasError || url === null) throw new Error(`The recorder produced no file: ${error}`);
+    const status = await waitForStatus(finalStatus);
+    const url = status ? status.url : outputUri;
+    if (status?.hasError || !url)
+      throw new Error(`The recorder produced no file: ${status?.error}`);
     const path = createTemporaryPath(`recording${RECORDING_OPTIONS.extension}`);
     await moveIntoStore(url, path);
     return { path, durationSeconds: Math.max(durationMillis, reportedDurationMillis) / 1000 };
