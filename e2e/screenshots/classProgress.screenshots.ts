@@ -1,6 +1,10 @@
+import { UNDO_PERIOD_MS } from '../../src/services/queues/inClassGradeQueue';
+import { openClassSettings } from '../support/classSettings';
 import { readSharedFile } from '../support/device';
 import { expect, test } from '../support/fixtures';
 import { getButton, goBack } from '../support/locators';
+import { setOffline } from '../support/network';
+import { scrollGridToEnd, serveLargeGrid } from '../support/progressGrid';
 import { openClassHome } from '../support/review';
 import { captureQueryStates } from './captureQueryStates';
 import { captureScreen } from './captureScreen';
@@ -42,6 +46,59 @@ test('grid, missed words and term report', async ({
   const document = await page.context().newPage();
   await document.setContent(content.toString());
   await document.pdf({ path: testInfo.outputPath('term-report.pdf'), preferCSSPageSize: true });
+});
+
+test('one-tap grades', async ({ school, openApp, runDevAction, callApi }) => {
+  await populateReviewClass(school, runDevAction, callApi);
+  const page = await openApp(school.teacher);
+  await openClassHome(page);
+  await getButton(page, /Ezber çizelgesi/).click();
+  await page.getByRole('radio', { name: '95' }).click();
+  await captureScreen(page, 'progress-grid-preset');
+
+  await setOffline(page, true);
+  // The undo period is shorter than a capture, so the page's timer for it is extended.
+  await page.evaluate(`{
+    const { setTimeout: startTimer } = window;
+    window.setTimeout = (callback, delayMs) => {
+      if (delayMs !== ${UNDO_PERIOD_MS}) return startTimer(callback, delayMs);
+      window.endUndoPeriod = callback;
+    };
+  }`);
+  await getButton(page, /^Muhammed Mustafa Karahisarlıoğlu, Kureyş/).click();
+  await captureScreen(page, 'progress-grid-undo');
+  await page.evaluate('endUndoPeriod()');
+  await getButton(page, /95 gönderilecek/).click();
+  await captureScreen(page, 'progress-grid-undo-dialog');
+  await getButton(page, 'Vazgeç').click();
+
+  await page.route('**/in-class-recitations', (route) =>
+    route.fulfill({ status: 404, json: { code: 'notFound', message: 'Simulated refusal' } }),
+  );
+  await setOffline(page, false);
+  await expect(getButton(page, 'Yeniden gönder')).toBeVisible();
+  await captureScreen(page, 'progress-grid-refused');
+});
+
+test('a large grid', async ({ school, openApp }) => {
+  const page = await openApp(school.teacher);
+  await serveLargeGrid(page);
+  await openClassHome(page);
+  await getButton(page, /Ezber çizelgesi/).click();
+  await scrollGridToEnd(page);
+  await captureScreen(page, 'progress-grid-large');
+});
+
+test('a long option list', async ({ school, openApp }) => {
+  const page = await openApp(school.teacher);
+  await openClassSettings(page);
+  await getButton(page, 'Ezber ekle').click();
+  await getButton(page, /Sure ya da ayet/).click();
+  await getButton(page, /^Sure(?! ya da)/).click();
+  await page.getByRole('radio', { name: '2. Bakara' }).hover();
+  await captureScreen(page, 'select-sheet');
+  await page.getByRole('searchbox').fill('zzz');
+  await captureScreen(page, 'select-sheet-no-results');
 });
 
 test('class progress states', async ({ school, openApp }) => {

@@ -18,6 +18,7 @@ import {
   waitForRecordedSeconds,
 } from '../support/recite';
 import { buildMissedWords, createRecord, setAnalyzerBehavior } from '../support/schoolData';
+import { leaveAndReturn } from '../support/settings';
 import { captureQueryStates } from './captureQueryStates';
 import { captureScreen } from './captureScreen';
 
@@ -143,6 +144,16 @@ test('recite', async ({ school, openApp, runDevAction }) => {
   await getButton(page, 'Kaydı bitir').click();
   await expect(getButton(page, 'Dinle')).toBeEnabled();
   await captureScreen(page, 'recite-recorded');
+  await getButton(page, 'Sil').click();
+  await getButton(page, 'Kaydı sil').click();
+  await getButton(page, 'Kaydı başlat').click();
+  await waitForRecordedSeconds(page, 4);
+  await leaveAndReturn(page);
+  await expect(getButton(page, 'Dinle')).toBeEnabled();
+  await captureScreen(page, 'recite-interrupted');
+  await getButton(page, 'Kapat').click();
+  await captureScreen(page, 'practice-draft');
+  await getButton(page, 'Kaydımı aç').click();
 
   await setOffline(page, true);
   await getButton(page, 'Gönder').click();

@@ -111,7 +111,7 @@ export const review: typeof turkish = {
     presets: 'Grade given with one tap',
     ask: 'Ask',
     chooseHint: 'Choose a grade, then give it to each student with one tap.',
-    presetHint: 'A tap on a box gives {{grade}} ({{result}}). Press and hold for another grade.',
+    presetHint: 'A tap on an empty box gives {{grade}} ({{result}}). Hold it for another grade.',
     summary: '{{studentName}}, {{planItemTitle}}: {{teacherGrade}}',
     queued: '{{teacherGrade}} waiting to be sent',
     refused: '{{teacherGrade}} could not be saved',

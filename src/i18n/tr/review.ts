@@ -108,7 +108,7 @@ export const review = {
     ask: 'Sor',
     chooseHint: 'Bir not seçin, sonra her öğrenciye tek dokunuşla verin.',
     presetHint:
-      'Dokunduğunuz kutuya {{grade}} ({{result}}) yazılır. Başka bir not için basılı tutun.',
+      'Dokunduğunuz boş kutuya {{grade}} ({{result}}) yazılır. Başka bir not için basılı tutun.',
     summary: '{{studentName}}, {{planItemTitle}}: {{teacherGrade}}',
     queued: '{{teacherGrade}} gönderilecek',
     refused: '{{teacherGrade}} kaydedilemedi',

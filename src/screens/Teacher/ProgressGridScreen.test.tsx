@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
@@ -92,6 +93,21 @@ it('sends one grade after a double tap', async () => {
   await advanceTime(100);
   await pressButton(FIRST_CELL);
   await advanceTime(UNDO_PERIOD_MS);
+
+  expect(server.getRequests(GRADE_ROUTE)).toHaveLength(1);
+});
+
+it('sends one grade if the second tap arrives before the first is stored', async () => {
+  const { server } = await renderWithPreset();
+  await advanceTime(2000);
+  jest
+    .mocked(AsyncStorage.setItem)
+    .mockImplementationOnce(() => new Promise((resolve) => setTimeout(resolve, 200)));
+
+  await pressButton(FIRST_CELL);
+  await advanceTime(100);
+  await pressButton(FIRST_CELL);
+  await advanceTime(2 * UNDO_PERIOD_MS);
 
   expect(server.getRequests(GRADE_ROUTE)).toHaveLength(1);
 });

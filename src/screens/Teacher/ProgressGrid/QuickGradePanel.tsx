@@ -11,6 +11,7 @@ import { useScreenReaderAnnouncement } from '../../../components/useScreenReader
 import { useErrorMessage } from '../../../i18n/useErrorMessage';
 import type { QueuedGrade } from '../../../services/queues/inClassGradeQueue';
 import { sizes, spacing } from '../../../theme';
+import { abbreviateName } from '../../../utils/text';
 import { GRADE_PRESETS } from '../Review/gradeDraft';
 import type { QuickGrades } from './useQuickGrades';
 
@@ -76,7 +77,7 @@ function UndoableGrade({ grade, onUndo }: { grade: QueuedGrade; onUndo: () => un
     <>
       <View style={styles.stretched}>
         <AppText compact variant="label" numberOfLines={1}>
-          {studentName}
+          {abbreviateName(studentName)}
         </AppText>
         <AppText compact variant="caption" color="textSecondary" numberOfLines={1}>
           {`${teacherGrade} · ${planItemTitle}`}

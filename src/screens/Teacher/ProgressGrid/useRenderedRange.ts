@@ -4,7 +4,7 @@ import { useState } from 'react';
 const BLOCK_LENGTH = 4;
 
 /** The indexes from `start` up to, but not including, `end`. */
-export interface IndexRange {
+interface IndexRange {
   start: number;
   end: number;
 }
