@@ -104,7 +104,10 @@ export const test = base.extend<Fixtures>({
   },
 
   school: async ({ runDevAction }, use) => {
-    await use(await runDevAction<School>('createSchool'));
+    const school = await runDevAction<School>('createSchool');
+    await use(school);
+    // A stalled analysis would otherwise occupy a worker slot during the following tests.
+    await runDevAction('releaseAnalyzerStalls', { institutionId: school.institutionId });
   },
 
   openApp: async ({ browser }, use, testInfo) => {

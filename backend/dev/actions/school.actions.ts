@@ -23,6 +23,9 @@ export const actions: Record<string, DevAction> = {
   setAnalyzerBehavior: (server, input: { institutionId: string; behavior: AnalyzerBehavior }) =>
     server.analyzer.setBehavior(input.institutionId, input.behavior),
 
+  releaseAnalyzerStalls: (server, input: { institutionId: string }) =>
+    server.analyzer.releaseInstitutionStalls(input.institutionId),
+
   async createRecitation(server, input: RecitationOptions & { audioPath?: string }) {
     const audio = input.audioPath ? await readFile(input.audioPath) : undefined;
     return createRecitation(server, { ...input, audio });

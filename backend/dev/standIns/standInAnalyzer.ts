@@ -10,6 +10,8 @@ export interface StandInAnalyzer extends Analyzer {
   setBehavior(institutionId: string, behavior: AnalyzerBehavior): void;
   /** Ends every stall with an error, so that the worker can stop. */
   releaseStalls(): void;
+  /** Ends the stalls of one institution with an error, which frees their worker slots. */
+  releaseInstitutionStalls(institutionId: string): void;
 }
 
 export const EMPTY_RESULT: AnalysisResult = {
@@ -25,12 +27,20 @@ export const EMPTY_RESULT: AnalysisResult = {
 export function createStandInAnalyzer(defaultBehavior: AnalyzerBehavior): StandInAnalyzer {
   const behaviorByInstitutionId = new Map<string, AnalyzerBehavior>();
   const stallRelease = new AbortController();
+  const stallReleaseByInstitutionId = new Map<string, AbortController>();
   let realAnalyzer: Analyzer | undefined;
+
+  function getStallRelease(institutionId: string): AbortController {
+    const release = stallReleaseByInstitutionId.get(institutionId) ?? new AbortController();
+    stallReleaseByInstitutionId.set(institutionId, release);
+    return release;
+  }
 
   return {
     setBehavior: (institutionId, behavior) =>
       void behaviorByInstitutionId.set(institutionId, behavior),
     releaseStalls: () => stallRelease.abort(),
+    releaseInstitutionStalls: (institutionId) => getStallRelease(institutionId).abort(),
 
     async analyze(request, signal) {
       // Disk storage keeps each institution's files in a directory named after its id.
@@ -39,8 +49,12 @@ export function createStandInAnalyzer(defaultBehavior: AnalyzerBehavior): StandI
 
       if (typeof behavior === 'object') return { ...EMPTY_RESULT, ...behavior };
       if (behavior === 'real') return (realAnalyzer ??= createAnalyzer()).analyze(request, signal);
-      if (behavior === 'stall' && !stallRelease.signal.aborted) {
-        await once(signal, 'abort', { signal: stallRelease.signal });
+      if (behavior === 'stall') {
+        const releaseSignal = AbortSignal.any([
+          stallRelease.signal,
+          getStallRelease(institutionId).signal,
+        ]);
+        if (!releaseSignal.aborted) await once(signal, 'abort', { signal: releaseSignal });
       }
       throw new Error(`The stand-in analyzer is set to "${behavior}"`);
     },
