@@ -121,6 +121,5 @@ test('teachers', async ({ openApp, school }) => {
   });
   await expect(getButton(page, /Okuldan çıkar/)).toBeVisible();
   await captureScreen(page, 'staff-member');
-  await getButton(page, /Okuldan çıkar/).click();
-  await captureScreen(page, 'staff-member-removal');
+  await captureScreen(page, 'staff-member-removal', { trigger: getButton(page, /Okuldan çıkar/) });
 });

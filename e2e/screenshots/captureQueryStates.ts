@@ -35,3 +35,13 @@ export async function captureQueryStates(
   await setOffline(page, false);
   await expect(retryButton).toBeHidden();
 }
+
+/**
+ * Captures `NAME-offline` of an open screen that shares the query of the screen before it. Such a
+ * screen always has cached data, so it has no loading or error state.
+ */
+export async function captureCachedOffline(page: Page, name: string): Promise<void> {
+  await setOffline(page, true);
+  await captureScreen(page, `${name}-offline`);
+  await setOffline(page, false);
+}

@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import path from 'node:path';
 
 import { findAccessibilityViolations } from './findAccessibilityViolations';
@@ -13,6 +13,11 @@ interface Variant {
 interface CaptureOptions {
   /** Replaces the phone's height, to show more of a screen that scrolls. */
   height?: number;
+  /**
+   * The control that opens a confirmation or validates a form. It is pressed again in each
+   * variant, because such text keeps the language in which it was created.
+   */
+  trigger?: Locator;
 }
 
 const OUTPUT_DIRECTORY =
@@ -58,14 +63,20 @@ async function applyVariant(page: Page, variant: Variant, height = variant.viewp
   await page.evaluate(`setPreviewLanguage('${variant.language}')`);
 }
 
+function getHiddenSelectors({ language }: Variant): string[] {
+  // A toast keeps the language of the action that caused it.
+  const toastSelectors = language === DEFAULT_VARIANT.language ? [] : ['[data-testid="toast"]'];
+  return ['#system-banner', ...toastSelectors];
+}
+
 // A spinner or a level meter never stops changing, so the number of attempts is limited.
-async function saveStableScreenshot(page: Page, outputPath: string): Promise<void> {
+async function saveStableScreenshot(page: Page, variant: Variant, fileName: string): Promise<void> {
   let previousImage: Buffer | undefined;
   for (let attempt = 0; attempt < MAX_SCREENSHOT_ATTEMPTS; attempt += 1) {
     const image = await page.screenshot({
-      path: outputPath,
+      path: path.join(OUTPUT_DIRECTORY, fileName),
       animations: 'disabled',
-      style: '#system-banner { display: none }',
+      style: `${getHiddenSelectors(variant).join()} { display: none }`,
     });
     if (previousImage?.equals(image)) return;
     previousImage = image;
@@ -79,15 +90,20 @@ async function saveStableScreenshot(page: Page, outputPath: string): Promise<voi
 export async function captureScreen(
   page: Page,
   name: string,
-  { height }: CaptureOptions = {},
+  { height, trigger }: CaptureOptions = {},
 ): Promise<void> {
+  // A locator would stop matching once the language changes or a dialog hides the control.
+  const triggerElement = await trigger?.elementHandle();
+
   for (const variant of VARIANTS) {
     const fileName = `${name}.${variant.name}.png`;
     await applyVariant(page, variant, height);
-    await saveStableScreenshot(page, path.join(OUTPUT_DIRECTORY, fileName));
+    await triggerElement?.dispatchEvent('click');
+    await saveStableScreenshot(page, variant, fileName);
     expect
       .soft(await findAccessibilityViolations(page), `accessibility of ${fileName}`)
       .toEqual([]);
   }
   await applyVariant(page, DEFAULT_VARIANT);
+  await triggerElement?.dispatchEvent('click');
 }

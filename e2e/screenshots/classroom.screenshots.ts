@@ -5,7 +5,7 @@ import { getButton, getTab, getVisibleText, goBack } from '../support/locators';
 import { openClassHome } from '../support/review';
 import { createRecord } from '../support/schoolData';
 import { signIn } from '../support/signIn';
-import { captureQueryStates } from './captureQueryStates';
+import { captureCachedOffline, captureQueryStates } from './captureQueryStates';
 import { captureScreen } from './captureScreen';
 import { seedClassroom } from './seedClassroom';
 
@@ -23,6 +23,7 @@ test('teacher home and students', async ({ school, openApp, runDevAction }) => {
 
   await getButton(page, /7 öğrenci/).click();
   await captureWithText(page, 'class-home', 'Takip ve ayarlar', 1000);
+  await captureCachedOffline(page, 'class-home');
   await getButton(page, /^Öğrenciler Özet/).click();
   await captureWithText(page, 'student-list', 'Elif Şahin');
   await getButton(page, 'Toplu puan ver').click();
@@ -88,11 +89,14 @@ test('challenges', async ({ school, openApp, runDevAction }) => {
   await getButton(page, /İki haftada 3 ezber/).click();
   await getButton(page, 'Yarışmayı düzenle').click();
   await captureWithText(page, 'challenge-edit', 'Ne zaman?');
+  await captureCachedOffline(page, 'challenge-edit');
   await goBack(page, 2);
   await getButton(page, 'Yeni yarışma').click();
   await page.getByRole('tab', { name: 'Seçili grup' }).click();
-  await getButton(page, 'Oluştur').click();
-  await captureWithText(page, 'challenge-form', 'En az bir öğrenci seçin', 1000);
+  await captureScreen(page, 'challenge-form', {
+    height: 1000,
+    trigger: getButton(page, 'Oluştur'),
+  });
 
   const studentPage = await openApp(school.student);
   await studentPage.getByRole('tab', { name: 'Gelişim' }).click();
@@ -146,6 +150,15 @@ test('a class without students', async ({ school, openApp, runDevAction }) => {
   await getTab(page, 'Mesajlar').click();
   await getButton(page, 'Yeni mesaj').click();
   await captureWithText(page, 'recipient-picker-empty', 'Yazılacak kimse yok');
+});
+
+test('a class that is no longer assigned', async ({ school, openApp, callApi }) => {
+  const page = await openApp(school.teacher);
+  await openClassHome(page);
+  await callApi(school.admin, 'PATCH', `/admin/classes/${school.classId}`, {
+    data: { teacherIds: [] },
+  });
+  await captureWithText(page, 'class-home-unassigned', 'Bu sınıf artık sizde değil');
 });
 
 test('a teacher without classes', async ({ school, openApp, runDevAction }) => {

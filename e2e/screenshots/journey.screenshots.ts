@@ -73,8 +73,7 @@ test('development room', async ({ school, openApp, runDevAction, callApi }) => {
   await getButton(page, 'Kapat').click();
 
   await getButton(page, 'Hedef ekle').click();
-  await getButton(page, 'Kaydet').click();
-  await captureScreen(page, 'goal-new-invalid');
+  await captureScreen(page, 'goal-new-invalid', { trigger: getButton(page, 'Kaydet') });
 });
 
 test('celebration', async ({ school, openApp, runDevAction }) => {
@@ -117,7 +116,7 @@ const INNER_SCREENS = [
     pathPattern: /(rank|points)$/,
     role: 'button',
     label: /Tohum/,
-    emptyText: 'Gösterilecek kayıt yok',
+    emptyText: 'İlk puanın seni bekliyor',
   },
   {
     name: 'awards',

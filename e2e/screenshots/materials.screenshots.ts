@@ -78,7 +78,10 @@ test('curating materials', async ({ school, openApp, callApi, browser }) => {
   });
   await expect(getButton(page, 'Plana bağla')).toBeVisible();
   await captureScreen(page, 'material-text');
-  await getButton(page, 'Plana bağla').click();
+  await captureQueryStates(page, 'material-attach', {
+    pathPattern: /\/plan-items$/,
+    openScreen: () => getButton(page, 'Plana bağla').click(),
+  });
   await page.getByRole('checkbox', { name: 'İhlâs Suresi' }).click();
   await captureScreen(page, 'material-attach');
   await getButton(page, 'Tamam').click();
@@ -92,8 +95,7 @@ test('curating materials', async ({ school, openApp, callApi, browser }) => {
   await captureScreen(page, 'materials-no-results');
 
   await getButton(page, 'Materyal ekle').click();
-  await getButton(page, 'Kaydet').click();
-  await captureScreen(page, 'material-form-errors');
+  await captureScreen(page, 'material-form-errors', { trigger: getButton(page, 'Kaydet') });
   await page.getByRole('textbox', { name: 'Başlık' }).fill('Med Harfleri Çalışma Kâğıdı');
   await pickFile(getButton(page, /PDF ya da ses/), await createWorksheetPdf(browser));
   await expect(getButton(page, 'Dosyayı kaldır')).toBeVisible();

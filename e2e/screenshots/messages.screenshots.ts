@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { expect, test, type Person } from '../support/fixtures';
-import { getButton, goBack } from '../support/locators';
+import { getButton, getField, goBack } from '../support/locators';
 import {
   buildParentConversation,
   getComposer,
@@ -12,6 +12,7 @@ import {
 } from '../support/messages';
 import { setOffline } from '../support/network';
 import { createRecord, insertClassmate } from '../support/schoolData';
+import { signIn } from '../support/signIn';
 import { captureQueryStates } from './captureQueryStates';
 import { captureScreen } from './captureScreen';
 
@@ -102,7 +103,10 @@ test("teacher's threads", async ({ school, openApp, runDevAction, callApi }) => 
   );
   await captureScreen(page, 'chat');
   await getButton(page, 'Öğrenci özeti').click();
-  await getButton(page, 'Mesaj gönder').click();
+  await captureQueryStates(page, 'recipient-sheet', {
+    pathPattern: /^\/message-recipients$/,
+    openScreen: () => getButton(page, 'Mesaj gönder').click(),
+  });
   await expect(page.getByRole('dialog').getByText('Ayşe Demir')).toBeVisible();
   await captureScreen(page, 'recipient-sheet');
   await page.reload();
@@ -114,9 +118,7 @@ test("teacher's threads", async ({ school, openApp, runDevAction, callApi }) => 
   await captureScreen(page, 'announcement-readers');
   await goBack(page);
   await getButton(page, 'Yeni duyuru').click();
-  await page
-    .getByRole('textbox', { name: 'Duyuru metni' })
-    .fill('Yarın ezber defterlerinizi getirmeyi unutmayın.');
+  await getField(page, 'Duyuru metni').fill('Yarın ezber defterlerinizi getirmeyi unutmayın.');
   await captureScreen(page, 'new-announcement');
   await page.reload();
 
@@ -127,6 +129,33 @@ test("teacher's threads", async ({ school, openApp, runDevAction, callApi }) => 
   });
   await expect(getButton(page, /^Zeynep Demir/)).toBeVisible();
   await captureScreen(page, 'recipient-picker');
+});
+
+test('announcement states', async ({ school, openApp }) => {
+  const page = await openApp();
+  await captureQueryStates(page, 'new-announcement', {
+    pathPattern: /^\/teacher\/home$/,
+    openScreen: async () => {
+      await signIn(page, school.teacher);
+      await getMessagesTab(page).click();
+      await getButton(page, 'Yeni duyuru').click();
+    },
+  });
+  await captureScreen(page, 'new-announcement-invalid', {
+    trigger: getButton(page, 'Duyuruyu gönder'),
+  });
+
+  await getField(page, 'Duyuru metni').fill('Yarın ezber defterlerinizi getirmeyi unutmayın.');
+  await getButton(page, 'Duyuruyu gönder').click();
+  await captureQueryStates(page, 'announcement-readers', {
+    pathPattern: /\/readers$/,
+    openScreen: async () => {
+      await openThread(page, '5/A duyuruları');
+      await getButton(page, 'Kimler okudu?').click();
+    },
+  });
+  await expect(page.getByText('Henüz okuyan yok')).toBeVisible();
+  await captureScreen(page, 'announcement-readers-empty');
 });
 
 test("student's first message", async ({ school, openApp, callApi }) => {

@@ -1,10 +1,11 @@
-import { randomUUID } from 'node:crypto';
-
 import { expect, test, type Person, type School } from '../support/fixtures';
-import { getButton } from '../support/locators';
+import { getButton, goBack } from '../support/locators';
+import { createRecord } from '../support/schoolData';
 import { signIn } from '../support/signIn';
 import { captureQueryStates } from './captureQueryStates';
 import { captureScreen } from './captureScreen';
+
+const DAILY_CO_STUDY_LIMIT = 3;
 
 test('parent home', async ({ openApp, runDevAction }) => {
   const school = await runDevAction<School>('createSchool', { moodVisibleToParents: true });
@@ -41,8 +42,8 @@ test('co-study limit', async ({ school, openApp, runDevAction, callApi }) => {
     displayName: 'Muhammed Abdurrahman Karaosmanoğlu',
   });
   for (const parent of [school.parent, otherParent, school.parent]) {
-    const data = { id: randomUUID(), studentId: student.studentId, planItemId, minutes: 20 };
-    await callApi(parent, 'POST', '/costudy', { data });
+    const data = { studentId: student.studentId, planItemId, minutes: 20 };
+    await createRecord(callApi, parent, '/costudy', data);
   }
   const page = await openApp(otherParent);
 
@@ -56,6 +57,38 @@ test('co-study limit', async ({ school, openApp, runDevAction, callApi }) => {
   });
   await expect(getButton(page, /kaydını geri al/)).toBeVisible();
   await captureScreen(page, 'co-study-history');
+});
+
+test('empty lists', async ({ school, openApp, callApi }) => {
+  const { parent, student, planItemId } = school;
+  for (let index = 0; index < DAILY_CO_STUDY_LIMIT; index += 1) {
+    const data = { studentId: student.studentId, planItemId, minutes: 20 };
+    await createRecord(callApi, parent, '/costudy', data);
+  }
+  const page = await openApp(parent);
+
+  // The home links to the timeline only while it has events, so the response is replaced.
+  await page.route(/\/timeline/, (route) =>
+    route.fulfill({ json: { items: [], nextCursor: null } }),
+  );
+  await getButton(page, 'Tümü').click();
+  await expect(page.getByText('Henüz bir gelişme yok')).toBeVisible();
+  await captureScreen(page, 'timeline-empty');
+  await goBack(page);
+
+  await getButton(page, 'Birlikte çalıştık').click();
+  await getButton(page, 'Kayıtları gör').click();
+  const voidButtons = getButton(page, /kaydını geri al/);
+  await expect(page.getByRole('heading', { name: 'Birlikte çalışmalar' })).toBeVisible();
+  await captureScreen(page, 'co-study-void', { trigger: voidButtons.first() });
+  await getButton(page, 'Vazgeç').click();
+  for (let entryCount = DAILY_CO_STUDY_LIMIT; entryCount > 0; entryCount -= 1) {
+    await expect(voidButtons).toHaveCount(entryCount);
+    await voidButtons.first().click();
+    await getButton(page, 'Geri al').click();
+  }
+  await expect(page.getByText('Henüz kayıt yok')).toBeVisible();
+  await captureScreen(page, 'co-study-history-empty');
 });
 
 test('parent home states', async ({ school, openApp }) => {

@@ -23,8 +23,9 @@ test('PINs of a school', async ({ school, openApp, runDevAction }, testInfo) => 
   await getButton(page, 'Tüm okula PIN oluştur').click();
   await page.getByRole('radio', { name: /Kaydolmayan herkese/ }).click();
   await captureScreen(page, 'pins-generate');
-  await getButton(page, "PIN'leri oluştur").click();
-  await captureScreen(page, 'pins-replace-confirmation');
+  await captureScreen(page, 'pins-replace-confirmation', {
+    trigger: getButton(page, "PIN'leri oluştur"),
+  });
   await getButton(page, "PIN'leri değiştir").click();
   const { content } = await readSharedFile(getButton(page, 'Yazdır ya da paylaş'));
   await captureScreen(page, 'pins-exported');
@@ -40,7 +41,10 @@ test('PINs of a class and of the staff', async ({ school, openApp, runDevAction 
   const page = await openApp(school.admin);
   await page.getByRole('tab', { name: "PIN'ler" }).click();
 
-  await getButton(page, /Öğretmenler ve yöneticiler/).click();
+  await captureQueryStates(page, 'pins-staff', {
+    pathPattern: /^\/pins\/holders$/,
+    openScreen: () => getButton(page, /Öğretmenler ve yöneticiler/).click(),
+  });
   await expect(getButton(page, /Fatma Şahin/)).toBeVisible();
   await captureScreen(page, 'pins-staff');
   await goBack(page);
@@ -58,7 +62,10 @@ test('PINs of a class and of the staff', async ({ school, openApp, runDevAction 
   await expect(studentRow).toBeVisible();
   await captureScreen(page, 'pins-class');
 
-  await studentRow.click();
+  await captureQueryStates(page, 'pins-person', {
+    pathPattern: /^\/students\/.+\/pins$/,
+    openScreen: () => studentRow.click(),
+  });
   await expect(getButton(page, "Veli PIN'i oluştur")).toBeVisible();
   await captureScreen(page, 'pins-person');
   await getButton(page, "Veli PIN'i oluştur").click();

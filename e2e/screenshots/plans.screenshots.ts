@@ -39,8 +39,7 @@ test('class settings', async ({ school, openApp, runDevAction, callApi }) => {
   await captureScreen(page, 'class-settings-passing-grade');
   await getButton(page, 'Kapat').click();
 
-  await page.getByRole('switch').click();
-  await captureScreen(page, 'class-settings-mood');
+  await captureScreen(page, 'class-settings-mood', { trigger: page.getByRole('switch') });
   await getButton(page, 'Vazgeç').click();
 
   await getButton(page, 'Sırala').click();
@@ -99,7 +98,7 @@ test('prayers', async ({ school, openApp }) => {
   await page.getByRole('textbox', { name: 'Arapça metin' }).fill('رَبِّ زدني عِلْمًا');
   await getButton(page, 'Plana ekle').click();
   await expect(page.getByText(/hareke eksik/)).toBeVisible();
-  await captureScreen(page, 'plan-prayer-form');
+  await captureScreen(page, 'plan-prayer-form', { trigger: getButton(page, 'Plana ekle') });
 });
 
 test('plan item', async ({ school, openApp, runDevAction }) => {
@@ -122,8 +121,9 @@ test('plan item', async ({ school, openApp, runDevAction }) => {
   await resumeUpload();
   await expect(page.getByText('Kayıt metinle uyuşmuyor')).toBeVisible();
 
-  await getButton(page, 'Kalıcı olarak sil').click();
-  await captureScreen(page, 'plan-item-deletion-blocked');
+  await captureScreen(page, 'plan-item-deletion-blocked', {
+    trigger: getButton(page, 'Kalıcı olarak sil'),
+  });
   await getButton(page, 'Vazgeç').click();
 
   await getButton(page, /Materyal seç/).click();

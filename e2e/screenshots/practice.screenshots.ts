@@ -135,8 +135,7 @@ test('recite', async ({ school, openApp, runDevAction }) => {
   await captureScreen(page, 'recite-ready');
   await recordAndSend(page, 1);
   await captureScreen(page, 'recite-too-short');
-  await getButton(page, 'Sil').click();
-  await captureScreen(page, 'recite-discard');
+  await captureScreen(page, 'recite-discard', { trigger: getButton(page, 'Sil') });
   await getButton(page, 'Kaydı sil').click();
   await getButton(page, 'Kaydı başlat').click();
   await waitForRecordedSeconds(page, 3);

@@ -77,8 +77,9 @@ test('file import', async ({ openApp, runDevAction }) => {
     await captureScreen(page, `roster-preview-${section}`);
   }
   await page.getByRole('checkbox', { name: 'EYMEN KOÇ' }).click();
-  await getButton(page, 'Listeyi aktar').click();
-  await captureScreen(page, 'roster-preview-confirmation');
+  await captureScreen(page, 'roster-preview-confirmation', {
+    trigger: getButton(page, 'Listeyi aktar'),
+  });
 });
 
 test('K12 sync', async ({ openApp, school, runDevAction }) => {

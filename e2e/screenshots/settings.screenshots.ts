@@ -53,8 +53,9 @@ test('password and deletion', async ({ school, openApp }) => {
   await captureScreen(page, 'deletion-summary');
   await getButton(page, 'Devam et').click();
   await getField(page, 'Şifre').fill('incorrect');
-  await getButton(page, 'Hesabı kalıcı olarak sil').click();
-  await captureScreen(page, 'deletion-confirmation');
+  await captureScreen(page, 'deletion-confirmation', {
+    trigger: getButton(page, 'Hesabı kalıcı olarak sil'),
+  });
   await getButton(page, 'Sil').click();
   await expect(page.getByText('Şifre hatalı')).toBeVisible();
   await captureScreen(page, 'deletion-password');
@@ -129,6 +130,6 @@ test('app lock and accounts', async ({ school, openApp, runDevAction }) => {
 test('sign-out', async ({ school, openApp }) => {
   const page = await openApp(school.student);
   await queueRecordingOffline(page);
-  await openSettings(page, /Çıkış yap/);
-  await captureScreen(page, 'sign-out-unsent');
+  await openSettings(page);
+  await captureScreen(page, 'sign-out-unsent', { trigger: getButton(page, /Çıkış yap/) });
 });

@@ -11,8 +11,7 @@ test('sign-in', async ({ openApp, school, request }) => {
   await expect(submitButton).toBeVisible();
   await captureScreen(page, 'sign-in');
 
-  await submitButton.click();
-  await captureScreen(page, 'sign-in-invalid');
+  await captureScreen(page, 'sign-in-invalid', { trigger: submitButton });
 
   await setOffline(page, true);
   await submitSignInForm(page, school.student);

@@ -23,6 +23,7 @@ export function Toast({ kind, message }: ToastProps): ReactElement {
 
   return (
     <Animated.View
+      testID="toast"
       role={kind === 'error' ? 'alert' : 'status'}
       entering={FadeInUp}
       style={[styles.toast, { top: insets.top + spacing.xs }]}
