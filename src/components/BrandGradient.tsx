@@ -23,8 +23,8 @@ export function BrandGradient({ children, style }: BrandGradientProps): ReactEle
   return (
     <LinearGradient
       colors={gradients.home}
-      // White text has 4.5:1 contrast only near the first colour or under a darker circle.
-      locations={[0.62, 0.92, 1]}
+      // White text has 4.5:1 contrast only near the first colour, so the rest stays at the edge.
+      locations={[0.7, 0.94, 1]}
       start={{ x: 0, y: 0.2 }}
       end={{ x: 1, y: 0.8 }}
       style={[styles.gradient, style]}
@@ -44,6 +44,6 @@ const useStyles = makeStyles(({ header, radii }) => ({
     backgroundColor: header.circle,
     pointerEvents: 'none',
   },
-  largeCircle: { width: 224, height: 224, top: -88, right: -66 },
-  smallCircle: { width: 140, height: 140, top: '40%', right: -70 },
+  largeCircle: { width: 224, height: 224, top: -96, right: -116 },
+  smallCircle: { width: 140, height: 140, top: '36%', right: -92 },
 }));

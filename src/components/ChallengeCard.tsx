@@ -63,7 +63,7 @@ export function ChallengeCard({
       leading={<Illustration name={ownRow?.medal ? `${ownRow.medal}Medal` : 'trophy'} size={40} />}
       title={challenge.title}
       subtitle={ownRow ? `${ownRow.value}/${target} · ${timing}` : `${goal}\n${timing}`}
-      trailing={renderPill()}
+      status={renderPill()}
       onPress={() => navigation.navigate('ChallengeDetail', { challengeId: challenge.id })}
     >
       {renderProgress()}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../api/types';
 import { useCurrentUser } from '../context/SessionContext';
 import { useVoidCoStudy } from '../hooks/useCoStudies';
+import { abbreviateName } from '../utils/text';
 import { useFormatters } from '../utils/useFormatters';
 import { IconButton } from './IconButton';
 import { ListRow } from './ListRow';
@@ -25,7 +26,7 @@ export function CoStudyRow({ coStudy, card }: CoStudyRowProps): ReactElement {
       icon="people"
       title={coStudy.planItemTitle}
       subtitle={t('coStudy.summary', {
-        name: coStudy.parentName ?? t('roles.parent'),
+        name: abbreviateName(coStudy.parentName ?? t('roles.parent')),
         minutes: coStudy.minutes,
         day: formatDay(coStudy.createdAt),
       })}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../theme';
+import { attachQuestionParticle } from '../utils/text';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Dialog } from './Dialog';
@@ -37,7 +38,7 @@ export function ConfirmDialog({
     <Dialog label={title} onClose={() => onResult(false)}>
       <IconTile round icon={icon} tone={destructive ? 'red' : 'brand'} size={60} />
       <AppText role="heading" variant="title" align="center">
-        {title}
+        {attachQuestionParticle(title)}
       </AppText>
       {message ? (
         <AppText color="textSecondary" align="center">

@@ -38,7 +38,12 @@ export function EmptyState({
         {title}
       </AppText>
       {message ? (
-        <AppText variant={compact ? 'caption' : 'body'} color="textSecondary" align="center">
+        <AppText
+          variant={compact ? 'caption' : 'body'}
+          color="textSecondary"
+          align="center"
+          style={styles.message}
+        >
           {message}
         </AppText>
       ) : null}
@@ -63,5 +68,6 @@ const useStyles = makeStyles(({ radii, spacing, tones }) => ({
     borderRadius: radii.full,
     backgroundColor: tones.brand.tint,
   },
+  message: { maxWidth: 300 },
   actions: { alignSelf: 'stretch', gap: spacing.md, marginTop: spacing.md },
 }));

@@ -50,6 +50,7 @@ export function FieldFrame({
           styles.frame,
           isActive && styles.active,
           Boolean(error) && styles.invalid,
+          isActive && Boolean(error) && styles.activeInvalid,
           disabled && styles.disabled,
         ]}
       >
@@ -91,8 +92,10 @@ const useStyles = makeStyles(({ colors, radii, sizes, spacing, tones }) => ({
     borderRadius: radii.lg,
     backgroundColor: colors.surface,
   },
-  active: { borderColor: colors.accent },
+  // The `accent` colour is too close to the red of an error.
+  active: { borderColor: colors.brand, boxShadow: `0 0 0 3px ${tones.brand.tint}` },
   invalid: { borderColor: tones.red.foreground },
+  activeInvalid: { boxShadow: `0 0 0 3px ${tones.red.tint}` },
   disabled: { backgroundColor: colors.surfaceMuted },
   icon: { alignSelf: 'flex-start', marginTop: spacing.lg, marginRight: 10 },
   footer: {

@@ -25,5 +25,5 @@ export function ListGroup({ plain = false, children }: ListGroupProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingVertical: spacing.xs },
+  card: { gap: 0, paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
 });

@@ -8,6 +8,7 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Row } from './Row';
+import { useIsLargeText } from './useIsLargeText';
 
 export interface ListRowProps extends Pick<AccessibilityProps, 'role' | 'aria-checked'> {
   title: string;
@@ -18,12 +19,14 @@ export interface ListRowProps extends Pick<AccessibilityProps, 'role' | 'aria-ch
   icon?: IconName;
   tone?: Tone;
   leading?: ReactNode;
-  /** Passive content at the end of the row, such as a `Pill`. */
+  /** A `Pill` at the end of the row, or below the texts when the system font is large. */
+  status?: ReactNode;
+  /** Small passive content that always stays at the end of the row, such as an icon. */
   trailing?: ReactNode;
   /** A control at the end of the row, rendered outside the row's own press target. */
   action?: ReactNode;
   onPress?: () => unknown;
-  /** Defaults to true for a pressable row without `trailing` or `action`. */
+  /** Defaults to true for a pressable row without `status`, `trailing` or `action`. */
   chevron?: boolean;
   /** Draws the row as a card of its own, for use outside a `ListGroup`. */
   card?: boolean;
@@ -41,10 +44,11 @@ export function ListRow({
   icon,
   tone,
   leading,
+  status,
   trailing,
   action,
   onPress,
-  chevron = Boolean(onPress) && !trailing && !action,
+  chevron = Boolean(onPress) && !status && !trailing && !action,
   card = false,
   destructive = false,
   disabled = false,
@@ -53,6 +57,7 @@ export function ListRow({
   ...accessibilityProps
 }: ListRowProps): ReactElement {
   const styles = useStyles();
+  const isStatusBelow = useIsLargeText();
   const bodyStyle = [
     styles.body,
     card && styles.cardBody,
@@ -74,7 +79,9 @@ export function ListRow({
               {insertNoBreakSpaces(subtitle)}
             </AppText>
           ) : null}
+          {status && isStatusBelow ? <Row style={styles.statusBelow}>{status}</Row> : null}
         </View>
+        {status && !isStatusBelow ? <Row style={styles.trailing}>{status}</Row> : null}
         {trailing ? <Row style={styles.trailing}>{trailing}</Row> : null}
         {chevron && <Icon name="chevron-forward" size={18} color="textMuted" />}
       </Row>
@@ -122,5 +129,6 @@ const useStyles = makeStyles(({ colors, radii, shadows, sizes, spacing }) => ({
   cardAction: { paddingRight: spacing.md },
   texts: { flex: 1 },
   trailing: { maxWidth: '42%', marginLeft: -spacing.xs },
+  statusBelow: { marginTop: spacing.xs },
   disabled: { opacity: 0.5 },
 }));

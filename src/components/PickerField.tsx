@@ -69,7 +69,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.button,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingVertical: spacing.xs,
+    paddingVertical: 7,
     paddingRight: spacing.md,
   },
   texts: { flex: 1 },

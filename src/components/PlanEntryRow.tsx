@@ -38,7 +38,7 @@ export function PlanEntryRow({ entry, onPress, card = true }: PlanEntryRowProps)
       tone={tone}
       title={entry.title}
       subtitle={getSubtitle()}
-      trailing={<Pill tone={tone} label={t(`statuses.${status}`, { context })} />}
+      status={<Pill tone={tone} label={t(`statuses.${status}`, { context })} />}
       onPress={onPress}
     />
   );

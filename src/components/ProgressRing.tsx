@@ -18,6 +18,11 @@ interface ProgressRingProps {
   size?: number;
 }
 
+/** The approximate width of `text` in digits. */
+function getTextWidth(text: string): number {
+  return text.length + (text.includes('%') ? 1 : 0);
+}
+
 export function ProgressRing({
   progress,
   text,
@@ -37,7 +42,7 @@ export function ProgressRing({
   };
   const circumference = 2 * Math.PI * circleProps.r;
   const arcLength = circumference * clampFraction(progress);
-  const fontSize = Math.min(size * 0.3, (size * 1.1) / text.length);
+  const fontSize = Math.min(size * 0.3, size / getTextWidth(text));
 
   return (
     <View

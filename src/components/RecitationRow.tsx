@@ -39,7 +39,7 @@ export function RecitationRow({
       leading={<IconTile tone={tone} {...(score === null ? { icon } : { text: String(score) })} />}
       title={title}
       subtitle={recitation.durationMs === null ? `${time} · ${t('history.inClass')}` : time}
-      trailing={<Pill tone={tone} label={t(`statuses.${status}`, { context })} />}
+      status={<Pill tone={tone} label={t(`statuses.${status}`, { context })} />}
       onPress={() => navigation.navigate(screenName, { recitationId: recitation.id })}
     />
   );

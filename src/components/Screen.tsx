@@ -89,11 +89,15 @@ export function Screen({
 
 const useStyles = makeStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
+  // It overlaps the body's top padding, so that scrolled content disappears clear of the controls.
   toolbar: {
+    zIndex: 1,
     gap: spacing.md,
+    marginBottom: -spacing.sm,
     paddingTop: spacing.lg,
-    paddingBottom: spacing.xxs,
+    paddingBottom: spacing.sm,
     paddingHorizontal: spacing.lg,
+    backgroundColor: colors.background,
   },
   body: { flex: 1 },
   content: { flexGrow: 1, gap: spacing.md, padding: spacing.lg },

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../context/ThemeContext';
 import { spacing } from '../theme';
 import { AppText } from './AppText';
+import type { IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
 
@@ -17,6 +18,8 @@ export interface ScreenHeaderProps {
   onBack?: () => void;
   /** Icon buttons or a pill at the end of the header. */
   actions?: ReactNode;
+  /** A filled button after `actions`. */
+  mainAction?: { icon: IconName; label: string; onPress: () => void };
 }
 
 /** Reads the contexts directly, because `useNavigation` throws outside a navigator. */
@@ -35,6 +38,7 @@ export function ScreenHeader({
   subtitle,
   onBack,
   actions,
+  mainAction,
 }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
   const { gradients } = useTheme();
@@ -62,6 +66,7 @@ export function ScreenHeader({
           ) : null}
         </View>
         {actions}
+        {mainAction && <IconButton variant="filled" style={styles.mainAction} {...mainAction} />}
       </Row>
     </LinearGradient>
   );
@@ -77,4 +82,5 @@ const styles = StyleSheet.create({
   },
   texts: { flex: 1 },
   textsAtGutter: { paddingLeft: 10 },
+  mainAction: { marginRight: 6 },
 });

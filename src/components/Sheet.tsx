@@ -116,6 +116,8 @@ function PresentedSheet({
         appearsOnIndex={0}
         disappearsOnIndex={-1}
         pressBehavior="none"
+        opacity={1}
+        style={[backdropProps.style, styles.backdrop]}
         accessible={false}
         accessibilityRole={null}
         accessibilityLabel={null}
@@ -128,7 +130,7 @@ function PresentedSheet({
         />
       </BottomSheetBackdrop>
     ),
-    [requestClose],
+    [requestClose, styles],
   );
 
   const dialogProps = {
@@ -216,6 +218,7 @@ function SheetHandle(): ReactElement {
 }
 
 const useStyles = makeStyles(({ colors, radii }) => ({
+  backdrop: { backgroundColor: colors.backdrop },
   background: {
     borderTopLeftRadius: radii.xl,
     borderTopRightRadius: radii.xl,

@@ -44,6 +44,6 @@ export const darkScheme: ColorScheme = {
     control: '0 1px 3px rgba(0, 0, 0, 0.4)',
     button: '0 4px 10px rgba(0, 0, 0, 0.35)',
     panel: '0 -1px 0 #2D2D2D',
-    overlay: '0 8px 24px rgba(0, 0, 0, 0.6)',
+    overlay: '0 0 0 1px #3A3A3A, 0 8px 24px rgba(0, 0, 0, 0.6)',
   },
 };

@@ -9,10 +9,10 @@ export * from './typography';
 /** Colours of content on the orange gradient, the same in both schemes. */
 const header = {
   text: '#FFFFFF',
-  circle: 'rgba(124, 30, 0, 0.2)',
+  circle: 'rgba(255, 176, 96, 0.26)',
   avatar: 'rgba(124, 30, 0, 0.2)',
   avatarBorder: 'rgba(255, 255, 255, 0.8)',
-  control: 'rgba(0, 0, 0, 0.24)',
+  control: 'rgba(60, 14, 0, 0.42)',
   selectedControl: '#FFFFFF',
   onSelectedControl: '#C2410C',
   progress: '#FDE68A',

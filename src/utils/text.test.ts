@@ -1,5 +1,6 @@
 import {
   abbreviateName,
+  attachQuestionParticle,
   getGivenName,
   getInitials,
   insertNoBreakSpaces,
@@ -53,4 +54,8 @@ describe('abbreviateName', () => {
 
 it('allows a line break only after the separator of two quantities', () => {
   expect(insertNoBreakSpaces('15 dakika · 8 Ocak').split(' ')).toHaveLength(2);
+});
+
+it('keeps the question particle on the line of its verb', () => {
+  expect(attachQuestionParticle('Hedef silinsin mi?')).toBe('Hedef silinsin\u00A0mi?');
 });

@@ -49,6 +49,11 @@ export function insertNoBreakSpaces(text: string): string {
   return text.replace(/(\d\.?) (?=\D)/g, '$1\u00A0').replace(/ ·/g, '\u00A0·');
 }
 
+/** Prevents a line that holds only the Turkish question particle, as in "silinsin mi?". */
+export function attachQuestionParticle(question: string): string {
+  return question.replace(/ (?=m[ıiuü]\?$)/, '\u00A0');
+}
+
 /** Returns `name` without its last word, since a Turkish name often has two given names. */
 export function getGivenName(name: string): string {
   return normalizeNameCase(splitWords(name).slice(0, -1).join(' ') || name);

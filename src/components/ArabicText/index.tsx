@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { arabicTypography, type ArabicTextSize } from '../../theme';
 import { useStableCallback } from '../../utils/useStableCallback';
 import { AppText } from '../AppText';
+import { useIsNarrowScreen } from '../useIsNarrowScreen';
 import { indexWordMarks } from './indexWordMarks';
 import type { ArabicVerse, TextVisibility, WordMark } from './types';
 import { VerseLine } from './VerseLine';
@@ -10,6 +11,11 @@ import { VerseWords, type VerseWordsProps } from './VerseWords';
 import { WordFlow } from './WordFlow';
 
 export type { ArabicVerse, TextVisibility, WordMark };
+
+const DEFAULT_SIZES = {
+  lines: { regular: 'large', narrow: 'medium' },
+  flow: { regular: 'medium', narrow: 'small' },
+} as const;
 
 interface ArabicTextProps {
   verses: readonly ArabicVerse[];
@@ -42,7 +48,7 @@ export function ArabicText({
   verses,
   besmele,
   layout = 'lines',
-  size = layout === 'lines' ? 'large' : 'medium',
+  size: requestedSize,
   visibility = 'all',
   showTransliteration = false,
   activeVerseIndex,
@@ -53,6 +59,8 @@ export function ArabicText({
   onPressVerse,
   onVerseLayout,
 }: ArabicTextProps): ReactElement {
+  const defaultSize = DEFAULT_SIZES[layout][useIsNarrowScreen() ? 'narrow' : 'regular'];
+  const size = requestedSize ?? defaultSize;
   const markIndex = useMemo(() => indexWordMarks(marks ?? []), [marks]);
   const handlePressWord = useStableCallback(onPressWord);
   const handlePressVerse = useStableCallback(onPressVerse);

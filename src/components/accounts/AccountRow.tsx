@@ -4,7 +4,7 @@ import type { Schemas } from '../../api/types';
 import { Avatar } from '../Avatar';
 import { ListRow, type ListRowProps } from '../ListRow';
 
-interface AccountRowProps extends Pick<ListRowProps, 'onPress' | 'trailing'> {
+interface AccountRowProps extends Pick<ListRowProps, 'onPress' | 'status'> {
   account: Schemas['CurrentUser'];
 }
 

@@ -79,7 +79,7 @@ export function AccountSwitcherSheet({
             <AccountRow
               key={account.id}
               account={account}
-              trailing={<Pill tone="green" icon="checkmark" label={t('accounts.active')} />}
+              status={<Pill tone="green" icon="checkmark" label={t('accounts.active')} />}
             />
           ) : (
             <AccountRow

@@ -45,7 +45,7 @@ export const admin: typeof turkish = {
     unregistered: 'Not registered yet',
     unregisteredShort: 'Unregistered',
     pin: 'Registration PIN',
-    pinHint: 'See its state or issue a new one',
+    pinHint: 'Check it or issue a new one',
     reset: 'Password reset PIN',
     resetHint: 'For a forgotten password',
   },

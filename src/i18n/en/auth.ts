@@ -44,7 +44,7 @@ export const auth: typeof turkish = {
     adultAccount: { title: 'Create your account', subtitle: 'You will use these to sign in.' },
     parentOf: 'Registering as their parent',
     submit: 'Register',
-    signIn: 'I have an account, sign in',
+    signIn: 'I already have an account',
   },
   refusal: {
     pinExpired: 'A PIN is valid for 14 days. Ask your school for a new one.',

@@ -55,7 +55,7 @@ export const classroom: typeof turkish = {
     allClasses: 'All my classes',
     passedItems: '{{passed}}/{{total}} items',
     unregistered: 'Not registered',
-    selectSeveral: 'Give points to several',
+    selectSeveral: 'Give group points',
     tooManySelected: 'You can select {{max}} students at most.',
     emptyTitle: 'No students yet',
     emptyMessage: 'Students will appear here once your school admin imports the class list.',

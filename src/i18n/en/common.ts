@@ -30,7 +30,7 @@ export const common: typeof turkish = {
     saved: 'Saved',
     deleted: 'Deleted',
     errorTitle: 'Could not load',
-    offlineBanner: 'Offline · Showing saved information',
+    offlineBanner: 'Offline · Information may be out of date',
     offlineTitle: 'No connection',
     offlineMessage: 'This page is not saved on the phone. It will open once you are online.',
     noResultsTitle: 'No results',

@@ -52,7 +52,7 @@ export const parent: typeof turkish = {
     historyTitle: 'Studied together',
     emptyTitle: 'No entries yet',
     emptyMessage: 'What a parent adds with “We studied together” appears here.',
-    summary: '{{minutes}} minutes with {{name}} · {{day}}',
+    summary: '{{minutes}} min with {{name}} · {{day}}',
     voidAction: 'Undo',
     voidLabel: 'Undo the entry for {{title}}',
     voidTitle: 'Undo this entry?',

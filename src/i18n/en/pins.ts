@@ -94,8 +94,8 @@ export const pins: typeof turkish = {
     export: 'Print or share',
     exportPart: 'File {{number}}: {{range}}',
     exportFailed: 'The PDF could not be prepared. The PINs are still here; try again.',
-    exported: 'Saved, close',
-    noted: 'Noted, close',
+    exported: 'I have saved them',
+    noted: 'I have written it down',
     discardTitle: 'Close without saving the PINs?',
     discardMessage:
       'PINs that you have not printed or saved cannot be shown again, and will have to be replaced.',

@@ -17,12 +17,12 @@ export const plan: typeof turkish = {
   },
   passingGrade: {
     title: 'Passing grade',
-    hint: 'This grade and above pass',
+    hint: 'Minimum to pass',
     effect: 'A change affects new grades only. Items that were passed stay passed.',
   },
   mood: {
     title: 'Show moods to parents',
-    hidden: 'Only teachers see them now',
+    hidden: 'Only teachers for now',
     visible: "They see the day's mood, never the note",
     confirmTitle: 'Show moods to parents?',
     confirmMessage:
@@ -93,7 +93,7 @@ export const plan: typeof turkish = {
       'Archiving takes it out of the plan of every grade {{grade}} class and keeps recitations and points. You can restore it at any time.',
     archived: 'Archived',
     noticeTitle: 'This item is archived',
-    noticeMessage: "It is in no class's plan.",
+    noticeMessage: 'No class sees it in its plan.',
     restore: 'Restore to the plan',
     restored: 'Restored to the plan',
   },

@@ -79,7 +79,7 @@ export const practice: typeof turkish = {
     synthetic: 'Synthetic voice',
     missingTitle: 'No example yet',
     missingMessage: 'For now, you can practise from the text and recite.',
-    goToRepeat: 'Go on to Repeat',
+    goToRepeat: 'Continue to Repeat',
   },
   text: {
     visibility: {

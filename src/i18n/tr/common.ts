@@ -29,7 +29,7 @@ export const common = {
     saved: 'Kaydedildi',
     deleted: 'Silindi',
     errorTitle: 'Yüklenemedi',
-    offlineBanner: 'Çevrimdışı · Kayıtlı bilgiler gösteriliyor',
+    offlineBanner: 'Çevrimdışı · Bilgiler güncel olmayabilir',
     offlineTitle: 'Bağlantı yok',
     offlineMessage: 'Bu sayfa telefonda kayıtlı değil. İnternet gelince açılacak.',
     noResultsTitle: 'Sonuç bulunamadı',

@@ -94,7 +94,8 @@ export const journey = {
     title_adult: 'Puanlar',
     history: 'Puan geçmişi',
     correction: 'Düzeltme',
-    emptyTitle: 'Gösterilecek kayıt yok',
+    emptyTitle: 'İlk puanın seni bekliyor',
+    emptyTitle_adult: 'Gösterilecek kayıt yok',
     emptyMessage: 'Geçilen her ezber 20, öğretmenin not verdiği her okuma 5 puan kazandırır.',
     sources: {
       itemPassed: 'Ezber geçildi',

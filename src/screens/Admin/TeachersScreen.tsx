@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { IconButton } from '../../components/IconButton';
 import { NoResults } from '../../components/NoResults';
 import { QueryList } from '../../components/QueryList';
 import { Screen } from '../../components/Screen';
@@ -39,15 +38,10 @@ export function TeachersScreen(): ReactElement {
           onChange={setRole}
         />
       }
-      actions={
-        memberCount > 0 && (
-          <IconButton
-            variant="filled"
-            icon="add"
-            label={t(`staff.${role}.add`)}
-            onPress={() => setIsAdding(true)}
-          />
-        )
+      mainAction={
+        memberCount > 0
+          ? { icon: 'add', label: t(`staff.${role}.add`), onPress: () => setIsAdding(true) }
+          : undefined
       }
     >
       <QueryList

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -12,11 +12,12 @@ import { LightStatusBar } from '../../components/LightStatusBar';
 import { Logo } from '../../components/Logo';
 import { StepDots } from '../../components/StepDots';
 import { useBackButton } from '../../components/useBackButton';
+import { useIsShortScreen } from '../../components/useIsShortScreen';
 import { makeStyles } from '../../context/ThemeContext';
 import { sizes, spacing } from '../../theme';
 
-/** Below this window height the logo and name share a row, so that the form stays in view. */
-const COMPACT_WINDOW_HEIGHT = 740;
+/** More than the logo, name and tagline need, so that showing them never changes the choice. */
+const MIN_FULL_BRAND_HEIGHT = 192;
 
 interface AuthLayoutProps {
   title: string;
@@ -41,7 +42,9 @@ export function AuthLayout({
   const { t } = useTranslation('auth');
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const [brandHeight, setBrandHeight] = useState(0);
+  // The logo and name share a row where the form would otherwise leave the screen.
+  const isCompact = useIsShortScreen() && brandHeight < MIN_FULL_BRAND_HEIGHT;
   const [isScrolled, setIsScrolled] = useState(false);
 
   useBackButton(useIsFocused() ? onBack : undefined);
@@ -57,7 +60,10 @@ export function AuthLayout({
         contentContainerStyle={styles.content}
       >
         <BrandGradient style={[styles.header, { paddingTop: insets.top }]}>
-          <View style={[styles.brand, isCompact && styles.compactBrand]}>
+          <View
+            onLayout={(event) => setBrandHeight(event.nativeEvent.layout.height)}
+            style={[styles.brand, isCompact && styles.compactBrand]}
+          >
             <Logo size={isCompact ? 44 : 80} />
             <AppText compact variant="display" color="onPrimary">
               {t('appName')}
@@ -99,8 +105,14 @@ const useStyles = makeStyles(({ colors, radii }) => ({
   content: { flexGrow: 1 },
   statusBarBackground: { position: 'absolute', left: 0, right: 0, backgroundColor: colors.primary },
   // The header takes the spare height first, up to its maximum.
-  header: { flexGrow: 100, maxHeight: 336, justifyContent: 'center', paddingBottom: radii.xl },
-  brand: { alignItems: 'center', justifyContent: 'center', gap: spacing.sm, padding: spacing.sm },
+  header: { flexGrow: 100, maxHeight: 336, paddingBottom: radii.xl },
+  brand: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    padding: spacing.sm,
+  },
   compactBrand: { flexDirection: 'row' },
   backButton: { position: 'absolute', left: spacing.sm },
   sheet: {

@@ -13,6 +13,7 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { Row } from '../../components/Row';
 import { useReaderContext } from '../../i18n/useReaderContext';
 import { spacing } from '../../theme';
+import { abbreviateName } from '../../utils/text';
 
 const POSITION_SIZE = 38;
 const MEDAL_POSITION_COUNT = 3;
@@ -81,7 +82,7 @@ function LeaderboardRow({
       <View style={styles.details}>
         <Row>
           <AppText variant="bodyStrong" color={isOwnRow ? 'accent' : 'text'} style={styles.name}>
-            {isOwnRow ? t('leaderboard.you') : displayName}
+            {isOwnRow ? t('leaderboard.you') : abbreviateName(displayName)}
           </AppText>
           <Pill
             tone={isCompleted ? 'green' : 'neutral'}

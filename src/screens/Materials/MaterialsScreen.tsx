@@ -5,7 +5,6 @@ import type { Schemas } from '../../api/types';
 import { Button } from '../../components/Button';
 import { ChipRow } from '../../components/ChipRow';
 import { EmptyState } from '../../components/EmptyState';
-import { IconButton } from '../../components/IconButton';
 import { MATERIAL_CATEGORIES } from '../../components/materialAppearance';
 import { MaterialRow } from '../../components/MaterialRow';
 import { QueryList } from '../../components/QueryList';
@@ -64,10 +63,8 @@ export function MaterialsScreen({ navigation }: TabScreenProps<'Materials'>): Re
       title={t('library.title')}
       subtitle={t('library.subtitle')}
       scroll={false}
-      actions={
-        isTeacher && (
-          <IconButton variant="filled" icon="add" label={t('library.add')} onPress={openForm} />
-        )
+      mainAction={
+        isTeacher ? { icon: 'add', label: t('library.add'), onPress: openForm } : undefined
       }
       toolbar={
         <>

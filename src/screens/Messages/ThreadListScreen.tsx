@@ -68,22 +68,19 @@ export function ThreadListScreen({ navigation }: TabScreenProps<'ThreadList'>): 
       subtitle={unreadCount > 0 ? t('list.unreadCount', { count: unreadCount }) : null}
       scroll={false}
       actions={
-        <>
-          {role === 'teacher' && (
-            <IconButton
-              icon="megaphone-outline"
-              label={t('announcements.create')}
-              onPress={() => navigation.navigate('NewAnnouncement')}
-            />
-          )}
+        role === 'teacher' && (
           <IconButton
-            variant="filled"
-            icon="create-outline"
-            label={t('newMessage')}
-            onPress={() => navigation.navigate('RecipientPicker')}
+            icon="megaphone-outline"
+            label={t('announcements.create')}
+            onPress={() => navigation.navigate('NewAnnouncement')}
           />
-        </>
+        )
       }
+      mainAction={{
+        icon: 'create-outline',
+        label: t('newMessage'),
+        onPress: () => navigation.navigate('RecipientPicker'),
+      }}
       toolbar={
         !isMailboxEmpty && (
           <>

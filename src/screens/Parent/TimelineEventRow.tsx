@@ -59,7 +59,7 @@ function RecitationEventRow({ recitation, time, card }: RecitationEventRowProps)
       title={recitation.planItemTitle}
       subtitle={teacherComment ? `“${teacherComment}”\n${byline}` : byline}
       subtitleLineCount={5}
-      trailing={<Pill tone={tone} label={String(teacherGrade ?? statusLabel)} />}
+      status={<Pill tone={tone} label={String(teacherGrade ?? statusLabel)} />}
       onPress={() => navigation.navigate('Feedback', { recitationId: recitation.id })}
     />
   );

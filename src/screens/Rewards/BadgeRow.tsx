@@ -20,7 +20,7 @@ export function BadgeRow({ badge }: { badge: Schemas['BadgeProgress'] }): ReactE
       leading={<Illustration name={BADGE_ILLUSTRATIONS[badgeKey]} size={44} muted={!awardedAt} />}
       title={name}
       subtitle={t(`badges.${badgeKey}.rule`)}
-      trailing={
+      status={
         awardedAt ? (
           <Pill tone="green" icon="checkmark" label={formatShortDate(awardedAt)} />
         ) : (

@@ -58,7 +58,7 @@ export function PointHistoryScreen({ route }: ScreenProps<'PointHistory'>): Reac
         empty={
           <EmptyState
             illustration="star"
-            title={t('points.emptyTitle')}
+            title={t('points.emptyTitle', { context })}
             message={t('points.emptyMessage')}
           />
         }

@@ -10,7 +10,7 @@ export const accountErrors: typeof turkish = {
   pinExpired: 'PIN expired',
   pinUsed: 'PIN used',
   deviceLocked:
-    'Five PINs were refused. You can try again on this phone in {{retryAfterMinutes}} min.',
+    'Five wrong PINs were entered. You can try again on this phone in {{retryAfterMinutes}} min.',
   slipNameRequired: 'The name on the slip is needed along with the PIN.',
   parentPinRequired: 'This is not a parent PIN. Enter the PIN from the slip marked “Parent”.',
   childAlreadyLinked: 'This child is already on your account. Another parent can use the PIN.',

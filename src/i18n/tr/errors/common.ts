@@ -10,8 +10,8 @@ export const commonErrors = {
   fileTooLarge: 'Dosya çok büyük. En fazla {{maxMegabytes}} MB olabilir.',
   fileMissing: 'Dosya bulunamadı. Yeniden seçmek gerekiyor.',
   rateLimited: 'Çok fazla deneme yapıldı. {{retryAfterMinutes}} dakika sonra yeniden denenebilir.',
-  internalError: 'Sunucuda bir sorun oluştu. Birazdan yeniden denenebilir.',
-  serviceUnavailable: 'Sunucu şu an yanıt veremiyor. Birazdan yeniden denenebilir.',
-  networkUnavailable: 'Sunucuya ulaşılamıyor. İnternet bağlantısı gelince yeniden denenebilir.',
-  unknownError: 'Beklenmeyen bir sorun oluştu. Yeniden denemek işe yarayabilir.',
+  internalError: 'Sunucuda bir sorun oluştu. Birazdan tekrar deneyelim.',
+  serviceUnavailable: 'Sunucu şu an yanıt veremiyor. Birazdan tekrar deneyelim.',
+  networkUnavailable: 'Sunucuya ulaşılamıyor. İnternet gelince tekrar deneyelim.',
+  unknownError: 'Beklenmeyen bir sorun oluştu. Tekrar deneyelim.',
 };

@@ -30,7 +30,7 @@ export function ClassRow({
       title={fitsTile ? countText : name}
       subtitle={[!fitsTile && countText, teacherNames].filter(Boolean).join(' · ')}
       subtitleLineCount={1}
-      trailing={teachers.length === 0 && <Pill tone="amber" label={t('classes.noTeacher')} />}
+      status={teachers.length === 0 && <Pill tone="amber" label={t('classes.noTeacher')} />}
       onPress={() => navigation.navigate('AdminClass', { classId: id })}
     />
   );

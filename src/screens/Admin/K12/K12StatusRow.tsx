@@ -41,7 +41,7 @@ export function K12StatusRow({ connection, ...rowProps }: K12StatusRowProps): Re
       tone={tone}
       title={t('k12.title')}
       subtitle={getSubtitle()}
-      trailing={
+      status={
         decisionCount > 0 ? (
           <Pill tone="amber" label={t('k12.decisionCount', { count: decisionCount })} />
         ) : (

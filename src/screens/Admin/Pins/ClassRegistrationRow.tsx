@@ -51,7 +51,7 @@ export function ClassRegistrationRow({
         linked: linkedStudentCount,
         total: studentCount,
       })}
-      trailing={renderStatus()}
+      status={renderStatus()}
       onPress={onPress}
     >
       <ProgressBar progress={progress} tone={tone} label={t('statuses.registered')} />

@@ -32,12 +32,12 @@ export function StudentPairCard({
         <ListRow
           title={incoming.displayName}
           subtitle={describeStudent(incoming)}
-          trailing={<Pill tone="blue" label={t('pair.incoming')} />}
+          status={<Pill tone="blue" label={t('pair.incoming')} />}
         />
         <ListRow
           title={stored.displayName}
           subtitle={describeStudent(stored)}
-          trailing={<Pill tone="neutral" label={t('pair.stored')} />}
+          status={<Pill tone="neutral" label={t('pair.stored')} />}
         />
       </ListGroup>
       <SegmentedControl

@@ -2,7 +2,6 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../../components/EmptyState';
-import { IconButton } from '../../../components/IconButton';
 import { NoResults } from '../../../components/NoResults';
 import { QueryList } from '../../../components/QueryList';
 import { Screen } from '../../../components/Screen';
@@ -24,14 +23,7 @@ export function AdminStudentListScreen(): ReactElement {
   return (
     <Screen
       title={t('students.title')}
-      actions={
-        <IconButton
-          variant="filled"
-          icon="add"
-          label={t('students.add')}
-          onPress={() => setIsAdding(true)}
-        />
-      }
+      mainAction={{ icon: 'add', label: t('students.add'), onPress: () => setIsAdding(true) }}
       scroll={false}
       toolbar={
         <>

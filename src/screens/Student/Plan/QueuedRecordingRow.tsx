@@ -20,7 +20,7 @@ export function QueuedRecordingRow({ recording }: { recording: QueuedRecording }
       {...appearance}
       title={recording.payload.planItemTitle}
       subtitle={formatDateTime(recording.createdAt)}
-      trailing={<Pill tone={appearance.tone} label={t(`statuses.${status}`)} />}
+      status={<Pill tone={appearance.tone} label={t(`statuses.${status}`)} />}
       onPress={() => navigation.navigate('Feedback', { recitationId: recording.clientId })}
     />
   );

@@ -32,7 +32,7 @@ export function ClassCard({ schoolClass, onPress }: ClassCardProps): ReactElemen
       leading={<IconTile text={isNameInTile ? name : String(grade)} />}
       title={isNameInTile ? studentCountText : `${name} · ${studentCountText}`}
       subtitle={t('pendingReviews', { count: pendingReviewCount })}
-      trailing={
+      status={
         openAlertCount > 0 && <Pill tone="red" label={t('alerts', { count: openAlertCount })} />
       }
       onPress={onPress}

@@ -98,7 +98,7 @@ function MainLinks({ schoolClass }: SectionProps): ReactElement {
     {
       ...radar,
       subtitle: t('classHome.radarHint'),
-      trailing: openAlertCount > 0 && (
+      status: openAlertCount > 0 && (
         <Pill tone="red" label={t('alerts', { count: openAlertCount })} />
       ),
     },

@@ -146,7 +146,7 @@ const useStyles = makeStyles(({ colors, radii, spacing, tones }) => ({
     borderWidth: 2,
     borderColor: 'transparent',
     borderRadius: radii.lg,
-    backgroundColor: colors.background,
+    backgroundColor: colors.surfaceMuted,
   },
   selectedOption: { borderColor: tones.violet.solid, backgroundColor: tones.violet.tint },
 }));

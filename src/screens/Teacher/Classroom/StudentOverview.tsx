@@ -61,7 +61,7 @@ export function StudentOverview({ summary }: { summary: Schemas['StudentSummary'
         icon="book"
         title={t('plan')}
         subtitle={total > 0 ? t('classHome.passedItems', { passed, total }) : t('emptyPlan')}
-        trailing={<Pill tone="brand" label={formatPercent(planProgress)} />}
+        status={<Pill tone="brand" label={formatPercent(planProgress)} />}
         onPress={() => navigation.navigate('StudentPlan', { studentId: student.id })}
       >
         <ProgressBar progress={planProgress} label={t('plan')} />

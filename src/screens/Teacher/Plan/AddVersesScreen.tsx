@@ -57,7 +57,7 @@ export function AddVersesScreen({ route }: ScreenProps<'AddVerses'>): ReactEleme
           key={title}
           title={title}
           subtitle={subtitle}
-          trailing={<Pill tone="green" label={t('add.inPlan')} />}
+          status={<Pill tone="green" label={t('add.inPlan')} />}
         />
       );
     }

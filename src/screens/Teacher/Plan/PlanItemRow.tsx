@@ -48,7 +48,7 @@ export function PlanItemRow({ item, onPress }: PlanItemRowProps): ReactElement {
       {...(item.isEnabled ? KIND_APPEARANCE[kind] : { icon: 'eye-off', tone: 'neutral' })}
       title={title}
       subtitle={item.isEnabled ? description : t('item.disabled')}
-      trailing={<Pill tone={AUDIO_TONES[audioStatus]} label={t(`audio.statuses.${audioStatus}`)} />}
+      status={<Pill tone={AUDIO_TONES[audioStatus]} label={t(`audio.statuses.${audioStatus}`)} />}
       onPress={onPress}
     />
   );

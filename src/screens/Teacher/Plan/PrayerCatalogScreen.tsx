@@ -66,7 +66,7 @@ export function PrayerCatalogScreen({ route }: ScreenProps<'PrayerCatalog'>): Re
             accessibilityLabel={
               isInPlan(prayer) ? `${prayer.title}, ${t('add.inPlan')}` : prayer.title
             }
-            trailing={isInPlan(prayer) && <Pill tone="green" label={t('add.inPlan')} />}
+            status={isInPlan(prayer) && <Pill tone="green" label={t('add.inPlan')} />}
             onPress={() => setOpenPrayer(prayer)}
           />
         )}

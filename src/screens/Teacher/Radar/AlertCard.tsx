@@ -13,7 +13,7 @@ import { Icon, type IconName } from '../../../components/Icon';
 import { IconTile } from '../../../components/IconTile';
 import { Row } from '../../../components/Row';
 import { DEFAULT_LANGUAGE, isLanguage } from '../../../i18n';
-import type { Tone } from '../../../theme';
+import { spacing, type Tone } from '../../../theme';
 import { abbreviateName } from '../../../utils/text';
 import { useFormatters } from '../../../utils/useFormatters';
 import { RecipientSheet } from '../../Messages/RecipientSheet';
@@ -151,5 +151,5 @@ function HandledNote({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  action: { flexGrow: 1 },
+  action: { flexGrow: 1, paddingHorizontal: spacing.sm },
 });

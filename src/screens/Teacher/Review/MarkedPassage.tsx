@@ -30,19 +30,21 @@ function ScoreSummary({
       <AppText variant="bodyStrong" style={styles.score}>
         {t('recitation.assistantScore', { score })}
       </AppText>
-      {errors.length === 0 && <Pill tone="green" label={t('recitation.noMarks')} />}
-      {MARK_TYPES.map((type) => {
-        const number = errors.filter((error) => error.type === type).length;
-        return (
-          number > 0 && (
-            <Pill
-              key={type}
-              tone={wordMarkTones[type]}
-              label={t(`markCounts.${type}`, { number })}
-            />
-          )
-        );
-      })}
+      <Row wrap gap="xs" style={styles.pills}>
+        {errors.length === 0 && <Pill tone="green" label={t('recitation.noMarks')} />}
+        {MARK_TYPES.map((type) => {
+          const number = errors.filter((error) => error.type === type).length;
+          return (
+            number > 0 && (
+              <Pill
+                key={type}
+                tone={wordMarkTones[type]}
+                label={t(`markCounts.${type}`, { number })}
+              />
+            )
+          );
+        })}
+      </Row>
     </Row>
   );
 }
@@ -64,7 +66,7 @@ export function MarkedPassage({
   const feedback = aiScore === null ? null : recitation.aiFeedback;
   const wordTimings = feedback?.wordTimings ?? [];
   const activeWordIndex = useActiveWordIndex(playback, wordTimings);
-  const textSize = useIsShortScreen() ? 'small' : 'medium';
+  const textSize = useIsShortScreen() ? 'small' : undefined;
   const canPlayWords = wordTimings.length > 0;
 
   function playWords(words: WordRange): void {
@@ -107,4 +109,5 @@ export function MarkedPassage({
 
 const styles = StyleSheet.create({
   score: { flexGrow: 1 },
+  pills: { maxWidth: '100%' },
 });

@@ -24,7 +24,7 @@ function GradedRow({ recitation }: { recitation: Schemas['GradedRecitation'] }):
       leading={<IconTile tone={tone} text={String(recitation.teacherGrade)} />}
       title={abbreviateName(recitation.studentName)}
       subtitle={`${recitation.planItemTitle} · ${recitation.className}\n${details}`}
-      trailing={
+      status={
         <Pill tone={tone} label={t(recitation.passed ? 'gradeForm.pass' : 'gradeForm.repeat')} />
       }
       onPress={() => navigation.navigate('Review', { recitationId: recitation.id })}
