@@ -3,7 +3,7 @@ import type pg from 'pg';
 import { RateLimiterPostgres } from 'rate-limiter-flexible';
 import { Server as SocketServer } from 'socket.io';
 import type { Adapters, Dependencies } from './context.js';
-import { createRequestPool, createSystemPool } from './db/database.js';
+import { createRequestPool, createSocketAdapterPool, createSystemPool } from './db/database.js';
 import { migrateDatabase } from './db/migrate.js';
 import { PASSWORD_ATTEMPT_LIMIT } from './services/sessions/passwords.js';
 
@@ -19,10 +19,11 @@ export async function connectDependencies(adapters: Adapters): Promise<Connectio
   const systemPool = createSystemPool(config.databaseUrl, logger);
   await migrateDatabase(systemPool);
   const requestPool = createRequestPool(config.databaseUrl, logger);
+  const socketAdapterPool = createSocketAdapterPool(config.databaseUrl, logger);
 
   const socketServer = new SocketServer({
     serveClient: false,
-    adapter: createAdapter(systemPool, {
+    adapter: createAdapter(socketAdapterPool, {
       tableName: 'infrastructure.socket_attachments',
       errorHandler: (error) => logger.warn({ err: error }, 'Socket adapter query failed'),
     }),
@@ -42,7 +43,12 @@ export async function connectDependencies(adapters: Adapters): Promise<Connectio
     systemPool,
     async close() {
       await socketServer.sockets.adapter.close();
-      await Promise.all([adapters.analyzer.close(), requestPool.end(), systemPool.end()]);
+      await Promise.all([
+        adapters.analyzer.close(),
+        requestPool.end(),
+        systemPool.end(),
+        socketAdapterPool.end(),
+      ]);
     },
   };
 }

@@ -9,6 +9,7 @@ import type { Language, Role } from './db/schema/users.js';
 import type { K12Client } from './k12/k12Client.js';
 import type { PushGateway } from './push/pushGateway.js';
 import type { RadarReasonGenerator } from './radar/reasonGenerator.js';
+import type { PendingEvent } from './realtime/emit.js';
 import type { FileStorage } from './storage/fileStorage.js';
 
 export interface Clock {
@@ -42,6 +43,8 @@ export interface TenantContext {
   timeZone: string;
   /** The clock's time when the transaction began. */
   now: Date;
+  /** The socket events that the commit will emit. */
+  pendingEvents: PendingEvent[];
   afterCommit(callback: () => void | Promise<void>): void;
   afterRollback(callback: () => void | Promise<void>): void;
 }

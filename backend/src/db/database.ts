@@ -5,6 +5,10 @@ import type { Logger } from 'pino';
 /** A query builder bound to one connection. */
 export type Database = NodePgDatabase;
 
+/** Each of the job queue's five runners keeps one connection for listening. */
+const SYSTEM_POOL_SIZE = 8;
+/** One connection listens, and the others publish. */
+const SOCKET_ADAPTER_POOL_SIZE = 3;
 const CONNECTION_TIMEOUT_MS = 30_000;
 /** Prepared statements end with their connection, which by default closes after 10 idle seconds. */
 const REQUEST_IDLE_TIMEOUT_MS = 5 * 60_000;
@@ -35,9 +39,26 @@ export function createRequestPool(databaseUrl: string, logger: Logger): pg.Pool 
   );
 }
 
-/** The pool for the job queue, the socket adapter and the rate limiter. Services never see it. */
+/** The pool for migrations, the job queue and the rate limiter. Services never see it. */
 export function createSystemPool(databaseUrl: string, logger: Logger): pg.Pool {
-  return createPool({ connectionString: databaseUrl }, logger);
+  return createPool({ connectionString: databaseUrl, max: SYSTEM_POOL_SIZE }, logger);
+}
+
+/**
+ * The socket adapter replaces a lost listening connection without releasing it, so this pool
+ * releases it. Otherwise each outage would take one connection from the pool for good.
+ */
+export function createSocketAdapterPool(databaseUrl: string, logger: Logger): pg.Pool {
+  const pool = createPool({ connectionString: databaseUrl, max: SOCKET_ADAPTER_POOL_SIZE }, logger);
+  const acquiredClients = new WeakSet<pg.PoolClient>();
+  pool.on('acquire', (client) => acquiredClients.add(client));
+  pool.on('release', (_error, client) => acquiredClients.delete(client));
+  pool.on('connect', (client) =>
+    client.once('end', () => {
+      if (acquiredClients.has(client)) client.release(true);
+    }),
+  );
+  return pool;
 }
 
 const databaseByClient = new WeakMap<pg.PoolClient, Database>();

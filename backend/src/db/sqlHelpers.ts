@@ -1,4 +1,4 @@
-import { DrizzleQueryError, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { DrizzleQueryError, Placeholder, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import pg from 'pg';
 import { ApiError } from '../errors/apiError.js';
 
@@ -10,7 +10,9 @@ export function requireRow<Row>(rows: Row[]): Row {
 }
 
 /** Membership test with one array parameter, so the statement is the same for any `ids` length. */
-export function isAnyId(column: SQLWrapper, ids: readonly string[]): SQL {
+export function isAnyId(column: SQLWrapper, ids: readonly string[] | Placeholder): SQL {
+  // The subquery hides the length. Otherwise PostgreSQL plans a prepared query at every execution.
+  if (ids instanceof Placeholder) return sql`${column} = any((select ${ids}::uuid[])::uuid[])`;
   return sql`${column} = any(${sql.param(ids)}::uuid[])`;
 }
 

@@ -1,6 +1,7 @@
 import pg from 'pg';
 import type { Caller, CallerContext, Dependencies, TenantContext } from '../context.js';
 import { ApiError, CommittingApiError } from '../errors/apiError.js';
+import { addressPendingEvents } from '../realtime/emit.js';
 import { getDatabase } from './database.js';
 
 export interface SessionReference {
@@ -52,6 +53,18 @@ async function beginTransaction(client: pg.PoolClient, entrySql: string): Promis
   return entryResult.rows[0];
 }
 
+/** The two ends of a transaction's work that commit. */
+type Outcome<Result> = { result: Result } | { refusal: CommittingApiError };
+
+async function getOutcome<Result>(work: () => Promise<Result>): Promise<Outcome<Result>> {
+  try {
+    return { result: await work() };
+  } catch (error) {
+    if (error instanceof CommittingApiError) return { refusal: error };
+    throw error;
+  }
+}
+
 async function runTransaction<Result>(
   dependencies: Dependencies,
   institutionId: string,
@@ -76,7 +89,7 @@ async function runTransaction<Result>(
     await runCallbacks(dependencies, rollbackCallbacks);
   }
 
-  let result: Result;
+  let outcome: Outcome<Result>;
   try {
     const entry = await beginTransaction(client, entrySql);
     const context: TenantContext = {
@@ -85,16 +98,19 @@ async function runTransaction<Result>(
       institutionId,
       timeZone: entry.time_zone,
       now: dependencies.clock.now(),
+      pendingEvents: [],
       afterCommit: (callback) => void commitCallbacks.push(callback),
       afterRollback: (callback) => void rollbackCallbacks.push(callback),
     };
-    result = await work(context, entry.caller);
+    outcome = await getOutcome(() => work(context, entry.caller));
+    await addressPendingEvents(context);
   } catch (error) {
-    await (error instanceof CommittingApiError ? commit() : rollBack());
+    await rollBack();
     throw error;
   }
   await commit();
-  return result;
+  if ('refusal' in outcome) throw outcome.refusal;
+  return outcome.result;
 }
 
 async function runCallbacks({ logger }: Dependencies, callbacks: Callback[]): Promise<void> {

@@ -8,7 +8,7 @@ import { parseInput } from '../http/parseInput.js';
 import { verifyAccessToken, type AccessClaims } from '../services/sessions/accessTokens.js';
 import type { ClientEvent } from './clientEvent.js';
 import { clientEvents } from './clientEvents.js';
-import { getSessionRoom, getUserRoom } from './emit.js';
+import { getSessionRoom } from './emit.js';
 
 const MAX_PACKET_BYTES = 256 * 1024;
 
@@ -39,7 +39,7 @@ async function authenticateSocket(dependencies: Dependencies, socket: Socket): P
 
 function serveSocket(dependencies: Dependencies, socket: Socket): void {
   const claims = socket.data as AccessClaims;
-  void socket.join([getUserRoom(claims.userId), getSessionRoom(claims.sessionId)]);
+  void socket.join(getSessionRoom(claims.sessionId));
   // A sign-out between authentication and the join has found the session's room empty.
   runAsCaller(dependencies, claims, () => Promise.resolve()).catch(() => socket.disconnect(true));
 
