@@ -55,6 +55,33 @@ describe('listing', () => {
     expect(await listNames('search=101')).toEqual(['Zeynep Demir']);
   });
 
+  it.each([
+    ['a part of a word', 'agri', ['Çağrı Er']],
+    ['a text across two words', 'em er', ['Cem Er']],
+    ['a text too short for the trigram index', 'er', ['Cem Er', 'Çağrı Er']],
+    ['% as plain text', 'c%r', []],
+    ['_ as plain text', 'c_m', []],
+    ['a backslash as plain text', 'cem\\', []],
+  ])('searches for %s', async (_description, search, expectedNames) => {
+    expect(await listNames(`search=${encodeURIComponent(search)}`)).toEqual(expectedNames);
+  });
+
+  it('pages search results in Turkish order', async () => {
+    expect([
+      await listNames('search=isi&limit=1'),
+      await listNames('search=isi&limit=1&cursor=1'),
+    ]).toEqual([['Işıl Ak'], ['İrem IŞIK']]);
+  });
+
+  it('searches active and inactive students separately', async () => {
+    await updateStudent({ isActive: false });
+
+    expect([
+      await listNames('search=demir'),
+      await listNames('search=demir&status=inactive'),
+    ]).toEqual([[], ['Zeynep Demir']]);
+  });
+
   it('filters by class', async () => {
     const classId = await createClass('6/A');
     await createStudent('Ali Kaya', { classId });

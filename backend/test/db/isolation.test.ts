@@ -18,6 +18,16 @@ describe('row-level security', () => {
     expect(rows.map((row) => row.id)).toEqual([school.student.studentId]);
   });
 
+  it("finds only its own institution's students through the search function", async () => {
+    const [school] = await Promise.all([server.createSchool(), server.createSchool()]);
+
+    const { rows } = await server.runIn(school, ({ db }) =>
+      db.execute(`select search_student_ids('zeynep', true, 100) as ids`),
+    );
+
+    expect(rows).toEqual([{ ids: [school.student.studentId] }]);
+  });
+
   it('shows no rows outside a tenant transaction', async () => {
     await server.createSchool();
 

@@ -56,6 +56,8 @@ export const students = pgTable(
     isActive: boolean().notNull().default(true),
     /** The sum of the student's point entries, maintained by `setSourcePoints`. */
     points: integer().notNull().default(0),
+    /** The number of the student's rows in `parentLinks`, maintained by a trigger. */
+    parentCount: integer().notNull().default(0),
   },
   (table) => [
     isolateTenant(),
@@ -64,15 +66,33 @@ export const students = pgTable(
     referenceTenantRow(table, table.classId, classes),
     unique().on(table.institutionId, table.k12ExternalId),
     index().on(table.classId),
-    index('students_inactive_index')
-      .on(table.institutionId)
-      .where(sql`not is_active`),
+    index('students_search_index').using(
+      'gin',
+      table.searchName.op('gin_trgm_ops'),
+      table.studentNumber.op('gin_trgm_ops'),
+    ),
     index('students_name_order_index').on(
       table.institutionId,
       sql`display_name collate "tr-x-icu"`,
       table.id,
     ),
   ],
+);
+
+/**
+ * Counts of active students, maintained by triggers on `students`. An institution's count is the
+ * sum of its rows: concurrent transactions each write a row of their own, so none waits.
+ */
+export const studentCounts = pgTable(
+  'student_counts',
+  {
+    ...tenantColumns,
+    activeCount: integer().notNull(),
+    registeredCount: integer().notNull(),
+    /** Students with at least one parent. */
+    linkedCount: integer().notNull(),
+  },
+  (table) => [isolateTenant(), index().on(table.institutionId)],
 );
 
 export const parentLinks = pgTable(

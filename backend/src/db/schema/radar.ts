@@ -48,7 +48,14 @@ export const radarAlerts = pgTable(
     declareTenantKey(table),
     referenceTenantRow(table, table.classId, classes).onDelete('cascade'),
     referenceTenantRow(table, table.handledByUserId, users),
-    index().on(table.classId, table.createdAt, table.id),
+    index('radar_alerts_page_index').on(
+      table.classId,
+      table.createdAt,
+      table.type,
+      table.id,
+      table.institutionId,
+      table.handledAt,
+    ),
     index('radar_alerts_open_index')
       .on(table.classId)
       .where(sql`handled_at is null`),

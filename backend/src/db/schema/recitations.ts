@@ -88,6 +88,16 @@ export const recitations = pgTable(
       sql`coalesce(graded_at, created_at)`,
       table.id,
     ),
+    index('recitations_results_index').on(
+      table.studentId,
+      table.institutionId,
+      table.planItemId,
+      table.createdAt,
+      table.passed,
+      table.teacherGrade,
+      table.aiScore,
+      table.attemptNumber,
+    ),
     index().on(table.gradedByUserId, table.gradedAt, table.id),
     index('recitations_pending_review_index')
       .on(table.studentId, table.planItemId, table.attemptNumber)

@@ -47,7 +47,13 @@ export const users = pgTable(
     unique('users_username_unique').on(table.institutionId, table.usernameKey),
     // Row-level security keeps a comparison of enums out of index conditions, but not predicates.
     index('users_current_staff_index')
-      .on(table.institutionId, sql`display_name collate "tr-x-icu"`, table.id)
+      .on(
+        table.institutionId,
+        sql`display_name collate "tr-x-icu"`,
+        table.id,
+        table.role,
+        table.registeredAt,
+      )
       .where(isCurrentStaff),
   ],
 );

@@ -1,12 +1,13 @@
-import { count, eq, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { TenantContext } from '../../context.js';
 import { prepareQuery } from '../../db/database.js';
-import { students } from '../../db/schema/classes.js';
+import { studentCounts } from '../../db/schema/classes.js';
 import { requireRow } from '../../db/sqlHelpers.js';
 import { k12ConnectionJson, k12ConnectionSchema } from '../k12/k12Status.js';
 import { adminClassJson, adminClassSchema, type AdminClass } from './readClasses.js';
 import { staffMemberJson, staffMemberSchema, type StaffMember } from './readStaff.js';
+import { studentTotals } from './studentTotals.js';
 
 const LISTED_CLASS_COUNT = 5;
 const LISTED_TEACHER_COUNT = 3;
@@ -31,8 +32,8 @@ const overviewQuery = prepareQuery('institutionOverview', (db) =>
   db
     .select({
       students: {
-        activeCount: count(),
-        registeredCount: count(students.userId),
+        activeCount: studentTotals.activeCount,
+        registeredCount: studentTotals.registeredCount,
       },
       unassignedClassCount: sql<number>`(
         select count(*)::integer from classes
@@ -51,8 +52,7 @@ const overviewQuery = prepareQuery('institutionOverview', (db) =>
       )`,
       k12Connection: k12ConnectionJson,
     })
-    .from(students)
-    .where(eq(students.isActive, true)),
+    .from(studentCounts),
 );
 
 export async function getInstitutionOverview({ db }: TenantContext): Promise<InstitutionOverview> {

@@ -1,4 +1,4 @@
-import { and, eq, or, sql, type SQL } from 'drizzle-orm';
+import { eq, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { TenantContext } from '../../context.js';
 import { prepareQuery } from '../../db/database.js';
@@ -7,6 +7,9 @@ import { users } from '../../db/schema/users.js';
 import { collateTurkish, requireRow } from '../../db/sqlHelpers.js';
 import { offsetPageQuerySchema, toOffsetPage, type Page } from '../../utils/paging.js';
 import { searchTextSchema } from '../../utils/searchText.js';
+
+/** A shorter search text cannot use the trigram index. */
+const TRIGRAM_LENGTH = 3;
 
 /** Roster data only: admins see no points, moods, recordings, grades or messages. */
 export const adminStudentSchema = z
@@ -38,6 +41,7 @@ export const adminStudentQuerySchema = offsetPageQuerySchema.extend({
   search: searchTextSchema.describe('A part of the name, or the start of the student number'),
 });
 
+type AdminStudentQuery = z.infer<typeof adminStudentQuerySchema>;
 type AdminStudent = z.infer<typeof adminStudentSchema>;
 export type AdminStudentDetail = z.infer<typeof adminStudentDetailSchema>;
 
@@ -72,28 +76,45 @@ const studentQuery = prepareQuery('adminStudent', (db) =>
     .where(eq(students.id, sql.placeholder('studentId'))),
 );
 
-function prepareStudentPageQuery(name: string, scope?: SQL) {
-  const search = sql.placeholder('search');
-  const matchesSearch = or(
-    sql`strpos(${students.searchName}, (select fold_text(${search}))) > 0`,
-    sql`starts_with(${students.studentNumber}, ${search})`,
-  );
+const search = sql.placeholder('search');
+const isActive = sql.placeholder('isActive');
+const rowLimit = sql.placeholder('rowLimit');
+const cursor = sql.placeholder('cursor');
+
+function prepareStudentPageQuery(name: string, condition: SQL) {
   return prepareQuery(name, (db) =>
     db
       .select(studentColumns)
       .from(students)
-      .where(and(scope, eq(students.isActive, sql.placeholder('isActive')), matchesSearch))
+      .where(condition)
       .orderBy(collateTurkish(students.displayName), students.id)
-      .limit(sql.placeholder('rowLimit'))
-      .offset(sql.placeholder('cursor')),
+      .limit(rowLimit)
+      .offset(cursor),
   );
 }
 
-const schoolPageQuery = prepareStudentPageQuery('adminSchoolStudentPage');
+/** `search_student_ids` applies the same condition through the trigram index. */
+const isMatch = sql`(${students.isActive} = ${isActive} and (
+  strpos(${students.searchName}, (select fold_text(${search}))) > 0
+  or starts_with(${students.studentNumber}, ${search})
+))`;
+
+const schoolPageQuery = prepareStudentPageQuery('adminSchoolStudentPage', isMatch);
 const classPageQuery = prepareStudentPageQuery(
   'adminClassStudentPage',
-  eq(students.classId, sql.placeholder('classId')),
+  sql`${students.classId} = ${sql.placeholder('classId')} and ${isMatch}`,
 );
+const trigramPageQuery = prepareStudentPageQuery(
+  'adminTrigramStudentPage',
+  sql`${students.id} = any((
+    select search_student_ids(${search}, ${isActive}, ${cursor}::int + ${rowLimit}::int)
+  )::uuid[])`,
+);
+
+function choosePageQuery(query: AdminStudentQuery): typeof schoolPageQuery {
+  if (query.classId) return classPageQuery;
+  return query.search.length >= TRIGRAM_LENGTH ? trigramPageQuery : schoolPageQuery;
+}
 
 const classIdQuery = prepareQuery('adminClassId', (db) =>
   db
@@ -111,11 +132,10 @@ export async function getAdminStudent(
 
 export async function listAdminStudents(
   { db }: TenantContext,
-  query: z.infer<typeof adminStudentQuerySchema>,
+  query: AdminStudentQuery,
 ): Promise<Page<AdminStudent>> {
   if (query.classId) requireRow(await classIdQuery(db).execute(query));
-  const pageQuery = query.classId ? classPageQuery : schoolPageQuery;
-  const rows = await pageQuery(db).execute({
+  const rows = await choosePageQuery(query)(db).execute({
     ...query,
     isActive: query.status === 'active',
     rowLimit: query.limit + 1,

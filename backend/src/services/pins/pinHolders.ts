@@ -5,7 +5,7 @@ import { prepareQuery } from '../../db/database.js';
 import { classes, students } from '../../db/schema/classes.js';
 import { registrationPins } from '../../db/schema/pins.js';
 import { isCurrentStaff, users, type Role } from '../../db/schema/users.js';
-import { collateTurkish, requireRow } from '../../db/sqlHelpers.js';
+import { collateTurkish, isAnyId, requireRow } from '../../db/sqlHelpers.js';
 import { toOffsetPage, type OffsetPageQuery, type Page } from '../../utils/paging.js';
 import { roleSchema } from '../sessions/currentUser.js';
 import { pinHolderId } from './findPins.js';
@@ -51,7 +51,7 @@ function preparePinQuery(holderColumn: 'studentId' | 'userId') {
         usedAt: registrationPins.usedAt,
       })
       .from(registrationPins)
-      .where(sql`${registrationPins[holderColumn]} = any(${sql.placeholder('holderIds')})`)
+      .where(isAnyId(registrationPins[holderColumn], sql.placeholder('holderIds')))
       .orderBy(registrationPins.role, registrationPins.createdAt, registrationPins.id),
   );
 }
@@ -65,7 +65,7 @@ function prepareStudentQuery(name: string, condition?: SQL) {
         displayName: students.displayName,
         className: classes.name,
         isRegistered: sql<boolean>`${students.userId} is not null`,
-        parentCount: sql<number>`(select count(*)::int from parent_links where student_id = students.id)`,
+        parentCount: students.parentCount,
       })
       .from(students)
       .innerJoin(classes, eq(classes.id, students.classId))

@@ -1,11 +1,12 @@
-import { count, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { TenantContext } from '../../context.js';
 import { prepareQuery } from '../../db/database.js';
-import { classes, students } from '../../db/schema/classes.js';
+import { classes, studentCounts } from '../../db/schema/classes.js';
 import { isCurrentStaff } from '../../db/schema/users.js';
 import { collateTurkish, requireRow } from '../../db/sqlHelpers.js';
 import { toOffsetPage, type OffsetPageQuery, type Page } from '../../utils/paging.js';
+import { studentTotals } from '../admin/studentTotals.js';
 import { findPins, pinHolderId } from './findPins.js';
 import { isPinActive, isPinLocked } from './pinState.js';
 
@@ -44,13 +45,9 @@ const isActiveNow = isPinActive(sql.placeholder('now'));
 const summaryCountsQuery = prepareQuery('registrationSummary', (db) =>
   db
     .select({
-      studentCount: count(),
-      registeredStudentCount: count(students.userId),
-      // Few students are inactive, so excluding them is cheaper than a join to the active ones.
-      linkedStudentCount: sql<number>`(
-        select count(*)::int from (select distinct student_id from parent_links) links
-        where student_id not in (select id from students where not is_active)
-      )`,
+      studentCount: studentTotals.activeCount,
+      registeredStudentCount: studentTotals.registeredCount,
+      linkedStudentCount: studentTotals.linkedCount,
       staffCount: sql<number>`(select count(*)::int from users where ${isCurrentStaff})`,
       registeredStaffCount: sql<number>`(
         select count(registered_at)::int from users where ${isCurrentStaff}
@@ -60,8 +57,7 @@ const summaryCountsQuery = prepareQuery('registrationSummary', (db) =>
         select count(distinct ${pinHolderId})::int from registration_pins where ${isPinLocked()}
       )`,
     })
-    .from(students)
-    .where(sql`${students.isActive}`),
+    .from(studentCounts),
 );
 
 const classPageQuery = prepareQuery('classRegistrationPage', (db) => {
@@ -74,7 +70,7 @@ const classPageQuery = prepareQuery('classRegistrationPage', (db) => {
     .as('page');
   const roster = sql`(
     select count(*)::int as student_count, count(user_id)::int as registered_count,
-      array_agg(id) as student_ids
+      count(*) filter (where parent_count > 0)::int as linked_count, array_agg(id) as student_ids
     from students where class_id = page.id and is_active
   ) roster`;
   return db
@@ -83,10 +79,7 @@ const classPageQuery = prepareQuery('classRegistrationPage', (db) => {
       name: page.name,
       studentCount: sql<number>`roster.student_count`,
       registeredStudentCount: sql<number>`roster.registered_count`,
-      linkedStudentCount: sql<number>`(
-        select count(distinct student_id)::int from parent_links
-        where student_id = any(roster.student_ids)
-      )`,
+      linkedStudentCount: sql<number>`roster.linked_count`,
       activePinCount: sql<number>`(
         select count(*)::int from registration_pins
         where student_id = any(roster.student_ids) and ${isActiveNow}
