@@ -1,8 +1,11 @@
 import type { Language } from '../../db/schema/users.js';
 
+const TITLE_DATE_OPTIONS = { dateStyle: 'long', timeZone: 'UTC' } as const;
+
 const turkish = {
   title: 'Dönem raporu',
-  dateFormat: 'dd\\.mm\\.yyyy',
+  titleDateFormat: new Intl.DateTimeFormat('tr', TITLE_DATE_OPTIONS),
+  cellDateFormat: 'dd\\.mm\\.yyyy',
   summarySheet: 'Özet',
   itemSheet: 'Ezberler',
   studentNumber: 'No',
@@ -32,7 +35,8 @@ export type SpreadsheetLabels = typeof turkish;
 
 const english: SpreadsheetLabels = {
   title: 'Term report',
-  dateFormat: 'dd/mm/yyyy',
+  titleDateFormat: new Intl.DateTimeFormat('en', TITLE_DATE_OPTIONS),
+  cellDateFormat: 'dd/mm/yyyy',
   summarySheet: 'Summary',
   itemSheet: 'Items',
   studentNumber: 'No.',

@@ -1,19 +1,19 @@
 import type { CallerContext } from '../../context.js';
 import { virtueEnum } from '../../db/schema/journey.js';
-import type { recitations } from '../../db/schema/recitations.js';
-import { addCalendarDays, getStartOfDay, type CalendarDate } from '../../utils/calendar.js';
-import { requireTaughtClass } from '../access/classAccess.js';
+import { requireRow } from '../../db/sqlHelpers.js';
 import {
-  decidingAttemptsQuery,
+  classActivityQuery,
   reportItemsQuery,
-  studentTotalsQuery,
+  type DecidingAttempt,
+  type StudentActivity,
 } from './termReportQueries.js';
 import type { ReportItem, ReportRange, StudentReport, TermReport } from './termReportSchema.js';
 
-type DecidingAttempt = { attemptCount: number; date: CalendarDate } & Pick<
-  typeof recitations.$inferSelect,
-  'planItemId' | 'passed' | 'aiScore' | 'teacherGrade' | 'teacherComment'
->;
+interface ClassItem {
+  id: string;
+  title: string;
+  isAssigned: boolean;
+}
 
 function getOutcome(attempt: DecidingAttempt | undefined): Pick<ReportItem, 'result' | 'score'> {
   if (!attempt) return { result: 'notRecited', score: null };
@@ -24,69 +24,59 @@ function getOutcome(attempt: DecidingAttempt | undefined): Pick<ReportItem, 'res
   return { result: 'ungraded', score: null };
 }
 
-function buildReportItems(
-  items: { id: string; title: string; isAssigned: boolean }[],
-  attempts: DecidingAttempt[],
-): ReportItem[] {
-  return items.flatMap(({ id, title, isAssigned }) => {
-    const attempt = attempts.find(({ planItemId }) => planItemId === id);
-    const attemptCount = attempt?.attemptCount ?? 0;
-    if (!isAssigned && attemptCount === 0) return [];
-    return {
-      planItemId: id,
-      title,
-      ...getOutcome(attempt),
-      date: attempt?.date ?? null,
-      teacherComment: attempt?.teacherComment ?? null,
-      attemptCount,
-    };
-  });
+function buildReportItem({ id, title }: ClassItem, attempts: DecidingAttempt[]): ReportItem {
+  const attempt = attempts.find(({ planItemId }) => planItemId === id);
+  const { result, score } = getOutcome(attempt);
+  return {
+    planItemId: id,
+    title,
+    result,
+    score,
+    date: attempt?.date ?? null,
+    teacherComment: attempt?.teacherComment ?? null,
+    attemptCount: attempt?.attemptCount ?? 0,
+  };
 }
 
-function summarizeItems(
-  items: ReportItem[],
-): Pick<StudentReport, 'passedItemCount' | 'averageGrade' | 'recitationCount'> {
+function buildStudentReport(activity: StudentActivity, classItems: ClassItem[]): StudentReport {
+  const items = classItems
+    .map((classItem) => buildReportItem(classItem, activity.attempts))
+    .filter(({ attemptCount }, index) => attemptCount > 0 || classItems[index]?.isAssigned);
   const passedItems = items.filter(
     ({ result }) => result === 'passed' || result === 'assistantPassed',
   );
   const gradedItems = items.filter(({ result }) => result === 'passed' || result === 'repeat');
   const gradeSum = gradedItems.reduce((sum, item) => sum + (item.score ?? 0), 0);
   return {
+    id: activity.id,
+    displayName: activity.displayName,
+    studentNumber: activity.studentNumber,
+    items,
     passedItemCount: passedItems.length,
     averageGrade: gradedItems.length > 0 ? Math.round(gradeSum / gradedItems.length) : null,
     recitationCount: items.reduce((sum, item) => sum + item.attemptCount, 0),
+    practiceMinutes: activity.practiceMinutes,
+    coStudyMinutes: activity.coStudyMinutes,
+    earnedPoints: activity.earnedPoints,
+    virtues: virtueEnum.enumValues.map((virtue) => ({
+      virtue,
+      points: activity.pointsByVirtue?.[virtue] ?? 0,
+    })),
   };
 }
 
 /** Item results are those at the end of `range`; the totals count activity within it. */
 export async function getTermReport(
-  context: CallerContext,
+  { db, caller: { userId }, timeZone }: CallerContext,
   classId: string,
   { startDate, endDate }: ReportRange,
 ): Promise<TermReport> {
-  const { db, timeZone } = context;
-  const { name: className, grade } = await requireTaughtClass(context, classId);
-  const parameters = {
-    classId,
-    startDate,
-    endDate,
-    timeZone,
-    startTime: getStartOfDay(startDate, timeZone),
-    endTime: getStartOfDay(addCalendarDays(endDate, 1), timeZone),
-  };
-  const rows = await studentTotalsQuery(db).execute(parameters);
-  const attempts = await decidingAttemptsQuery(db).execute(parameters);
+  const { className, grade, activities } = requireRow(
+    await classActivityQuery(db).execute({ classId, userId, startDate, endDate, timeZone }),
+  );
+  const attempts = activities.flatMap((activity) => activity.attempts);
   const recitedItemIds = [...new Set(attempts.map((attempt) => attempt.planItemId))];
   const classItems = await reportItemsQuery(db).execute({ classId, grade, recitedItemIds });
-
-  const students = rows.map(({ pointsByVirtue, ...student }) => {
-    const ownAttempts = attempts.filter((attempt) => attempt.studentId === student.id);
-    const items = buildReportItems(classItems, ownAttempts);
-    const virtues = virtueEnum.enumValues.map((virtue) => ({
-      virtue,
-      points: pointsByVirtue?.[virtue] ?? 0,
-    }));
-    return { ...student, items, ...summarizeItems(items), virtues };
-  });
+  const students = activities.map((activity) => buildStudentReport(activity, classItems));
   return { className, startDate, endDate, students };
 }

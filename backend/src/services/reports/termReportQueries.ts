@@ -1,78 +1,108 @@
-import { and, desc, eq, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, or, sql } from 'drizzle-orm';
 import { prepareQuery } from '../../db/database.js';
-import { students } from '../../db/schema/classes.js';
+import { buildJsonObject, selectJsonArray } from '../../db/jsonSelect.js';
+import { classes, students } from '../../db/schema/classes.js';
 import { planItems } from '../../db/schema/plans.js';
 import { recitations } from '../../db/schema/recitations.js';
-import { collateTurkish } from '../../db/sqlHelpers.js';
+import { collateTurkish, isAnyId } from '../../db/sqlHelpers.js';
 import type { CalendarDate } from '../../utils/calendar.js';
+import { isTaughtBy } from '../access/classAccess.js';
 import { isAssignedToClass } from '../plans/studentPlan.js';
+import type { StudentReport } from './termReportSchema.js';
 
-const startTime = sql`${sql.placeholder('startTime')}::timestamptz`;
-const endTime = sql`${sql.placeholder('endTime')}::timestamptz`;
-const isDateInRange = sql`date between ${sql.placeholder('startDate')} and ${sql.placeholder('endDate')}`;
-const isInClass = and(eq(students.classId, sql.placeholder('classId')), students.isActive);
+export type DecidingAttempt = { attemptCount: number; date: CalendarDate } & Pick<
+  typeof recitations.$inferSelect,
+  'planItemId' | 'passed' | 'aiScore' | 'teacherGrade' | 'teacherComment'
+>;
 
-function isTimeInRange(time: SQL): SQL {
-  return sql`(${time} >= ${startTime} and ${time} < ${endTime})`;
-}
+export type StudentActivity = {
+  pointsByVirtue: Record<string, number> | null;
+  attempts: DecidingAttempt[];
+} & Pick<
+  StudentReport,
+  'id' | 'displayName' | 'studentNumber' | 'practiceMinutes' | 'coStudyMinutes' | 'earnedPoints'
+>;
 
-export const studentTotalsQuery = prepareQuery('termReportStudents', (db) =>
+const timeZone = sql.placeholder('timeZone');
+const startDate = sql`${sql.placeholder('startDate')}::date`;
+const endDate = sql`${sql.placeholder('endDate')}::date`;
+// A subquery is evaluated once per statement instead of once per row.
+const startTime = sql`(select ${startDate}::timestamp at time zone ${timeZone})`;
+const endTime = sql`(select (${endDate} + 1)::timestamp at time zone ${timeZone})`;
+const isDateInRange = sql`date between ${startDate} and ${endDate}`;
+const isCreatedInRange = sql`created_at >= ${startTime} and created_at < ${endTime}`;
+
+/**
+ * Per item of a row of `students`, the attempt count and the number of the deciding attempt: a pass
+ * before a fail, a teacher's grade before an assistant's score. `recitations_results_index` covers it.
+ */
+const itemResults = sql`(
+  select plan_item_id, count(*) filter (where created_at >= ${startTime}) as attempt_count,
+    (max(array[
+      (passed is true)::int, coalesce(teacher_grade, -1), coalesce(ai_score, -1), attempt_number
+    ]))[4] as attempt_number
+  from recitations where student_id = students.id and created_at < ${endTime}
+  group by plan_item_id
+) results`;
+
+const decidingAttemptObject = buildJsonObject({
+  planItemId: recitations.planItemId,
+  passed: recitations.passed,
+  aiScore: recitations.aiScore,
+  teacherGrade: recitations.teacherGrade,
+  teacherComment: recitations.teacherComment,
+  date: sql`(${recitations.createdAt} at time zone ${timeZone})::date`,
+  attemptCount: sql`results.attempt_count`,
+});
+
+const studentActivityObject = buildJsonObject({
+  id: students.id,
+  displayName: students.displayName,
+  studentNumber: students.studentNumber,
+  practiceMinutes: sql`(
+    select coalesce(sum(counted_seconds) / 60, 0) from practice_sessions
+    where student_id = students.id and ${isDateInRange}
+  )`,
+  coStudyMinutes: sql`(
+    select coalesce(sum(minutes), 0) from co_studies
+    where student_id = students.id and voided_at is null and ${isDateInRange}
+  )`,
+  earnedPoints: sql`(
+    select coalesce(sum(point_entries.points), 0) from point_entries
+    where student_id = students.id and source <> 'mood' and ${isCreatedInRange}
+  )`,
+  pointsByVirtue: sql`(
+    select json_object_agg(virtue, total) from (
+      select virtue, sum(character_deposits.points) as total from character_deposits
+      where student_id = students.id and voided_at is null and ${isCreatedInRange}
+      group by virtue
+    ) totals
+  )`,
+  attempts: sql`array(
+    select ${decidingAttemptObject}
+    from ${itemResults} join recitations using (plan_item_id, attempt_number)
+    where recitations.student_id = students.id
+  )`,
+});
+
+/** Returns no row unless `userId` teaches the class. */
+export const classActivityQuery = prepareQuery('termReportActivity', (db) =>
   db
     .select({
-      id: students.id,
-      displayName: students.displayName,
-      studentNumber: students.studentNumber,
-      practiceMinutes: sql<number>`(
-        select coalesce(sum(counted_seconds) / 60, 0)::int from practice_sessions
-        where student_id = students.id and ${isDateInRange}
-      )`,
-      coStudyMinutes: sql<number>`(
-        select coalesce(sum(minutes), 0)::int from co_studies
-        where student_id = students.id and voided_at is null and ${isDateInRange}
-      )`,
-      earnedPoints: sql<number>`(
-        select coalesce(sum(point_entries.points), 0)::int from point_entries
-        where student_id = students.id and source <> 'mood' and ${isTimeInRange(sql`created_at`)}
-      )`,
-      pointsByVirtue: sql<Record<string, number> | null>`(
-        select json_object_agg(virtue, total) from (
-          select virtue, sum(character_deposits.points) as total from character_deposits
-          where student_id = students.id and voided_at is null and ${isTimeInRange(sql`created_at`)}
-          group by virtue
-        ) totals
-      )`,
+      className: classes.name,
+      grade: classes.grade,
+      activities: selectJsonArray<StudentActivity>(sql`
+        select ${studentActivityObject} from students
+        where students.class_id = classes.id and students.is_active
+        order by ${collateTurkish(students.displayName)}, students.id
+      `),
     })
-    .from(students)
-    .where(isInClass)
-    .orderBy(collateTurkish(students.displayName), students.id),
-);
-
-/** Per student and item: a pass before a fail, a teacher's grade before an assistant's score. */
-export const decidingAttemptsQuery = prepareQuery('termReportAttempts', (db) =>
-  db
-    .selectDistinctOn([recitations.studentId, recitations.planItemId], {
-      studentId: recitations.studentId,
-      planItemId: recitations.planItemId,
-      passed: recitations.passed,
-      aiScore: recitations.aiScore,
-      teacherGrade: recitations.teacherGrade,
-      teacherComment: recitations.teacherComment,
-      date: sql<CalendarDate>`(${recitations.createdAt} at time zone ${sql.placeholder('timeZone')})::date`,
-      attemptCount: sql<number>`(
-        count(*) filter (where ${isTimeInRange(sql`${recitations.createdAt}`)})
-        over (partition by ${recitations.studentId}, ${recitations.planItemId})
-      )::int`,
-    })
-    .from(recitations)
-    .innerJoin(students, eq(students.id, recitations.studentId))
-    .where(and(isInClass, sql`${recitations.createdAt} < ${endTime}`))
-    .orderBy(
-      recitations.studentId,
-      recitations.planItemId,
-      sql`${recitations.passed} is true desc`,
-      sql`${recitations.teacherGrade} desc nulls last`,
-      sql`${recitations.aiScore} desc nulls last`,
-      desc(recitations.attemptNumber),
+    .from(classes)
+    .where(
+      and(
+        eq(classes.id, sql.placeholder('classId')),
+        isTaughtBy(classes.id, sql.placeholder('userId')),
+      ),
     ),
 );
 
@@ -82,6 +112,6 @@ export const reportItemsQuery = prepareQuery('termReportItems', (db) =>
   db
     .select({ id: planItems.id, title: planItems.title, isAssigned: sql<boolean>`${isAssigned}` })
     .from(planItems)
-    .where(or(isAssigned, sql`${planItems.id} = any(${sql.placeholder('recitedItemIds')}::uuid[])`))
+    .where(or(isAssigned, isAnyId(planItems.id, sql.placeholder('recitedItemIds'))))
     .orderBy(planItems.grade, planItems.sortOrder),
 );

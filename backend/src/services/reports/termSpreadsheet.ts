@@ -1,15 +1,12 @@
-import { utils, write, type CellObject, type WorkSheet } from '@e965/xlsx';
 import { z } from 'zod';
 import type { CallerContext } from '../../context.js';
 import { languageEnum } from '../../db/schema/users.js';
 import type { Download } from '../../storage/fileStorage.js';
-import { MS_PER_DAY, type CalendarDate } from '../../utils/calendar.js';
 import { SPREADSHEET_LABELS, type SpreadsheetLabels } from './spreadsheetLabels.js';
 import { getTermReport } from './termReport.js';
 import { reportRangeSchema, type ReportItem, type StudentReport } from './termReportSchema.js';
+import { writeWorkbook, type Cell, type Sheet } from './writeWorkbook.js';
 
-/** Spreadsheets store a date as the number of days since this one. */
-const SERIAL_DATE_EPOCH = '1899-12-30';
 const MIN_COLUMN_WIDTH = 10;
 
 export const spreadsheetQuerySchema = reportRangeSchema.safeExtend({
@@ -17,7 +14,7 @@ export const spreadsheetQuerySchema = reportRangeSchema.safeExtend({
   language: z.enum(languageEnum.enumValues).optional(),
 });
 
-type Cell = CellObject | number | null;
+type StudentIdentity = Pick<StudentReport, 'studentNumber' | 'displayName'>;
 
 interface Column<Row> {
   header: string;
@@ -26,33 +23,25 @@ interface Column<Row> {
   getCell: (row: Row) => Cell;
 }
 
-/** The `@` format keeps `=1+1` and `007` as text even after the cell is edited. */
-function createTextCell(text: string | null): Cell {
-  return text === null ? null : { t: 's', v: text, z: '@' };
+function buildSheet<Row>(name: string, title: string, columns: Column<Row>[], rows: Row[]): Sheet {
+  return {
+    name,
+    columnWidths: columns.map(
+      ({ header, width }) => width ?? Math.max(header.length + 2, MIN_COLUMN_WIDTH),
+    ),
+    rows: [
+      [title],
+      [],
+      columns.map((column) => column.header),
+      ...rows.map((row) => columns.map((column) => column.getCell(row))),
+    ],
+  };
 }
 
-function createDateCell(date: CalendarDate | null, format: string): Cell {
-  if (date === null) return null;
-  return { t: 'n', v: (Date.parse(date) - Date.parse(SERIAL_DATE_EPOCH)) / MS_PER_DAY, z: format };
-}
-
-function buildSheet<Row>(title: string, columns: Column<Row>[], rows: Row[]): WorkSheet {
-  const sheet = utils.aoa_to_sheet([
-    [createTextCell(title)],
-    [],
-    columns.map((column) => createTextCell(column.header)),
-    ...rows.map((row) => columns.map((column) => column.getCell(row))),
-  ]);
-  sheet['!cols'] = columns.map(({ header, width }) => ({
-    wch: width ?? Math.max(header.length + 2, MIN_COLUMN_WIDTH),
-  }));
-  return sheet;
-}
-
-function listStudentColumns(labels: SpreadsheetLabels): Column<StudentReport>[] {
+function listStudentColumns(labels: SpreadsheetLabels): Column<StudentIdentity>[] {
   return [
-    { header: labels.studentNumber, getCell: (row) => createTextCell(row.studentNumber) },
-    { header: labels.studentName, width: 30, getCell: (row) => createTextCell(row.displayName) },
+    { header: labels.studentNumber, getCell: (row) => row.studentNumber },
+    { header: labels.studentName, width: 30, getCell: (row) => row.displayName },
   ];
 }
 
@@ -85,24 +74,12 @@ function listTotalColumns(labels: SpreadsheetLabels): Column<StudentReport>[] {
 
 function listItemColumns(labels: SpreadsheetLabels): Column<ReportItem>[] {
   return [
-    { header: labels.item, width: 24, getCell: (row) => createTextCell(row.title) },
-    {
-      header: labels.result,
-      width: 18,
-      getCell: (row) => createTextCell(labels.results[row.result]),
-    },
+    { header: labels.item, width: 24, getCell: (row) => row.title },
+    { header: labels.result, width: 18, getCell: (row) => labels.results[row.result] },
     { header: labels.score, getCell: (row) => row.score },
-    {
-      header: labels.date,
-      width: 12,
-      getCell: (row) => createDateCell(row.date, labels.dateFormat),
-    },
+    { header: labels.date, width: 12, getCell: ({ date }) => (date === null ? null : { date }) },
     { header: labels.recitationCount, getCell: (row) => row.attemptCount },
-    {
-      header: labels.teacherComment,
-      width: 60,
-      getCell: (row) => createTextCell(row.teacherComment),
-    },
+    { header: labels.teacherComment, width: 60, getCell: (row) => row.teacherComment },
   ];
 }
 
@@ -114,25 +91,25 @@ export async function createTermSpreadsheet(
 ): Promise<Download> {
   const { className, startDate, endDate, students } = await getTermReport(context, classId, range);
   const labels = SPREADSHEET_LABELS[language];
-  const dateFormat = new Intl.DateTimeFormat(language, { dateStyle: 'long', timeZone: 'UTC' });
-  const dates = dateFormat.formatRange(new Date(startDate), new Date(endDate));
+  const dates = labels.titleDateFormat.formatRange(new Date(startDate), new Date(endDate));
   const title = `${labels.title} · ${className} · ${dates}`;
 
   const studentColumns = listStudentColumns(labels);
-  const summarySheet = buildSheet(
+  const summarySheet = buildSheet<StudentReport>(
+    labels.summarySheet,
     title,
     [...studentColumns, ...listGradeColumns(students), ...listTotalColumns(labels)],
     students,
   );
-  const itemSheet = buildSheet<StudentReport & ReportItem>(
+  const itemSheet = buildSheet<StudentIdentity & ReportItem>(
+    labels.itemSheet,
     title,
     [...studentColumns, ...listItemColumns(labels)],
-    students.flatMap((student) => student.items.map((item) => ({ ...student, ...item }))),
+    students.flatMap(({ studentNumber, displayName, items }) =>
+      items.map((item) => ({ studentNumber, displayName, ...item })),
+    ),
   );
 
-  const workbook = utils.book_new();
-  utils.book_append_sheet(workbook, summarySheet, labels.summarySheet);
-  utils.book_append_sheet(workbook, itemSheet, labels.itemSheet);
-  const bytes = write(workbook, { type: 'buffer', bookType: 'xlsx', bookSST: true }) as Buffer;
+  const bytes = writeWorkbook([summarySheet, itemSheet], labels.cellDateFormat);
   return { fileName: `term-report-${startDate}-${endDate}.xlsx`, bytes };
 }
