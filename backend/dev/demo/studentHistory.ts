@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createDeposits } from '../../src/services/classroom/deposits.js';
 import { recordCoStudy } from '../../src/services/coStudies/recordCoStudy.js';
+import { inspectRecording } from '../../src/services/files/inspectAudio.js';
 import { logMood } from '../../src/services/moods/logMood.js';
 import { getStudentPlan } from '../../src/services/plans/studentPlan.js';
 import { recordPracticeSession } from '../../src/services/progress/recordPracticeSession.js';
@@ -63,9 +64,9 @@ async function writeRecitation(
   if (!audio) throw new Error(`planItemId ${planItemId} has no synthetic audio`);
 
   const dependencies = day.getDependenciesAt(hour);
-  const audioPath = await writeTemporaryFile(dependencies, audio);
+  const recording = await inspectRecording(await writeTemporaryFile(dependencies, audio));
   const { id } = await day.runAt(hour, student, (context) =>
-    submitRecitation(context, { id: randomUUID(), planItemId }, audioPath),
+    submitRecitation(context, { id: randomUUID(), planItemId }, recording),
   );
   await analyzeRecitation(dependencies, student.institutionId, { recitationId: id });
   if (day.daysAgo <= UNGRADED_DAY_COUNT) return;

@@ -45,7 +45,7 @@ async function buildReferenceAudioRequest({
   planItemId,
 }: SampleSchool): Promise<SampleRequest> {
   const temporaryPath = await writeTemporaryFile(dependencies, SAMPLE_RECORDING.bytes);
-  const audio = { ...(await inspectAudio(temporaryPath)), temporaryPath };
+  const audio = await inspectAudio(temporaryPath);
   await runAs(teacher, (context) =>
     saveReferenceAudio(context, planItemId, audio, { origin: 'file' }),
   );

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { inspectRecording } from '../../src/services/files/inspectAudio.js';
 import { expireAnalysis } from '../../src/services/recitations/analyzeRecitation.js';
 import { submitRecitation } from '../../src/services/recitations/submitRecitation.js';
 import { addCalendarDays, toCalendarDate } from '../../src/utils/calendar.js';
@@ -19,9 +20,11 @@ const TERM_DAY_COUNT = 120;
 export async function insertRecitation(school: SampleSchool): Promise<{ recitationId: string }> {
   const { dependencies, institutionId, student, planItemId } = school;
   const recitationId = randomUUID();
-  const audioPath = await writeTemporaryFile(dependencies, SAMPLE_RECORDING.bytes);
+  const recording = await inspectRecording(
+    await writeTemporaryFile(dependencies, SAMPLE_RECORDING.bytes),
+  );
   await school.runAs(student, (context) =>
-    submitRecitation(context, { id: recitationId, planItemId }, audioPath),
+    submitRecitation(context, { id: recitationId, planItemId }, recording),
   );
   await expireAnalysis(dependencies, institutionId, { recitationId });
   return { recitationId };

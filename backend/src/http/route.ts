@@ -1,6 +1,6 @@
 import type { Request, Response } from 'express';
 import pLimit from 'p-limit';
-import type { z } from 'zod';
+import { z } from 'zod';
 import type { CallerContext, Dependencies } from '../context.js';
 import type { Role } from '../db/schema/users.js';
 import { runAsCaller } from '../db/transaction.js';
@@ -68,11 +68,12 @@ export function defineRoute<
     handle(context: CallerContext, input: Input<Params, Query, Body>): NoInfer<Returned<Result>>;
   },
 ): Route {
+  const sendResult = createResultSender(route.response);
   return {
     ...route,
     async serve(dependencies, request, response) {
       const result = await runHandler(dependencies, route, request);
-      sendResult(response, route.response, result);
+      sendResult(response, result);
     },
   };
 }
@@ -86,17 +87,18 @@ export function definePublicRoute<
     handle(dependencies: Dependencies, input: { body: Parsed<Body> }): NoInfer<Returned<Result>>;
   },
 ): Route {
+  const sendResult = createResultSender(route.response);
   return {
     ...route,
     async serve(dependencies, request, response) {
       const result = await route.handle(dependencies, parseRequest(route, request));
-      sendResult(response, route.response, result);
+      sendResult(response, result);
     },
   };
 }
 
 /**
- * An upload's transaction reads the file and flushes it to disk. Without a limit, a class that
+ * An upload's transaction flushes the file to disk. Without a limit, a class that
  * uploads at once would hold every pooled connection, and other requests would wait.
  */
 const queueUploadTransaction = pLimit(2);
@@ -106,19 +108,20 @@ export function defineUploadRoute<
   Params extends OptionalObject = undefined,
   Body extends OptionalObject = undefined,
   Result extends OptionalSchema = undefined,
-  ParsedFile = undefined,
+  ParsedFile = unknown,
 >(
   route: Operation<Params, undefined, Body, Result> & {
     roles: readonly Role[];
     fileLimits: FileLimits;
     /** Slow work on the file, which runs before the transaction opens. */
-    parseFile?(file: UploadedFile): Promise<ParsedFile>;
+    parseFile(file: UploadedFile): Promise<ParsedFile>;
     handle(
       context: CallerContext,
-      input: Input<Params, undefined, Body> & { file: UploadedFile; parsedFile: ParsedFile },
+      input: Input<Params, undefined, Body> & { parsedFile: ParsedFile },
     ): NoInfer<Returned<Result>>;
   },
 ): Route {
+  const sendResult = createResultSender(route.response);
   return {
     ...route,
     async serve(dependencies, request, response) {
@@ -127,16 +130,12 @@ export function defineUploadRoute<
       // The transaction opens after the transfer, so a slow phone holds no database connection.
       const result = await withUploadedFile(dependencies.storage, upload, async (file) => {
         const fields = parseRequest(route, request);
-        const input = {
-          ...fields,
-          file,
-          parsedFile: (await route.parseFile?.(file)) as ParsedFile,
-        };
+        const input = { ...fields, parsedFile: await route.parseFile(file) };
         return queueUploadTransaction(() =>
           runAsCaller(dependencies, claims, (context) => route.handle(context, input)),
         );
       });
-      sendResult(response, route.response, result);
+      sendResult(response, result);
     },
   };
 }
@@ -205,7 +204,8 @@ function parseRequest<
   } as Input<Params, Query, Body>;
 }
 
-function sendResult(response: Response, schema: OptionalSchema, result: unknown): void {
-  if (schema) response.json(schema.parse(result));
-  else response.status(204).end();
+function createResultSender(schema: OptionalSchema): (response: Response, result: unknown) => void {
+  if (!schema) return (response) => response.status(204).end();
+  const compiledSchema = z.compile(schema);
+  return (response, result) => response.json(compiledSchema.parse(result));
 }

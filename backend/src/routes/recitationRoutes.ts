@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { defineDownloadRoute, defineRoute, defineUploadRoute } from '../http/route.js';
 import { getOwnStudentId, JOURNEY_ROLES } from '../services/access/studentAccess.js';
-import { RECORDING_LIMITS } from '../services/files/inspectAudio.js';
+import { inspectRecording, RECORDING_LIMITS } from '../services/files/inspectAudio.js';
 import { gradeRecitation, gradeSchema } from '../services/recitations/gradeRecitation.js';
 import {
   getRecitation,
@@ -25,7 +25,8 @@ export const recitationRoutes = [
     fileLimits: RECORDING_LIMITS,
     body: submissionSchema,
     response: recitationDetailSchema,
-    handle: (context, { body, file }) => submitRecitation(context, body, file.path),
+    parseFile: (file) => inspectRecording(file.path),
+    handle: (context, { body, parsedFile }) => submitRecitation(context, body, parsedFile),
   }),
   defineRoute({
     method: 'get',

@@ -20,7 +20,7 @@ export const referenceAudioRoutes = [
     fileLimits: RECORDING_LIMITS,
     params: planItemParams,
     body: referenceUploadSchema,
-    parseFile: async ({ path }) => ({ ...(await inspectRecording(path)), temporaryPath: path }),
+    parseFile: (file) => inspectRecording(file.path),
     handle: (context, { params, body, parsedFile }) =>
       saveReferenceAudio(context, params.planItemId, parsedFile, body),
   }),

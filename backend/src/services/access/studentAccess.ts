@@ -65,6 +65,15 @@ export function getOwnStudentId({ caller }: CallerContext): string {
   return caller.studentId;
 }
 
+const studentLockQuery = prepareQuery('studentLock', (db) =>
+  db
+    .select({ id: students.id })
+    .from(students)
+    .where(isAnyId(students.id, sql.placeholder('studentIds')))
+    .orderBy(students.id)
+    .for('no key update'),
+);
+
 /**
  * Serializes changes to the students' points, progress and daily limits. Take it before any other
  * row lock, and for all students of a transaction at once, so that transactions cannot deadlock.
@@ -73,12 +82,7 @@ export async function lockStudents(
   { db }: TenantContext,
   studentIds: readonly string[],
 ): Promise<void> {
-  await db
-    .select({ id: students.id })
-    .from(students)
-    .where(isAnyId(students.id, studentIds))
-    .orderBy(students.id)
-    .for('no key update');
+  await studentLockQuery(db).execute({ studentIds });
 }
 
 /** Checks access under the lock, so that nothing is written for an account deleted meanwhile. */

@@ -2,6 +2,7 @@ import { sql, type SQL } from 'drizzle-orm';
 import type { TenantContext } from '../../context.js';
 import { prepareQuery } from '../../db/database.js';
 import { students } from '../../db/schema/classes.js';
+import { isAnyId } from '../../db/sqlHelpers.js';
 import type { CalendarDate } from '../../utils/calendar.js';
 import type { Badge } from './badges.js';
 
@@ -47,8 +48,7 @@ const badgeMetricsQuery = prepareQuery('badgeMetrics', (db) =>
       },
     })
     .from(students)
-    // The subquery hides the array's length. Otherwise PostgreSQL plans every execution again.
-    .where(sql`${students.id} = any((select ${sql.placeholder('studentIds')}::uuid[])::uuid[])`),
+    .where(isAnyId(students.id, sql.placeholder('studentIds'))),
 );
 
 export function loadBadgeMetrics(

@@ -3,6 +3,7 @@ import type { TenantContext } from '../../context.js';
 import { prepareQuery } from '../../db/database.js';
 import { challengeEntries, challenges } from '../../db/schema/challenges.js';
 import { students } from '../../db/schema/classes.js';
+import { isAnyId } from '../../db/sqlHelpers.js';
 import { emitToUsers } from '../../realtime/emit.js';
 import { listAudiences } from '../access/audiences.js';
 import { POINTS_BY_SOURCE, setSourcePoints } from '../points/pointLedger.js';
@@ -59,7 +60,7 @@ const openEntriesQuery = prepareQuery('openChallengeEntries', (db) =>
     .innerJoin(students, eq(students.id, challengeEntries.studentId))
     .where(
       and(
-        sql`${challengeEntries.studentId} = any(${sql.placeholder('studentIds')}::uuid[])`,
+        isAnyId(challengeEntries.studentId, sql.placeholder('studentIds')),
         isNull(challenges.finalizedAt),
         isEligibleStudent,
       ),

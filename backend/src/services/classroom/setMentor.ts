@@ -2,8 +2,7 @@ import { eq } from 'drizzle-orm';
 import type { CallerContext } from '../../context.js';
 import { mentorships } from '../../db/schema/journey.js';
 import { ApiError } from '../../errors/apiError.js';
-import { emitToUsers } from '../../realtime/emit.js';
-import { collectUserIds, listAudiences } from '../access/audiences.js';
+import { emitStudentChange } from '../access/audiences.js';
 import { lockTaughtStudents } from './lockTaughtStudents.js';
 
 /** Replaces the mentee's mentor. A `mentorStudentId` of null removes the mentor. */
@@ -28,6 +27,5 @@ export async function setMentor(
   }
 
   const studentIds = [...pairIds, ...formerMentors.map((mentor) => mentor.id)];
-  const audiences = await listAudiences(context, { studentIds });
-  emitToUsers(context, collectUserIds(audiences), 'data:changed', {});
+  await emitStudentChange(context, studentIds);
 }

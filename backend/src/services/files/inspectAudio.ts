@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { fileTypeFromBuffer } from 'file-type';
+import pLimit from 'p-limit';
 import { MAX_ITEM_DURATION_SEC } from '../../catalog/recitationDuration.js';
 import { ApiError } from '../../errors/apiError.js';
 import { measureAudio } from './measureAudio.js';
@@ -13,26 +14,25 @@ export const RECORDING_LIMITS = {
 
 const HEADER_BYTE_COUNT = 4096;
 
-export interface AudioProperties {
+export interface InspectedAudio {
+  temporaryPath: string;
   extension: 'm4a' | 'mp3' | 'wav';
   durationMs: number;
 }
 
 /** The formats that both phones play, by detected file type. Android labels its m4a as mp4. */
-const SUPPORTED_FORMATS: Record<
-  string,
-  { extension: AudioProperties['extension']; codec: RegExp }
-> = {
-  m4a: { extension: 'm4a', codec: /AAC/ },
-  mp4: { extension: 'm4a', codec: /AAC/ },
-  '3gp': { extension: 'm4a', codec: /AAC/ },
-  mp3: { extension: 'mp3', codec: /Layer 3/ },
-  // 65534 is WAVE_FORMAT_EXTENSIBLE, which 24-bit PCM uses.
-  wav: { extension: 'wav', codec: /^PCM$|^IEEE_FLOAT$|65534/ },
-};
+const SUPPORTED_FORMATS: Record<string, { extension: InspectedAudio['extension']; codec: RegExp }> =
+  {
+    m4a: { extension: 'm4a', codec: /AAC/ },
+    mp4: { extension: 'm4a', codec: /AAC/ },
+    '3gp': { extension: 'm4a', codec: /AAC/ },
+    mp3: { extension: 'mp3', codec: /Layer 3/ },
+    // 65534 is WAVE_FORMAT_EXTENSIBLE, which 24-bit PCM uses.
+    wav: { extension: 'wav', codec: /^PCM$|^IEEE_FLOAT$|65534/ },
+  };
 
 /** The size that a WAV's RIFF header or an mp3's Xing header declares, or 0 without one. */
-function readDeclaredByteCount(header: Buffer, extension: AudioProperties['extension']): number {
+function readDeclaredByteCount(header: Buffer, extension: InspectedAudio['extension']): number {
   if (extension === 'wav') {
     const riffByteCount = header.readUInt32LE(4);
     // Streaming writers cannot seek back and leave a placeholder near 2^31 or 2^32.
@@ -43,16 +43,15 @@ function readDeclaredByteCount(header: Buffer, extension: AudioProperties['exten
   return extension === 'mp3' && xingMatch ? header.readUInt32BE(xingMatch.index + 12) : 0;
 }
 
-/** Judges a file by its content. Throws unless it is complete audio in a supported format. */
-export async function inspectAudio(filePath: string): Promise<AudioProperties> {
-  const bytes = await readFile(filePath);
+async function inspectFile(temporaryPath: string): Promise<InspectedAudio> {
+  const bytes = await readFile(temporaryPath);
   if (bytes.length === 0) throw new ApiError('audioEmpty');
 
   const supportedFormat = SUPPORTED_FORMATS[(await fileTypeFromBuffer(bytes))?.ext ?? ''];
   if (!supportedFormat) throw new ApiError('audioFormatUnsupported');
   const { extension, codec } = supportedFormat;
 
-  const { format, seconds } = await measureAudio(extension, bytes, filePath).catch(() => {
+  const { format, seconds } = await measureAudio(extension, bytes, temporaryPath).catch(() => {
     throw new ApiError('audioCorrupt');
   });
   if (!Number.isFinite(seconds)) throw new ApiError('audioCorrupt');
@@ -63,13 +62,21 @@ export async function inspectAudio(filePath: string): Promise<AudioProperties> {
   const header = bytes.subarray(0, HEADER_BYTE_COUNT);
   if (readDeclaredByteCount(header, extension) > bytes.length) throw new ApiError('audioCorrupt');
 
-  return { extension, durationMs: Math.round(seconds * 1000) };
+  return { temporaryPath, extension, durationMs: Math.round(seconds * 1000) };
+}
+
+/** An inspection holds the whole file in memory. */
+const queueInspection = pLimit(2);
+
+/** Judges a file by its content. Throws unless it is complete audio in a supported format. */
+export function inspectAudio(temporaryPath: string): Promise<InspectedAudio> {
+  return queueInspection(() => inspectFile(temporaryPath));
 }
 
 /** `inspectAudio`, with the duration range of `RECORDING_LIMITS`. */
-export async function inspectRecording(filePath: string): Promise<AudioProperties> {
+export async function inspectRecording(temporaryPath: string): Promise<InspectedAudio> {
   const { minSeconds, maxSeconds } = RECORDING_LIMITS;
-  const audio = await inspectAudio(filePath);
+  const audio = await inspectAudio(temporaryPath);
   if (audio.durationMs < minSeconds * 1000) {
     throw new ApiError('audioTooShort', { minSeconds });
   }

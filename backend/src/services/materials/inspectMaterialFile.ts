@@ -29,7 +29,7 @@ export async function inspectMaterialFile(temporaryPath: string): Promise<Materi
     return { temporaryPath, extension: 'pdf', durationMs: null };
   }
   try {
-    return { temporaryPath, ...(await inspectAudio(temporaryPath)) };
+    return await inspectAudio(temporaryPath);
   } catch (error) {
     const isOtherFormat = error instanceof ApiError && error.code !== 'audioCorrupt';
     throw isOtherFormat ? new ApiError('materialFormatUnsupported') : error;

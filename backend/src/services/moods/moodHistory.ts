@@ -1,8 +1,9 @@
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { z } from 'zod';
 import type { TenantContext } from '../../context.js';
 import { prepareQuery } from '../../db/database.js';
 import { buildJsonObject, selectJsonArray } from '../../db/jsonSelect.js';
+import { classes } from '../../db/schema/classes.js';
 import { moodEntries, moodEnum } from '../../db/schema/journey.js';
 import { getToday } from '../../utils/calendar.js';
 
@@ -27,22 +28,25 @@ export const moodEntryColumns = {
   note: moodEntries.note,
 };
 
-/** A condition on `moodEntries`: sharing was on when the mood was logged, and is on now. */
-export const isMoodVisibleToParents = sql`(${moodEntries.isSharedWithParents} and exists (
-  select from students child join classes child_class on child_class.id = child.class_id
-  where child.id = ${moodEntries.studentId} and child_class.mood_visible_to_parents
-))`;
+/**
+ * A condition on `moodEntries`: sharing was on when the mood was logged, and is on now. `isSharedNow`
+ * is the `moodVisibleToParents` of the student's class.
+ */
+export function isMoodVisibleToParents(isSharedNow: SQLWrapper): SQL {
+  return sql`(${moodEntries.isSharedWithParents} and ${isSharedNow})`;
+}
 
 const isInHistory = sql`(
   ${moodEntries.date} > ${sql.placeholder('today')}::date - ${HISTORY_DAY_COUNT}::int
   and ${moodEntries.date} <= ${sql.placeholder('today')}
 )`;
 
-/** For a row of `students`: what a parent may see, without notes. Placeholder: `today`. */
+/** For `students` joined with `classes`: what a parent may see, without notes. Placeholder: `today`. */
 export function selectSharedMoodEntries(): SQL<MoodEntry[]> {
   return selectJsonArray(sql`
     select ${buildJsonObject({ ...moodEntryColumns, note: sql`null` })} from ${moodEntries}
-    where ${moodEntries.studentId} = students.id and ${isInHistory} and ${isMoodVisibleToParents}
+    where ${moodEntries.studentId} = students.id and ${isInHistory}
+      and ${isMoodVisibleToParents(classes.moodVisibleToParents)}
     order by ${moodEntries.date}
   `);
 }

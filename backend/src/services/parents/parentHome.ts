@@ -1,14 +1,12 @@
-import { eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { CallerContext } from '../../context.js';
 import { prepareQuery } from '../../db/database.js';
 import { buildJsonObject, selectJsonArray } from '../../db/jsonSelect.js';
-import { classes, classTeachers, students } from '../../db/schema/classes.js';
+import { classes, classTeachers, parentLinks, students } from '../../db/schema/classes.js';
 import { users } from '../../db/schema/users.js';
 import { collateTurkish, requireRow } from '../../db/sqlHelpers.js';
 import { getToday } from '../../utils/calendar.js';
-import { toTimePageParameters } from '../../utils/paging.js';
-import { isCountedCoStudy } from '../coStudies/readCoStudies.js';
 import { MAX_CO_STUDIES_PER_DAY } from '../coStudies/recordCoStudy.js';
 import { selectKumbaraTotal } from '../kumbara/readDeposits.js';
 import { moodHistorySchema, selectSharedMoodEntries } from '../moods/moodHistory.js';
@@ -63,37 +61,26 @@ const childColumns = {
   className: classes.name,
 };
 
-/** Selects `field` of the caller's active children that meet `condition`, first linked first. */
-function selectChildren(field: SQLWrapper, condition: SQL = sql`true`): SQL {
-  return sql`
-    select ${field} from parent_links
-    join students on students.id = parent_links.student_id
-    join classes on classes.id = students.class_id
-    where parent_user_id = ${sql.placeholder('userId')} and students.is_active and ${condition}
-    order by parent_links.created_at, classes.grade desc, students.id
-  `;
-}
-
-const isRequestedChild = sql`(students.id = ${sql.placeholder('studentId')}) is not false`;
+const isOwnChild = sql`(${parentLinks.parentUserId} = ${sql.placeholder('userId')} and ${students.isActive})`;
+const childOrder = sql`${parentLinks.createdAt}, ${classes.grade} desc, ${students.id}`;
 
 const parentHomeQuery = prepareQuery('parentHome', (db) =>
   db
     .select({
-      children: selectJsonArray<z.infer<typeof childSchema>>(
-        selectChildren(buildJsonObject(childColumns)),
-      ),
+      children: selectJsonArray<z.infer<typeof childSchema>>(sql`
+        select ${buildJsonObject(childColumns)} from parent_links
+        join students on students.id = parent_links.student_id
+        join classes on classes.id = students.class_id
+        where ${isOwnChild} order by ${childOrder}
+      `),
       child: childColumns,
       points: students.points,
       moodVisibleToParents: classes.moodVisibleToParents,
       planEntries: selectPlanEntries(),
       kumbaraTotal: selectKumbaraTotal(),
       week: weekActivityColumns,
-      events: selectTimelineEvents(),
+      events: selectTimelineEvents(sql.raw(String(RECENT_EVENT_COUNT))),
       moodEntries: selectSharedMoodEntries(),
-      todayCoStudyCount: sql<number>`(
-        select count(*)::int from co_studies
-        where ${isCountedCoStudy(students.id)} and date = ${sql.placeholder('today')}
-      )`,
       teachers: selectJsonArray<z.infer<typeof teacherSchema>>(sql`
         select ${buildJsonObject({ id: users.id, displayName: users.displayName })}
         from ${classTeachers} join ${users} on ${users.id} = ${classTeachers.teacherId}
@@ -102,9 +89,12 @@ const parentHomeQuery = prepareQuery('parentHome', (db) =>
         order by ${collateTurkish(users.displayName)}
       `),
     })
-    .from(students)
+    .from(parentLinks)
+    .innerJoin(students, eq(students.id, parentLinks.studentId))
     .innerJoin(classes, eq(classes.id, students.classId))
-    .where(sql`${students.id} = (${selectChildren(students.id, isRequestedChild)} limit 1)`),
+    .where(and(isOwnChild, sql`(${students.id} = ${sql.placeholder('studentId')}) is not false`))
+    .orderBy(childOrder)
+    .limit(1),
 );
 
 /** The caller's children, with the overview of `studentId` or else of the first child. */
@@ -120,12 +110,11 @@ export async function getParentHome(
     timeZone: context.timeZone,
     today,
     weekStartDate,
-    ...toTimePageParameters({ limit: RECENT_EVENT_COUNT }),
-    rowLimit: RECENT_EVENT_COUNT,
   });
   if (rows.length === 0 && !studentId) return { children: [], overview: null };
 
   const home = requireRow(rows);
+  const todayActivity = home.week.activeDays.find(({ date }) => date === today);
   return {
     children: home.children,
     overview: {
@@ -136,7 +125,10 @@ export async function getParentHome(
       week: buildStudyWeek(weekStartDate, home.week),
       planEntries: home.planEntries,
       activeEntries: filterActiveEntries(home.planEntries),
-      coStudyLimit: { todayCount: home.todayCoStudyCount, maxCount: MAX_CO_STUDIES_PER_DAY },
+      coStudyLimit: {
+        todayCount: todayActivity?.coStudyCount ?? 0,
+        maxCount: MAX_CO_STUDIES_PER_DAY,
+      },
       recentEvents: home.events,
       moodHistory: home.moodVisibleToParents ? { today, entries: home.moodEntries } : null,
       teachers: home.teachers,

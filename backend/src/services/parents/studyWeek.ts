@@ -21,7 +21,7 @@ export const studyWeekSchema = z
 
 interface WeekActivity {
   passedItemCount: number;
-  activeDays: { date: CalendarDate; minutes: number }[];
+  activeDays: { date: CalendarDate; minutes: number; coStudyCount: number }[];
 }
 
 const studentId = sql`students.id`;
@@ -42,13 +42,16 @@ export const weekActivityColumns = {
     where student_id = ${studentId} and status = 'passed' and ${isTimeInWeek(sql`passed_at`)}
   )`,
   activeDays: selectJsonArray<WeekActivity['activeDays'][number]>(sql`
-    select json_build_object('date', date, 'minutes', round(sum(seconds) / 60.0)) from (
-      select date, counted_seconds as seconds from practice_sessions
+    select json_build_object(
+      'date', date, 'minutes', round(sum(seconds) / 60.0), 'coStudyCount', sum(co_study_count)
+    ) from (
+      select date, counted_seconds as seconds, 0 as co_study_count from practice_sessions
       where student_id = ${studentId} and ${isDateInWeek}
       union all
-      select date, minutes * 60 from co_studies where ${isCountedCoStudy(studentId)} and ${isDateInWeek}
+      select date, minutes * 60, 1 from co_studies
+      where ${isCountedCoStudy(studentId)} and ${isDateInWeek}
       union all
-      select (created_at at time zone ${timeZone})::date, 0 from recitations
+      select (created_at at time zone ${timeZone})::date, 0, 0 from recitations
       where student_id = ${studentId} and ${isTimeInWeek(sql`created_at`)}
     ) activity group by date
   `),

@@ -1,4 +1,4 @@
-import { eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { z } from 'zod';
 import type { CallerContext } from '../../context.js';
 import { prepareQuery } from '../../db/database.js';
@@ -86,26 +86,27 @@ const EVENT_SOURCES: EventSource[] = [
   },
 ];
 
-function selectSourcePage({ type, id, createdAt, subject, tables, condition }: EventSource): SQL {
-  return sql`(
-    select ${type}::text as type, ${id} as id, ${createdAt} as "createdAt", ${subject} as subject
-    from ${tables} where ${condition} and ${isBeforeCursor({ createdAt, id })}
-    order by ${createdAt} desc, ${id} desc limit ${sql.placeholder('rowLimit')}
-  )`;
-}
-
-/** For a row of `students`, newest first. Placeholders: those of `toTimePageParameters`. */
-export function selectTimelineEvents(): SQL<TimelineEvent[]> {
+/** The newest events of a row of `students`, among those whose keys meet `isInPage`. */
+export function selectTimelineEvents(
+  rowLimit: SQLWrapper,
+  isInPage?: typeof isBeforeCursor,
+): SQL<TimelineEvent[]> {
+  const sourcePages = EVENT_SOURCES.map(
+    ({ type, id, createdAt, subject, tables, condition }) => sql`(
+      select '${sql.raw(type)}' as type, ${id} as id, ${createdAt} as "createdAt", ${subject} as subject
+      from ${tables} where ${and(condition, isInPage?.({ createdAt, id }))}
+      order by ${createdAt} desc, ${id} desc limit ${rowLimit}
+    )`,
+  );
   return selectJsonArray(sql`
-    select to_json(events)
-    from (${sql.join(EVENT_SOURCES.map(selectSourcePage), sql` union all `)}) events
-    order by events."createdAt" desc, events.id desc limit ${sql.placeholder('rowLimit')}
+    select to_json(events) from (${sql.join(sourcePages, sql` union all `)}) events
+    order by events."createdAt" desc, events.id desc limit ${rowLimit}
   `);
 }
 
 const timelineQuery = prepareQuery('timeline', (db) =>
   db
-    .select({ events: selectTimelineEvents() })
+    .select({ events: selectTimelineEvents(sql.placeholder('rowLimit'), isBeforeCursor) })
     .from(students)
     .where(eq(students.id, sql.placeholder('studentId'))),
 );

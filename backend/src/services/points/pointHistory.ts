@@ -50,7 +50,7 @@ const depositVirtue = sql<PointEntry['virtue']>`case point_entries.source
 end`;
 
 const isEntryVisibleToParents = sql`(${pointEntries.source} <> 'mood' or (
-  select ${isMoodVisibleToParents} from ${moodEntries}
+  select ${isMoodVisibleToParents(sql.placeholder('moodVisibleToParents'))} from ${moodEntries}
   where ${moodEntries.id} = ${pointEntries.sourceId}
 ))`;
 
@@ -81,9 +81,10 @@ export async function listPointEntries(
   studentId: string,
   query: TimePageQuery,
 ): Promise<Page<PointEntry>> {
-  await requireStudentAccess(context, studentId);
+  const { moodVisibleToParents } = await requireStudentAccess(context, studentId);
   const rows = await pointEntryPageQuery(context.db).execute({
     studentId,
+    moodVisibleToParents,
     isParent: context.caller.role === 'parent',
     ...toTimePageParameters(query),
   });

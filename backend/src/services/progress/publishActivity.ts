@@ -1,6 +1,5 @@
 import type { TenantContext } from '../../context.js';
-import { emitToUsers } from '../../realtime/emit.js';
-import { collectUserIds, listAudiences, type StudentAudience } from '../access/audiences.js';
+import { emitStudentChange, type StudentAudience } from '../access/audiences.js';
 import { awardBadges } from '../awards/awardBadges.js';
 import { refreshChallengeEntries } from '../challenges/challengeProgress.js';
 
@@ -14,7 +13,5 @@ export async function publishActivity(
 ): Promise<StudentAudience[]> {
   await refreshChallengeEntries(context, studentIds);
   await awardBadges(context, studentIds);
-  const audiences = await listAudiences(context, { studentIds });
-  emitToUsers(context, collectUserIds(audiences), 'data:changed', {});
-  return audiences;
+  return emitStudentChange(context, studentIds);
 }

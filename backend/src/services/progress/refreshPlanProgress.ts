@@ -1,21 +1,18 @@
 import { and, eq, ne, sql } from 'drizzle-orm';
 import type { TenantContext } from '../../context.js';
+import { prepareQuery } from '../../db/database.js';
 import { planProgress, recitations } from '../../db/schema/recitations.js';
 import { isAnyId } from '../../db/sqlHelpers.js';
 import { POINTS_BY_SOURCE, setSourcePoints } from '../points/pointLedger.js';
 import { deriveProgress } from './deriveProgress.js';
 
-/** Stores what follows from an item's attempts: queue entries, progress and the pass points. */
-export async function refreshPlanProgress(
-  context: TenantContext,
-  { studentId, planItemId }: { studentId: string; planItemId: string },
-): Promise<void> {
-  const { db } = context;
-  const isAttempt = and(
-    eq(recitations.studentId, studentId),
-    eq(recitations.planItemId, planItemId),
-  );
-  const attempts = await db
+const isAttempt = and(
+  eq(recitations.studentId, sql.placeholder('studentId')),
+  eq(recitations.planItemId, sql.placeholder('planItemId')),
+);
+
+const attemptsQuery = prepareQuery('itemAttempts', (db) =>
+  db
     .select({
       id: recitations.id,
       status: recitations.status,
@@ -26,14 +23,27 @@ export async function refreshPlanProgress(
     })
     .from(recitations)
     .where(isAttempt)
-    .orderBy(recitations.attemptNumber);
-  const { pendingAttemptIds, ...derived } = deriveProgress(attempts, context.timeZone);
+    .orderBy(recitations.attemptNumber),
+);
 
-  const isPendingReview = sql`(${isAnyId(recitations.id, pendingAttemptIds)})`;
-  await db
+const isPendingReview = sql`(${isAnyId(recitations.id, sql.placeholder('pendingAttemptIds'))})`;
+
+const pendingReviewUpdate = prepareQuery('pendingReviewUpdate', (db) =>
+  db
     .update(recitations)
     .set({ isPendingReview })
-    .where(and(isAttempt, ne(recitations.isPendingReview, isPendingReview)));
+    .where(and(isAttempt, ne(recitations.isPendingReview, isPendingReview))),
+);
+
+/** Stores what follows from an item's attempts: queue entries, progress and the pass points. */
+export async function refreshPlanProgress(
+  context: TenantContext,
+  { studentId, planItemId }: { studentId: string; planItemId: string },
+): Promise<void> {
+  const { db } = context;
+  const attempts = await attemptsQuery(db).execute({ studentId, planItemId });
+  const { pendingAttemptIds, ...derived } = deriveProgress(attempts, context.timeZone);
+  await pendingReviewUpdate(db).execute({ studentId, planItemId, pendingAttemptIds });
 
   const progress = { ...derived, updatedAt: context.now };
   await db

@@ -10,12 +10,7 @@ import { radarReasonSchema, type RadarReason } from '../../radar/reasonGenerator
 import type { CalendarDate } from '../../utils/calendar.js';
 import { offsetPageQuerySchema, toOffsetPage, type Page } from '../../utils/paging.js';
 import { isTaughtBy, requireTaughtClass } from '../access/classAccess.js';
-import {
-  flaggedStudents,
-  flaggedStudentSchema,
-  hasFlaggedStudents,
-  type FlaggedStudent,
-} from './currentFlags.js';
+import { flaggedStudents, flaggedStudentSchema, type FlaggedStudent } from './currentFlags.js';
 import { emitRadarChange } from './notifyTeachers.js';
 
 export const radarQuerySchema = offsetPageQuerySchema.extend({
@@ -40,9 +35,9 @@ export const radarAlertSchema = z
   .meta({ id: 'RadarAlert' });
 
 const alertPageQuery = prepareQuery('radarAlertPage', (db) => {
-  // Sorting first lets the check for flagged students stop after one page.
-  const alerts = db
-    .select()
+  // These keys come from one index. Sorting them first lets the joins stop after one page.
+  const keys = db
+    .select({ id: radarAlerts.id, createdAt: radarAlerts.createdAt, type: radarAlerts.type })
     .from(radarAlerts)
     .where(
       and(
@@ -52,24 +47,25 @@ const alertPageQuery = prepareQuery('radarAlertPage', (db) => {
       ),
     )
     .orderBy(desc(radarAlerts.createdAt), radarAlerts.type, radarAlerts.id)
-    .as('radar_alerts');
+    .as('keys');
   return db
     .select({
-      id: alerts.id,
-      classId: alerts.classId,
-      type: alerts.type,
-      reason: alerts.reason,
-      reasonStudentCount: alerts.reasonStudentCount,
-      date: sql<CalendarDate>`(${alerts.createdAt} at time zone ${sql.placeholder('timeZone')})::date`,
-      handledAt: alerts.handledAt,
-      students: flaggedStudents,
+      id: radarAlerts.id,
+      classId: radarAlerts.classId,
+      type: radarAlerts.type,
+      reason: radarAlerts.reason,
+      reasonStudentCount: radarAlerts.reasonStudentCount,
+      date: sql<CalendarDate>`(${radarAlerts.createdAt} at time zone ${sql.placeholder('timeZone')})::date`,
+      handledAt: radarAlerts.handledAt,
+      students: sql<FlaggedStudent[]>`card.students`,
       handledByName: sql<string | null>`(
         select nullif(display_name, '') from users where users.id = radar_alerts.handled_by_user_id
       )`,
     })
-    .from(alerts)
-    .where(hasFlaggedStudents)
-    .orderBy(desc(alerts.createdAt), alerts.type, alerts.id)
+    .from(keys)
+    .innerJoin(radarAlerts, eq(radarAlerts.id, keys.id))
+    .innerJoinLateral(sql`${flaggedStudents} card (students)`, sql`card.students is not null`)
+    .orderBy(desc(keys.createdAt), keys.type, keys.id)
     .offset(sql.placeholder('offset'))
     .limit(sql.placeholder('rowLimit'));
 });

@@ -3,7 +3,7 @@ import type { TenantContext } from '../../context.js';
 import { recitations } from '../../db/schema/recitations.js';
 import { requireRow } from '../../db/sqlHelpers.js';
 import { emitToUsers } from '../../realtime/emit.js';
-import { collectUserIds, type StudentAudience } from '../access/audiences.js';
+import { collectUserIds, emitStudentChange, type StudentAudience } from '../access/audiences.js';
 import { publishActivity } from '../progress/publishActivity.js';
 import { refreshPlanProgress } from '../progress/refreshPlanProgress.js';
 
@@ -39,7 +39,9 @@ export async function propagateRecitationChange(
   recitation: ChangedRecitation,
 ): Promise<StudentAudience[]> {
   await refreshPlanProgress(context, recitation);
-  const audiences = await publishActivity(context, [recitation.studentId]);
+  // An attempt counts for challenges and badges once its analysis has ended.
+  const publishChange = recitation.status === 'analyzing' ? emitStudentChange : publishActivity;
+  const audiences = await publishChange(context, [recitation.studentId]);
   emitToUsers(context, collectUserIds(audiences), 'recitation:updated', {
     recitationId: recitation.id,
     status: recitation.status,

@@ -14,7 +14,7 @@ import {
   lockAccessibleStudent,
   type AccessibleStudent,
 } from '../access/studentAccess.js';
-import { inspectRecording } from '../files/inspectAudio.js';
+import type { InspectedAudio } from '../files/inspectAudio.js';
 import { storeFile } from '../files/storedFiles.js';
 import { getRecitation, type RecitationDetail } from './readRecitations.js';
 import { insertAttempt, propagateRecitationChange } from './recitationChanges.js';
@@ -69,10 +69,10 @@ async function checkDailyUploadLimit(context: CallerContext, studentId: string):
 async function getRetriedRecitation(
   context: CallerContext,
   { id, planItemId }: z.infer<typeof submissionSchema>,
-  temporaryAudioPath: string,
+  temporaryPath: string,
 ): Promise<RecitationDetail> {
   const stored = await getRecitation(context, id);
-  const { size: byteCount } = await stat(temporaryAudioPath);
+  const { size: byteCount } = await stat(temporaryPath);
   if (stored.planItemId !== planItemId || stored.audioFile?.byteCount !== byteCount) {
     throw new ApiError('idAlreadyUsed');
   }
@@ -82,19 +82,18 @@ async function getRetriedRecitation(
 export async function submitRecitation(
   context: CallerContext,
   { id, planItemId }: z.infer<typeof submissionSchema>,
-  temporaryAudioPath: string,
+  { temporaryPath, extension, durationMs }: InspectedAudio,
 ): Promise<RecitationDetail> {
   const { db } = context;
-  const { extension, durationMs } = await inspectRecording(temporaryAudioPath);
   const student = await lockAccessibleStudent(context, getOwnStudentId(context));
   if (await db.$count(recitations, eq(recitations.id, id))) {
-    return getRetriedRecitation(context, { id, planItemId }, temporaryAudioPath);
+    return getRetriedRecitation(context, { id, planItemId }, temporaryPath);
   }
 
   await requireRecitableItem(context, student, planItemId);
   await checkDailyUploadLimit(context, student.id);
 
-  const file = await storeFile(context, temporaryAudioPath, extension);
+  const file = await storeFile(context, temporaryPath, extension);
   const recitation = await insertAttempt(context, {
     id,
     studentId: student.id,

@@ -1,13 +1,9 @@
 import { z } from 'zod';
 import type { CallerContext } from '../../context.js';
+import type { InspectedAudio } from '../files/inspectAudio.js';
 import { lockEditableItem } from '../planEditing/planAccess.js';
 import { publishPlanChange } from '../planEditing/publishPlanChange.js';
-import {
-  deleteRecording,
-  requestRealignment,
-  storeRecording,
-  type TemporaryAudio,
-} from './storeRecording.js';
+import { deleteRecording, requestRealignment, storeRecording } from './storeRecording.js';
 
 export const referenceUploadSchema = z.object({
   /** `microphone` names the caller as the reciter. */
@@ -17,7 +13,7 @@ export const referenceUploadSchema = z.object({
 export async function saveReferenceAudio(
   context: CallerContext,
   planItemId: string,
-  audio: TemporaryAudio,
+  audio: InspectedAudio,
   { origin }: z.infer<typeof referenceUploadSchema>,
 ): Promise<void> {
   const item = await lockEditableItem(context, planItemId);

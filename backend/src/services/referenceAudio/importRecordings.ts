@@ -39,7 +39,7 @@ async function attachAudio(
   temporaryPath: string,
   overwrite: boolean,
 ): Promise<ImportOutcome> {
-  const audio = { ...(await inspectAudio(temporaryPath)), temporaryPath };
+  const audio = await inspectAudio(temporaryPath);
   const [unchangedItem] = await context.db
     .select()
     .from(planItems)

@@ -4,7 +4,7 @@ import { decodeChunked } from 'audio-decode';
 import { createMp3Encoder } from 'wasm-media-encoders';
 import { createResampler } from '../../analysis/audio/createResampler.js';
 import { MAX_ITEM_DURATION_SEC } from '../../catalog/recitationDuration.js';
-import type { AudioProperties } from '../files/inspectAudio.js';
+import type { InspectedAudio } from '../files/inspectAudio.js';
 
 const OUTPUT_SAMPLE_RATE = 44_100;
 /** Constant, because a player seeks by byte offset, which is exact only at a constant bit rate. */
@@ -15,7 +15,7 @@ export class AudioJoinError extends Error {}
 
 /** The extension selects the decoder: tag editors leave padding that defeats format detection. */
 async function* readMonoChunks(filePath: string): AsyncGenerator<Float32Array> {
-  const format = path.extname(filePath).slice(1).toLowerCase() as AudioProperties['extension'];
+  const format = path.extname(filePath).slice(1).toLowerCase() as InspectedAudio['extension'];
   let resample: ReturnType<typeof createResampler> | undefined;
   try {
     for await (const { channelData, sampleRate } of decodeChunked(

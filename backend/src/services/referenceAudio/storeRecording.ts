@@ -4,7 +4,7 @@ import type { TenantContext } from '../../context.js';
 import { referenceRecordings } from '../../db/schema/plans.js';
 import { enqueueJob } from '../../jobs/job.js';
 import { alignRecordingJob } from '../../jobs/referenceAudioJobs.js';
-import type { AudioProperties } from '../files/inspectAudio.js';
+import type { InspectedAudio } from '../files/inspectAudio.js';
 import { deleteStoredFiles, storeFile } from '../files/storedFiles.js';
 import type { PlanItem } from '../planEditing/planAccess.js';
 import { publishPlanChange } from '../planEditing/publishPlanChange.js';
@@ -16,10 +16,6 @@ type RecordingOrigin = Pick<
   typeof referenceRecordings.$inferInsert,
   'reciterUserId' | 'isSynthetic' | 'isImported'
 >;
-
-export interface TemporaryAudio extends AudioProperties {
-  temporaryPath: string;
-}
 
 export async function deleteRecording(context: TenantContext, planItemId: string): Promise<void> {
   const [recording] = await context.db
@@ -33,7 +29,7 @@ export async function deleteRecording(context: TenantContext, planItemId: string
 export async function storeRecording(
   context: TenantContext,
   item: PlanItem,
-  { temporaryPath, extension, durationMs }: TemporaryAudio,
+  { temporaryPath, extension, durationMs }: InspectedAudio,
   origin: RecordingOrigin,
 ): Promise<AlignmentRequest> {
   await deleteRecording(context, item.id);
