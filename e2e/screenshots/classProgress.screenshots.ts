@@ -86,7 +86,7 @@ test('a large grid', async ({ school, openApp }) => {
   await openClassHome(page);
   await getButton(page, /Ezber çizelgesi/).click();
   await scrollGridToEnd(page);
-  await captureScreen(page, 'progress-grid-large');
+  await captureScreen(page, 'progress-grid-many-items');
 });
 
 test('a long option list', async ({ school, openApp }) => {
