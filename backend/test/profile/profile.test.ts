@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
-import { insertAdmin, type Person } from '../../dev/fixtures/people.js';
+import { insertAdmin, insertTeacher, type Person } from '../../dev/fixtures/people.js';
 import type { School } from '../../dev/fixtures/school.js';
 import { PASSWORD_ATTEMPT_LIMIT } from '../../src/services/sessions/passwords.js';
 import { runConcurrently } from '../accounts/pinHelpers.js';
@@ -101,8 +101,25 @@ describe('notification settings', () => {
 
     expect((await getProfile(teacher)).notificationSettings).toEqual([
       { category: 'message', isEnabled: false },
+      { category: 'announcement', isEnabled: true },
       { category: 'radar', isEnabled: false },
     ]);
+  });
+
+  it("lets a teacher turn off a colleague's announcements", async () => {
+    const school = await server.createSchool();
+    const classIds = [school.classId];
+    const colleague = await server.runIn(school, (context) => insertTeacher(context, { classIds }));
+    await setCategory(school.teacher, 'announcement', false);
+
+    await server.post(colleague, '/announcements', {
+      clientId: randomUUID(),
+      body: 'Gezi',
+      classIds,
+    });
+
+    expect(server.pushGateway.listMessagesTo(school.parent.userId)).toHaveLength(1);
+    expect(server.pushGateway.listMessagesTo(school.teacher.userId)).toEqual([]);
   });
 
   it('refuses a category that the role does not receive', async () => {

@@ -8,7 +8,7 @@ import { notificationCategorySchema } from '../../push/pushGateway.js';
 const CATEGORIES_BY_ROLE: Record<Role, NotificationCategory[]> = {
   student: ['message', 'announcement', 'grade', 'deposit'],
   parent: ['message', 'announcement', 'grade', 'deposit'],
-  teacher: ['message', 'radar'],
+  teacher: ['message', 'announcement', 'radar'],
   admin: ['security'],
 };
 
