@@ -1,16 +1,19 @@
 import { describe, expect, it } from 'vitest';
-import type { Person } from '../../dev/fixtures/people.js';
+import { insertStudent, type Person } from '../../dev/fixtures/people.js';
 import { fixClockAt } from '../../dev/fixtures/timeTravel.js';
 import { arrangeSampleRequest } from '../../dev/sampleRequests/index.js';
 import type { CallerContext } from '../../src/context.js';
 import { runAsCaller } from '../../src/db/transaction.js';
+import { composeReason } from '../../src/radar/composeReason.js';
 import { deleteOwnAccount } from '../../src/services/accountDeletion/deleteOwnAccount.js';
 import { logMood } from '../../src/services/moods/logMood.js';
 import { deletePlanItem } from '../../src/services/planEditing/editPlanItem.js';
 import { runRadar } from '../../src/services/radar/runRadar.js';
+import { writeNextReason } from '../../src/services/radar/writeNextReason.js';
 import { MS_PER_DAY } from '../../src/utils/calendar.js';
 import { getOperation } from '../access/operations.js';
 import { sendRequest } from '../access/sendRequest.js';
+import { createRadarFixture, toInstant } from '../radar/radarFixtures.js';
 import { startTestServer, waitUntil } from '../support/testServer.js';
 import { waitForBlockedQuery } from './processes.js';
 
@@ -71,6 +74,29 @@ describe('an account deleted during other work', () => {
 
     const query = 'select evidence from radar_flags where student_id = $1';
     expect(await server.queryRows(query, [student.studentId])).toEqual([]);
+  });
+
+  it("stores no radar reason that was written from the student's figures", async () => {
+    const school = await createRadarFixture(server);
+    const { classId, institutionId, student } = school;
+    const classmate = await server.runIn(school, (context) =>
+      insertStudent({ ...context, now: new Date(toInstant(1)) }, { classId }),
+    );
+    await school.runRadar(toInstant(20));
+    const radarReasonGenerator = {
+      async generateReason(request) {
+        await server.runAs(student, (context) => deleteOwnAccount(context, student.password));
+        return composeReason(request);
+      },
+    };
+
+    await writeNextReason({ ...server.dependencies, radarReasonGenerator }, institutionId);
+
+    const query = `select student_id, reason from radar_alerts
+      join radar_flags on alert_id = radar_alerts.id where class_id = $1`;
+    expect(await server.queryRows(query, [classId])).toEqual([
+      { student_id: classmate.studentId, reason: null },
+    ]);
   });
 
   it('links no child to the deleted parent', async () => {

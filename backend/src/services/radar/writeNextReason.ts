@@ -1,11 +1,12 @@
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { Dependencies } from '../../context.js';
 import { radarAlerts } from '../../db/schema/radar.js';
 import { runInInstitution } from '../../db/transaction.js';
+import { lockRoster } from '../roster/lockRoster.js';
 import { flaggedStudents, hasFlaggedStudents } from './currentFlags.js';
 import { emitRadarChange } from './notifyTeachers.js';
 
-/** Stores the reason of one alert that lacks it. Returns false if there is no such alert. */
+/** Writes the reason of one alert that lacks it. Returns false if there is no such alert. */
 export async function writeNextReason(
   dependencies: Dependencies,
   institutionId: string,
@@ -28,10 +29,13 @@ export async function writeNextReason(
   });
 
   await runInInstitution(dependencies, institutionId, async (context) => {
+    // The reason must not keep the figures of a student whose account was deleted meanwhile.
+    await lockRoster(context);
+    const hasSameStudents = sql`json_array_length(${flaggedStudents}) = ${evidence.length}`;
     await context.db
       .update(radarAlerts)
       .set({ reason, reasonStudentCount: evidence.length })
-      .where(and(eq(id, alert.id), isNull(radarAlerts.reason)));
+      .where(and(eq(id, alert.id), isNull(radarAlerts.reason), hasSameStudents));
     await emitRadarChange(context, [alert.classId]);
   });
   return true;
