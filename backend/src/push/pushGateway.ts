@@ -3,7 +3,7 @@ import type { CallerContext, TenantContext } from '../context.js';
 import { notificationCategoryEnum, type NotificationCategory } from '../db/schema/users.js';
 
 /** What a tap on the notification opens. */
-export const notificationTargetSchema = z
+const notificationTargetSchema = z
   .discriminatedUnion('type', [
     z.object({ type: z.literal('thread'), threadId: z.uuid() }),
     z.object({ type: z.literal('recitation'), recitationId: z.uuid() }),

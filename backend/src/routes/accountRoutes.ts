@@ -20,6 +20,7 @@ import { resetPassword, resetPasswordSchema } from '../services/accounts/resetPa
 import { institutionCodeSchema } from '../services/institutions/institutionCode.js';
 import { pinAttemptSchema } from '../services/pins/pinGuard.js';
 import { authSessionSchema } from '../services/sessions/sessions.js';
+import { userParams } from './pathParams.js';
 
 export const accountRoutes = [
   definePublicRoute({
@@ -83,7 +84,7 @@ export const accountRoutes = [
     operationId: 'issueResetPin',
     summary: 'Issue a password reset PIN',
     roles: ['teacher', 'admin'],
-    params: z.object({ userId: z.uuid() }),
+    params: userParams,
     response: resetPinSchema,
     handle: (context, { params }) => issueResetPin(context, params.userId),
   }),

@@ -44,10 +44,7 @@ import {
   listAdminStudents,
 } from '../services/admin/readStudents.js';
 import { createPageSchema, offsetPageQuerySchema } from '../utils/paging.js';
-
-const classParams = z.object({ classId: z.uuid() });
-const staffParams = z.object({ userId: z.uuid() });
-const studentParams = z.object({ studentId: z.uuid() });
+import { classParams, studentParams, userParams } from './pathParams.js';
 
 export const adminRoutes = [
   defineRoute({
@@ -135,7 +132,7 @@ export const adminRoutes = [
     operationId: 'getStaffMember',
     summary: 'Get a teacher or an admin',
     roles: ['admin'],
-    params: staffParams,
+    params: userParams,
     response: staffMemberSchema,
     handle: (context, { params }) => getStaffMember(context, params.userId),
   }),
@@ -145,7 +142,7 @@ export const adminRoutes = [
     operationId: 'updateStaffMember',
     summary: "Change a staff member's name or classes",
     roles: ['admin'],
-    params: staffParams,
+    params: userParams,
     body: staffChangesSchema,
     response: staffMemberSchema,
     handle: (context, { params, body }) => updateStaffMember(context, params.userId, body),
@@ -156,7 +153,7 @@ export const adminRoutes = [
     operationId: 'removeStaffMember',
     summary: "Close a staff member's account at once; their grades stay",
     roles: ['admin'],
-    params: staffParams,
+    params: userParams,
     handle: (context, { params }) => removeStaffMember(context, params.userId),
   }),
   defineRoute({

@@ -15,6 +15,7 @@ import {
   listChallenges,
 } from '../services/challenges/readChallenges.js';
 import { createPageSchema, offsetPageQuerySchema } from '../utils/paging.js';
+import { classParams } from './pathParams.js';
 
 const challengeParams = z.object({ challengeId: z.uuid() });
 
@@ -25,7 +26,7 @@ export const challengeRoutes = [
     operationId: 'listClassChallenges',
     summary: "List a class's challenges",
     roles: ['teacher'],
-    params: z.object({ classId: z.uuid() }),
+    params: classParams,
     query: offsetPageQuerySchema,
     response: createPageSchema(challengeSummarySchema),
     handle: (context, { params, query }) => listChallenges(context, { ...query, ...params }),

@@ -10,8 +10,7 @@ import { setMentor } from '../services/classroom/setMentor.js';
 import { getStudentSummary, studentSummarySchema } from '../services/classroom/studentSummary.js';
 import { getTeacherHome, teacherHomeSchema } from '../services/classroom/teacherHome.js';
 import { createPageSchema } from '../utils/paging.js';
-
-const studentParams = z.object({ studentId: z.uuid() });
+import { studentParams } from './pathParams.js';
 
 export const classroomRoutes = [
   defineRoute({

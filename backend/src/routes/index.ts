@@ -1,6 +1,7 @@
 import type { Route } from '../http/route.js';
 import { accountRoutes } from './accountRoutes.js';
 import { adminRoutes } from './adminRoutes.js';
+import { catalogRoutes } from './catalogRoutes.js';
 import { challengeRoutes } from './challengeRoutes.js';
 import { classroomRoutes } from './classroomRoutes.js';
 import { healthRoutes } from './healthRoutes.js';
@@ -15,6 +16,8 @@ import { planEditingRoutes } from './planEditingRoutes.js';
 import { profileRoutes } from './profileRoutes.js';
 import { radarRoutes } from './radarRoutes.js';
 import { recitationRoutes } from './recitationRoutes.js';
+import { referenceAudioRoutes } from './referenceAudioRoutes.js';
+import { reportRoutes } from './reportRoutes.js';
 import { reviewRoutes } from './reviewRoutes.js';
 import { rosterRoutes } from './rosterRoutes.js';
 import { sessionRoutes } from './sessionRoutes.js';
@@ -29,8 +32,11 @@ export const routes: Route[] = [
   ...pinRoutes,
   ...adminRoutes,
   ...rosterRoutes,
+  ...catalogRoutes,
+  ...referenceAudioRoutes,
   ...planEditingRoutes,
   ...reviewRoutes,
+  ...reportRoutes,
   ...journeyRoutes,
   ...parentRoutes,
   ...classroomRoutes,

@@ -29,8 +29,8 @@ import {
 import { developmentRoomSchema, getDevelopmentRoom } from '../services/showcase/developmentRoom.js';
 import { getShowcase, showcaseSchema } from '../services/showcase/showcase.js';
 import { createPageSchema, timePageQuerySchema } from '../utils/paging.js';
+import { studentParams } from './pathParams.js';
 
-const studentParams = z.object({ studentId: z.uuid() });
 const goalParams = z.object({ goalId: z.uuid() });
 
 export const journeyRoutes = [

@@ -27,6 +27,7 @@ import {
   materialSummarySchema,
 } from '../services/materials/readMaterials.js';
 import { createPageSchema } from '../utils/paging.js';
+import { planItemParams } from './pathParams.js';
 
 const materialParams = z.object({ materialId: z.uuid() });
 
@@ -108,7 +109,7 @@ export const materialRoutes = [
     operationId: 'listAttachedMaterials',
     summary: 'List the materials that are attached to an item',
     roles: JOURNEY_ROLES,
-    params: z.object({ planItemId: z.uuid() }),
+    params: planItemParams,
     response: z.array(materialSummarySchema),
     handle: (context, { params }) => listAttachedMaterials(context, params.planItemId),
   }),

@@ -1,6 +1,10 @@
 import { z } from 'zod';
 import { defineRoute } from '../http/route.js';
 import { JOURNEY_ROLES } from '../services/access/studentAccess.js';
+import {
+  announcementReaderSchema,
+  listAnnouncementReaders,
+} from '../services/messages/announcementReaders.js';
 import { markThreadRead } from '../services/messages/markThreadRead.js';
 import {
   messageContentSchema,
@@ -28,14 +32,13 @@ import {
   threadSummarySchema,
 } from '../services/messages/readThreads.js';
 import {
-  announcementReaderSchema,
-  listAnnouncementReaders,
   listRecipients,
   recipientQuerySchema,
   recipientSchema,
 } from '../services/messages/recipients.js';
 import { sendMessage } from '../services/messages/sendMessage.js';
 import { createPageSchema, offsetPageQuerySchema } from '../utils/paging.js';
+import { classParams } from './pathParams.js';
 
 export const messageRoutes = [
   defineRoute({
@@ -129,7 +132,7 @@ export const messageRoutes = [
     operationId: 'openGroupThread',
     summary: "Find or create a class's announcement thread",
     roles: ['teacher'],
-    params: z.object({ classId: z.uuid() }),
+    params: classParams,
     response: threadReferenceSchema,
     handle: (context, { params }) => openGroupThread(context, params.classId),
   }),

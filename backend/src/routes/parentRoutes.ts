@@ -10,8 +10,7 @@ import {
 import { getParentHome, parentHomeSchema } from '../services/parents/parentHome.js';
 import { listTimelineEvents, timelineEventSchema } from '../services/parents/timeline.js';
 import { createPageSchema, timePageQuerySchema } from '../utils/paging.js';
-
-const studentParams = z.object({ studentId: z.uuid() });
+import { studentParams } from './pathParams.js';
 
 export const parentRoutes = [
   defineRoute({

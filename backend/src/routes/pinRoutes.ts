@@ -18,6 +18,7 @@ import {
 } from '../services/pins/registrationProgress.js';
 import { revokePin } from '../services/pins/revokePins.js';
 import { createPageSchema, offsetPageQuerySchema } from '../utils/paging.js';
+import { studentParams, userParams } from './pathParams.js';
 
 const pinParamsSchema = z.object({ pinId: z.uuid() });
 
@@ -57,7 +58,7 @@ export const pinRoutes = [
     operationId: 'getStudentPins',
     summary: "Get the states of a student's own and parent PINs",
     roles: ['admin'],
-    params: z.object({ studentId: z.uuid() }),
+    params: studentParams,
     response: pinHolderSchema,
     handle: (context, { params }) => getPinHolder(context, params),
   }),
@@ -67,7 +68,7 @@ export const pinRoutes = [
     operationId: 'getStaffPins',
     summary: "Get the states of a teacher's or admin's PINs",
     roles: ['admin'],
-    params: z.object({ userId: z.uuid() }),
+    params: userParams,
     response: pinHolderSchema,
     handle: (context, { params }) => getPinHolder(context, params),
   }),

@@ -23,16 +23,9 @@ import {
   planItemSettingsSchema,
   setPlanItemEnabled,
 } from '../services/planEditing/planItemSettings.js';
-import { catalogRoutes } from './catalogRoutes.js';
-import { referenceAudioRoutes } from './referenceAudioRoutes.js';
-
-const classParams = z.object({ classId: z.uuid() });
-const planItemParams = z.object({ planItemId: z.uuid() });
-const classPlanItemParams = z.object({ classId: z.uuid(), planItemId: z.uuid() });
+import { classParams, classPlanItemParams, planItemParams } from './pathParams.js';
 
 export const planEditingRoutes = [
-  ...catalogRoutes,
-  ...referenceAudioRoutes,
   defineRoute({
     method: 'get',
     path: '/classes/{classId}/settings',

@@ -11,8 +11,7 @@ import {
   practiceSessionSchema,
   recordPracticeSession,
 } from '../services/progress/recordPracticeSession.js';
-
-const planItemParams = z.object({ planItemId: z.uuid() });
+import { planItemParams } from './pathParams.js';
 
 export const planRoutes = [
   defineRoute({

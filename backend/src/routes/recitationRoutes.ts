@@ -12,8 +12,7 @@ import {
 } from '../services/recitations/readRecitations.js';
 import { submissionSchema, submitRecitation } from '../services/recitations/submitRecitation.js';
 import { createPageSchema, timePageQuerySchema } from '../utils/paging.js';
-
-const recitationParams = z.object({ recitationId: z.uuid() });
+import { recitationParams } from './pathParams.js';
 
 export const recitationRoutes = [
   defineUploadRoute({

@@ -1,4 +1,3 @@
-import { z } from 'zod';
 import { defineRoute, defineUploadRoute } from '../http/route.js';
 import { inspectRecording, RECORDING_LIMITS } from '../services/files/inspectAudio.js';
 import {
@@ -7,8 +6,7 @@ import {
   removeReferenceAudio,
   saveReferenceAudio,
 } from '../services/referenceAudio/editRecording.js';
-
-const planItemParams = z.object({ planItemId: z.uuid() });
+import { planItemParams } from './pathParams.js';
 
 export const referenceAudioRoutes = [
   defineUploadRoute({

@@ -1,4 +1,3 @@
-import { z } from 'zod';
 import { defineDownloadRoute, defineRoute } from '../http/route.js';
 import { getTermReport } from '../services/reports/termReport.js';
 import { reportRangeSchema, termReportSchema } from '../services/reports/termReportSchema.js';
@@ -6,8 +5,7 @@ import {
   createTermSpreadsheet,
   spreadsheetQuerySchema,
 } from '../services/reports/termSpreadsheet.js';
-
-const classParams = z.object({ classId: z.uuid() });
+import { classParams } from './pathParams.js';
 
 export const reportRoutes = [
   defineRoute({

@@ -1,4 +1,3 @@
-import { z } from 'zod';
 import { defineRoute } from '../http/route.js';
 import { recitationDetailSchema } from '../services/recitations/readRecitations.js';
 import {
@@ -21,7 +20,7 @@ import {
 } from '../services/review/reviewQueue.js';
 import { reviewScopeSchema } from '../services/review/reviewScope.js';
 import { createPageSchema, timePageQuerySchema } from '../utils/paging.js';
-import { reportRoutes } from './reportRoutes.js';
+import { classParams, classPlanItemParams, recitationParams } from './pathParams.js';
 
 export const reviewRoutes = [
   defineRoute({
@@ -49,7 +48,7 @@ export const reviewRoutes = [
     operationId: 'getReviewQueuePosition',
     summary: "Get a recitation's position in the filtered queue, and the next recitation",
     roles: ['teacher'],
-    params: z.object({ recitationId: z.uuid() }),
+    params: recitationParams,
     query: queueFilterSchema,
     response: queuePositionSchema,
     handle: (context, { params, query }) => getQueuePosition(context, params.recitationId, query),
@@ -80,7 +79,7 @@ export const reviewRoutes = [
     operationId: 'getProgressGrid',
     summary: "Get every student's progress on every item of the class's plan",
     roles: ['teacher'],
-    params: z.object({ classId: z.uuid() }),
+    params: classParams,
     response: progressGridSchema,
     handle: (context, { params }) => getProgressGrid(context, params.classId),
   }),
@@ -90,9 +89,8 @@ export const reviewRoutes = [
     operationId: 'getMissedWords',
     summary: 'List the words of an item that the most students of the class miss',
     roles: ['teacher'],
-    params: z.object({ classId: z.uuid(), planItemId: z.uuid() }),
+    params: classPlanItemParams,
     response: missedWordsSchema,
     handle: (context, { params }) => getMissedWords(context, params),
   }),
-  ...reportRoutes,
 ];

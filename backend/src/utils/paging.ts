@@ -52,7 +52,7 @@ export function toTimePage<Row extends { createdAt: Date; id: string }>(
   return { items, nextCursor: lastRow ? `${lastRow.createdAt.getTime()}_${lastRow.id}` : null };
 }
 
-/** For lists in another order, such as by name. Query with `.offset(cursor).limit(limit + 1)`. */
+/** For lists in another order, such as by name. */
 export const offsetPageQuerySchema = z.object({
   limit: pageLimitSchema,
   cursor: z
@@ -63,6 +63,14 @@ export const offsetPageQuerySchema = z.object({
 });
 
 export type OffsetPageQuery = z.infer<typeof offsetPageQuerySchema>;
+
+/** `rowLimit` is one more than the page size, as in `toTimePageParameters`. */
+export function toOffsetPageParameters({ cursor, limit }: OffsetPageQuery): {
+  offset: number;
+  rowLimit: number;
+} {
+  return { offset: cursor, rowLimit: limit + 1 };
+}
 
 export function toOffsetPage<Row>(rows: Row[], { cursor, limit }: OffsetPageQuery): Page<Row> {
   return {

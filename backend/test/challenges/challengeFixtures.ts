@@ -3,7 +3,7 @@ import { insertStudent } from '../../dev/fixtures/people.js';
 import { finalizeEndedChallenges } from '../../src/services/challenges/finalizeChallenges.js';
 import type { TestServer } from '../support/testServer.js';
 
-export const DEFAULT_CHALLENGE = {
+const DEFAULT_CHALLENGE = {
   title: 'Ezber haftası',
   metric: 'practiceMinutes',
   target: 30,

@@ -58,6 +58,9 @@ export const users = pgTable(
   ],
 );
 
+/** The name of a row of `users`. Null for a deleted account. */
+export const userNameUnlessDeleted = sql<string | null>`nullif(${users.displayName}, '')`;
+
 export const sessions = pgTable(
   'sessions',
   {

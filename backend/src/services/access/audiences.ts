@@ -1,7 +1,7 @@
 import { and, sql } from 'drizzle-orm';
 import type { TenantContext } from '../../context.js';
 import { prepareQuery } from '../../db/database.js';
-import { students } from '../../db/schema/classes.js';
+import { classTeachers, students } from '../../db/schema/classes.js';
 import { isAnyId } from '../../db/sqlHelpers.js';
 import { emitToUsers } from '../../realtime/emit.js';
 
@@ -51,6 +51,29 @@ export function collectUserIds(audiences: StudentAudience[]): string[] {
     [audience.studentUserId ?? [], audience.parentUserIds, audience.teacherUserIds].flat(),
   );
   return [...new Set(userIds)];
+}
+
+/** The accounts of the active students among `studentIds`, of their parents and of their teachers. */
+export async function listStudentFollowerIds(
+  context: TenantContext,
+  studentIds: readonly string[],
+): Promise<string[]> {
+  return collectUserIds(await listAudiences(context, { studentIds }));
+}
+
+/** The teachers of the classes, their active students and those students' parents. */
+export async function listClassFollowerIds(
+  context: TenantContext,
+  classIds: readonly string[],
+): Promise<string[]> {
+  const teachers = await context.db
+    .select({ id: classTeachers.teacherId })
+    .from(classTeachers)
+    .where(isAnyId(classTeachers.classId, classIds));
+  return [
+    ...teachers.map(({ id }) => id),
+    ...collectUserIds(await listAudiences(context, { classIds })),
+  ];
 }
 
 /** Refreshes the screens of everyone who follows the students. */

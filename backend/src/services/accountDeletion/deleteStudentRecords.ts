@@ -17,12 +17,9 @@ import { pointEntries } from '../../db/schema/points.js';
 import { radarAlerts, radarFlags } from '../../db/schema/radar.js';
 import { planProgress, practiceSessions, recitations } from '../../db/schema/recitations.js';
 import { isAnyId, requireRow } from '../../db/sqlHelpers.js';
+import { listClassFollowerIds, listStudentFollowerIds } from '../access/audiences.js';
 import { deleteStoredFiles } from '../files/storedFiles.js';
-import {
-  listClassFollowerIds,
-  listStudentFollowerIds,
-  publishRosterChange,
-} from '../roster/publishRosterChange.js';
+import { publishRosterChange } from '../roster/publishRosterChange.js';
 
 /** Tables in which every row with the student's `studentId` is deleted. */
 const STUDENT_TABLES = [

@@ -3,14 +3,11 @@ import type { TenantContext } from '../../context.js';
 import { classTeachers } from '../../db/schema/classes.js';
 import { users } from '../../db/schema/users.js';
 import { ApiError } from '../../errors/apiError.js';
+import { listClassFollowerIds } from '../access/audiences.js';
 import { anonymizeMessages } from '../messages/anonymizeMessages.js';
 import { revokeUnusedPins } from '../pins/revokePins.js';
 import { lockRoster } from '../roster/lockRoster.js';
-import {
-  listAdminUserIds,
-  listClassFollowerIds,
-  publishRosterChange,
-} from '../roster/publishRosterChange.js';
+import { listAdminUserIds, publishRosterChange } from '../roster/publishRosterChange.js';
 import { revokeUserSessions } from '../sessions/sessions.js';
 
 /**

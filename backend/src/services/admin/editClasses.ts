@@ -7,9 +7,11 @@ import { ApiError } from '../../errors/apiError.js';
 import { formatClassName, parseClassCell } from '../../roster/className.js';
 import { MAX_CLASS_NAME_LENGTH } from '../../roster/limits.js';
 import { FIRST_GRADE, LAST_GRADE } from '../../roster/schoolLevel.js';
+import { createLineSchema } from '../../utils/textSchemas.js';
+import { listClassFollowerIds } from '../access/audiences.js';
 import { lockRoster } from '../roster/lockRoster.js';
-import { listClassFollowerIds, publishRosterChange } from '../roster/publishRosterChange.js';
-import { assignedIdsSchema, createLineSchema } from './inputSchemas.js';
+import { publishRosterChange } from '../roster/publishRosterChange.js';
+import { assignedIdsSchema } from './inputSchemas.js';
 import { getAdminClass, type AdminClass } from './readClasses.js';
 import { setClassTeachers } from './teacherAssignments.js';
 

@@ -6,16 +6,18 @@ import { requireRow } from '../../db/sqlHelpers.js';
 import { ApiError } from '../../errors/apiError.js';
 import { MAX_ID_LENGTH } from '../../roster/limits.js';
 import { getSchoolLevel } from '../../roster/schoolLevel.js';
+import { createLineSchema } from '../../utils/textSchemas.js';
+import { listStudentFollowerIds } from '../access/audiences.js';
 import { lockStudents } from '../access/studentAccess.js';
 import { lockRoster } from '../roster/lockRoster.js';
-import { listStudentFollowerIds, publishRosterChange } from '../roster/publishRosterChange.js';
+import { publishRosterChange } from '../roster/publishRosterChange.js';
 import {
   activateStudents,
   deactivateStudents,
   updateStudentRecords,
   type StudentRecord,
 } from '../roster/writeStudents.js';
-import { createLineSchema, personNameSchema } from './inputSchemas.js';
+import { personNameSchema } from './inputSchemas.js';
 import { getAdminClass } from './readClasses.js';
 import { getAdminStudent, type AdminStudentDetail } from './readStudents.js';
 

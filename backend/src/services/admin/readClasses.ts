@@ -4,7 +4,12 @@ import type { TenantContext } from '../../context.js';
 import { prepareQuery } from '../../db/database.js';
 import { classes } from '../../db/schema/classes.js';
 import { collateTurkish, requireRow } from '../../db/sqlHelpers.js';
-import { toOffsetPage, type OffsetPageQuery, type Page } from '../../utils/paging.js';
+import {
+  toOffsetPage,
+  toOffsetPageParameters,
+  type OffsetPageQuery,
+  type Page,
+} from '../../utils/paging.js';
 
 export const adminClassSchema = z
   .object({
@@ -49,7 +54,7 @@ const classPageQuery = prepareQuery('adminClassPage', (db) =>
     .from(classes)
     .orderBy(classes.grade, collateTurkish(classes.name))
     .limit(sql.placeholder('rowLimit'))
-    .offset(sql.placeholder('cursor')),
+    .offset(sql.placeholder('offset')),
 );
 
 export async function getAdminClass({ db }: TenantContext, classId: string): Promise<AdminClass> {
@@ -60,7 +65,7 @@ export async function listAdminClasses(
   { db }: TenantContext,
   query: OffsetPageQuery,
 ): Promise<Page<AdminClass>> {
-  const rows = await classPageQuery(db).execute({ ...query, rowLimit: query.limit + 1 });
+  const rows = await classPageQuery(db).execute(toOffsetPageParameters(query));
   return toOffsetPage(
     rows.map(({ schoolClass }) => schoolClass),
     query,

@@ -4,8 +4,13 @@ import type { TenantContext } from '../../context.js';
 import { prepareQuery } from '../../db/database.js';
 import { isCurrentStaff, users } from '../../db/schema/users.js';
 import { collateTurkish, containsText, requireRow } from '../../db/sqlHelpers.js';
-import { offsetPageQuerySchema, toOffsetPage, type Page } from '../../utils/paging.js';
-import { searchTextSchema } from '../../utils/searchText.js';
+import {
+  offsetPageQuerySchema,
+  toOffsetPage,
+  toOffsetPageParameters,
+  type Page,
+} from '../../utils/paging.js';
+import { searchTextSchema } from '../../utils/textSchemas.js';
 
 export const staffRoleSchema = z.enum(['teacher', 'admin']).meta({ id: 'StaffRole' });
 
@@ -57,7 +62,7 @@ const staffPageQuery = prepareQuery('adminStaffPage', (db) =>
     )
     .orderBy(collateTurkish(users.displayName), users.id)
     .limit(sql.placeholder('rowLimit'))
-    .offset(sql.placeholder('cursor')),
+    .offset(sql.placeholder('offset')),
 );
 
 export async function getStaffMember({ db }: TenantContext, userId: string): Promise<StaffMember> {
@@ -68,7 +73,7 @@ export async function listStaff(
   { db }: TenantContext,
   query: z.infer<typeof staffQuerySchema>,
 ): Promise<Page<StaffMember>> {
-  const rows = await staffPageQuery(db).execute({ ...query, rowLimit: query.limit + 1 });
+  const rows = await staffPageQuery(db).execute({ ...query, ...toOffsetPageParameters(query) });
   return toOffsetPage(
     rows.map(({ member }) => member),
     query,

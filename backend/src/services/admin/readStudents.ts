@@ -5,8 +5,13 @@ import { prepareQuery } from '../../db/database.js';
 import { classes, students } from '../../db/schema/classes.js';
 import { users } from '../../db/schema/users.js';
 import { collateTurkish, requireRow } from '../../db/sqlHelpers.js';
-import { offsetPageQuerySchema, toOffsetPage, type Page } from '../../utils/paging.js';
-import { searchTextSchema } from '../../utils/searchText.js';
+import {
+  offsetPageQuerySchema,
+  toOffsetPage,
+  toOffsetPageParameters,
+  type Page,
+} from '../../utils/paging.js';
+import { searchTextSchema } from '../../utils/textSchemas.js';
 
 /** A shorter search text cannot use the trigram index. */
 const TRIGRAM_LENGTH = 3;
@@ -79,7 +84,7 @@ const studentQuery = prepareQuery('adminStudent', (db) =>
 const search = sql.placeholder('search');
 const isActive = sql.placeholder('isActive');
 const rowLimit = sql.placeholder('rowLimit');
-const cursor = sql.placeholder('cursor');
+const offset = sql.placeholder('offset');
 
 function prepareStudentPageQuery(name: string, condition: SQL) {
   return prepareQuery(name, (db) =>
@@ -89,7 +94,7 @@ function prepareStudentPageQuery(name: string, condition: SQL) {
       .where(condition)
       .orderBy(collateTurkish(students.displayName), students.id)
       .limit(rowLimit)
-      .offset(cursor),
+      .offset(offset),
   );
 }
 
@@ -107,7 +112,7 @@ const classPageQuery = prepareStudentPageQuery(
 const trigramPageQuery = prepareStudentPageQuery(
   'adminTrigramStudentPage',
   sql`${students.id} = any((
-    select search_student_ids(${search}, ${isActive}, ${cursor}::int + ${rowLimit}::int)
+    select search_student_ids(${search}, ${isActive}, ${offset}::int + ${rowLimit}::int)
   )::uuid[])`,
 );
 
@@ -138,7 +143,7 @@ export async function listAdminStudents(
   const rows = await choosePageQuery(query)(db).execute({
     ...query,
     isActive: query.status === 'active',
-    rowLimit: query.limit + 1,
+    ...toOffsetPageParameters(query),
   });
   return toOffsetPage(rows, query);
 }

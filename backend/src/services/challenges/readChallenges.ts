@@ -11,7 +11,12 @@ import {
 import { classes, students } from '../../db/schema/classes.js';
 import { collateTurkish, requireRow } from '../../db/sqlHelpers.js';
 import { getToday, MS_PER_DAY, type CalendarDate } from '../../utils/calendar.js';
-import { toOffsetPage, type OffsetPageQuery, type Page } from '../../utils/paging.js';
+import {
+  toOffsetPage,
+  toOffsetPageParameters,
+  type OffsetPageQuery,
+  type Page,
+} from '../../utils/paging.js';
 import { isTaughtBy, requireTaughtClass } from '../access/classAccess.js';
 import { POINTS_BY_SOURCE } from '../points/pointLedger.js';
 import { isEligibleStudent } from './challengeProgress.js';
@@ -194,8 +199,7 @@ export async function listChallenges(
     userId: context.caller.userId,
     studentId: context.caller.studentId,
     today: getToday(context),
-    offset: page.cursor,
-    rowLimit: page.limit + 1,
+    ...toOffsetPageParameters(page),
   });
   return toOffsetPage(
     rows.map((row) => toChallengeDetail(context, row)),

@@ -5,8 +5,13 @@ import { prepareQuery } from '../../db/database.js';
 import { classes, students } from '../../db/schema/classes.js';
 import { collateTurkish, containsText } from '../../db/sqlHelpers.js';
 import type { RadarAlertType } from '../../radar/evidence.js';
-import { offsetPageQuerySchema, toOffsetPage, type Page } from '../../utils/paging.js';
-import { searchTextSchema } from '../../utils/searchText.js';
+import {
+  offsetPageQuerySchema,
+  toOffsetPage,
+  toOffsetPageParameters,
+  type Page,
+} from '../../utils/paging.js';
+import { searchTextSchema } from '../../utils/textSchemas.js';
 import { isTaughtBy, requireTaughtClass } from '../access/classAccess.js';
 import { isInAlertClass } from '../radar/currentFlags.js';
 import { radarAlertSchema } from '../radar/radarAlerts.js';
@@ -83,8 +88,7 @@ export async function listTaughtStudents(
     userId: context.caller.userId,
     classId: query.classId ?? null,
     search: query.search,
-    offset: query.cursor,
-    rowLimit: query.limit + 1,
+    ...toOffsetPageParameters(query),
   });
   return toOffsetPage(rows, query);
 }

@@ -1,10 +1,10 @@
 import { and, desc, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { z } from 'zod';
-import type { CallerContext, TenantContext } from '../../context.js';
+import type { CallerContext } from '../../context.js';
 import { prepareQuery } from '../../db/database.js';
 import { coStudies } from '../../db/schema/coStudies.js';
 import { planItems } from '../../db/schema/plans.js';
-import { users } from '../../db/schema/users.js';
+import { userNameUnlessDeleted, users } from '../../db/schema/users.js';
 import {
   isBeforeCursor,
   toTimePage,
@@ -32,7 +32,7 @@ type CoStudy = z.infer<typeof coStudySchema>;
 export const coStudyColumns = {
   id: coStudies.id,
   parentUserId: coStudies.parentUserId,
-  parentName: sql<string | null>`nullif(${users.displayName}, '')`,
+  parentName: userNameUnlessDeleted,
   planItemTitle: planItems.title,
   minutes: coStudies.minutes,
   createdAt: coStudies.createdAt,
@@ -54,21 +54,15 @@ const coStudyPageQuery = prepareQuery('coStudyPage', (db) =>
     .limit(sql.placeholder('rowLimit')),
 );
 
-/** It checks no access. */
-export async function loadCoStudyPage(
-  { db }: TenantContext,
-  studentId: string,
-  query: TimePageQuery,
-): Promise<Page<CoStudy>> {
-  const rows = await coStudyPageQuery(db).execute({ studentId, ...toTimePageParameters(query) });
-  return toTimePage(rows, query);
-}
-
 export async function listCoStudies(
   context: CallerContext,
   studentId: string,
   query: TimePageQuery,
 ): Promise<Page<CoStudy>> {
   await requireStudentAccess(context, studentId);
-  return loadCoStudyPage(context, studentId, query);
+  const rows = await coStudyPageQuery(context.db).execute({
+    studentId,
+    ...toTimePageParameters(query),
+  });
+  return toTimePage(rows, query);
 }

@@ -1,11 +1,11 @@
 import { and, desc, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { z } from 'zod';
-import type { CallerContext, TenantContext } from '../../context.js';
+import type { CallerContext } from '../../context.js';
 import { prepareQuery } from '../../db/database.js';
 import { buildJsonObject, selectJson } from '../../db/jsonSelect.js';
 import { students } from '../../db/schema/classes.js';
 import { characterDeposits, virtueEnum } from '../../db/schema/journey.js';
-import { users } from '../../db/schema/users.js';
+import { userNameUnlessDeleted, users } from '../../db/schema/users.js';
 import {
   isBeforeCursor,
   timePageQuerySchema,
@@ -46,7 +46,7 @@ type DepositPageQuery = z.infer<typeof depositPageQuerySchema>;
 export const depositColumns = {
   id: characterDeposits.id,
   teacherId: characterDeposits.teacherId,
-  teacherName: sql<string | null>`nullif(${users.displayName}, '')`,
+  teacherName: userNameUnlessDeleted,
   virtue: characterDeposits.virtue,
   points: characterDeposits.points,
   note: characterDeposits.note,
@@ -83,20 +83,16 @@ const virtueTotalsQuery = prepareQuery('virtueTotals', (db) =>
     .groupBy(characterDeposits.virtue),
 );
 
-/** The total of each of the six virtues. It checks no access. */
-export async function loadKumbara({ db }: TenantContext, studentId: string): Promise<Kumbara> {
-  const rows = await virtueTotalsQuery(db).execute({ studentId });
+/** The total of each of the six virtues. */
+export async function getKumbara(context: CallerContext, studentId: string): Promise<Kumbara> {
+  await requireStudentAccess(context, studentId);
+  const rows = await virtueTotalsQuery(context.db).execute({ studentId });
   return {
     total: rows.reduce((total, row) => total + row.points, 0),
     virtues: virtueEnum.enumValues.map(
       (virtue) => rows.find((row) => row.virtue === virtue) ?? { virtue, points: 0 },
     ),
   };
-}
-
-export async function getKumbara(context: CallerContext, studentId: string): Promise<Kumbara> {
-  await requireStudentAccess(context, studentId);
-  return loadKumbara(context, studentId);
 }
 
 const depositPageQuery = prepareQuery('depositPage', (db) =>
@@ -115,25 +111,16 @@ const depositPageQuery = prepareQuery('depositPage', (db) =>
     .limit(sql.placeholder('rowLimit')),
 );
 
-/** It checks no access. */
-export async function loadDepositPage(
-  { db }: TenantContext,
-  studentId: string,
-  query: DepositPageQuery,
-): Promise<Page<Deposit>> {
-  const rows = await depositPageQuery(db).execute({
-    studentId,
-    virtue: query.virtue ?? null,
-    ...toTimePageParameters(query),
-  });
-  return toTimePage(rows, query);
-}
-
 export async function listDeposits(
   context: CallerContext,
   studentId: string,
   query: DepositPageQuery,
 ): Promise<Page<Deposit>> {
   await requireStudentAccess(context, studentId);
-  return loadDepositPage(context, studentId, query);
+  const rows = await depositPageQuery(context.db).execute({
+    studentId,
+    virtue: query.virtue ?? null,
+    ...toTimePageParameters(query),
+  });
+  return toTimePage(rows, query);
 }

@@ -4,7 +4,7 @@ import type { CallerContext } from '../../context.js';
 import { materials } from '../../db/schema/materials.js';
 import { requireRow } from '../../db/sqlHelpers.js';
 import { ApiError } from '../../errors/apiError.js';
-import { createLineSchema } from '../admin/inputSchemas.js';
+import { createLineSchema } from '../../utils/textSchemas.js';
 import { deleteStoredFiles, storeFile } from '../files/storedFiles.js';
 import { publishAttachedMaterialChange } from './attachments.js';
 import type { MaterialFile } from './inspectMaterialFile.js';

@@ -5,7 +5,7 @@ import type { CallerContext } from '../../context.js';
 import { prepareQuery } from '../../db/database.js';
 import { materials } from '../../db/schema/materials.js';
 import { storedFiles } from '../../db/schema/storedFiles.js';
-import { users } from '../../db/schema/users.js';
+import { userNameUnlessDeleted, users } from '../../db/schema/users.js';
 import { requireRow } from '../../db/sqlHelpers.js';
 import { ApiError } from '../../errors/apiError.js';
 import type { Download } from '../../storage/fileStorage.js';
@@ -16,7 +16,7 @@ import {
   toTimePageParameters,
   type Page,
 } from '../../utils/paging.js';
-import { searchTextSchema } from '../../utils/searchText.js';
+import { searchTextSchema } from '../../utils/textSchemas.js';
 import { storedFileColumns, storedFileSchema, toDownload } from '../files/storedFiles.js';
 
 const EXCERPT_LENGTH = 160;
@@ -87,7 +87,7 @@ const materialQuery = prepareQuery('materialDetail', (db) =>
     .select({
       ...materialColumns,
       body: materials.body,
-      authorName: sql<string | null>`nullif(${users.displayName}, '')`,
+      authorName: userNameUnlessDeleted,
     })
     .from(materials)
     .leftJoin(storedFiles, eq(storedFiles.id, materials.fileId))

@@ -5,7 +5,7 @@ import { prepareQuery } from '../../db/database.js';
 import { buildJsonObject, selectJson, selectJsonArray } from '../../db/jsonSelect.js';
 import { students } from '../../db/schema/classes.js';
 import { messages, threadKindEnum, threadReadStates, threads } from '../../db/schema/messages.js';
-import { roleEnum, users } from '../../db/schema/users.js';
+import { roleEnum, userNameUnlessDeleted, users } from '../../db/schema/users.js';
 import { containsText, requireRow } from '../../db/sqlHelpers.js';
 import {
   isBeforeCursor,
@@ -14,7 +14,7 @@ import {
   toTimePageParameters,
   type Page,
 } from '../../utils/paging.js';
-import { searchTextSchema } from '../../utils/searchText.js';
+import { searchTextSchema } from '../../utils/textSchemas.js';
 import {
   canSendToThread,
   counterpartId,
@@ -76,7 +76,7 @@ const search = sql.placeholder('search');
 
 const memberObject = buildJsonObject({
   userId: users.id,
-  displayName: sql`case when ${users.deletedAt} is null then ${users.displayName} end`,
+  displayName: userNameUnlessDeleted,
   role: users.role,
 });
 

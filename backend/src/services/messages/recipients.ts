@@ -1,20 +1,20 @@
-import { and, eq, isNotNull, or, sql } from 'drizzle-orm';
+import { and, eq, or, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { CallerContext } from '../../context.js';
 import { prepareQuery } from '../../db/database.js';
 import { classes, classTeachers, students } from '../../db/schema/classes.js';
-import { threadReadStates, threads } from '../../db/schema/messages.js';
 import { roleEnum, users } from '../../db/schema/users.js';
 import { collateTurkish, containsText } from '../../db/sqlHelpers.js';
 import {
   offsetPageQuerySchema,
   toOffsetPage,
-  type OffsetPageQuery,
+  toOffsetPageParameters,
   type Page,
 } from '../../utils/paging.js';
-import { searchTextSchema } from '../../utils/searchText.js';
+import { searchTextSchema } from '../../utils/textSchemas.js';
 import { isTaughtBy, requireTaughtClass } from '../access/classAccess.js';
-import { isOwnStudent, requireThreadAccess } from './threadAccess.js';
+import { family, hasAccount, isFamilyUser, personColumns } from './familyMembers.js';
+import { isOwnStudent } from './threadAccess.js';
 
 export const recipientQuerySchema = offsetPageQuerySchema.extend({
   /** For a teacher. Defaults to all of their classes. */
@@ -35,19 +35,6 @@ export const recipientSchema = z
   })
   .meta({ id: 'MessageRecipient' });
 
-export const announcementReaderSchema = z
-  .object({
-    userId: z.uuid(),
-    displayName: z.string(),
-    role: z.enum(roleEnum.enumValues),
-    /** A parent can have several children in one class. */
-    studentNames: z.array(z.string()),
-    readSequence: z.int(),
-  })
-  .meta({ id: 'AnnouncementReader' });
-
-const personColumns = { userId: users.id, displayName: users.displayName, role: users.role };
-
 const recipientColumns = {
   ...personColumns,
   studentId: students.id,
@@ -55,14 +42,6 @@ const recipientColumns = {
   className: classes.name,
 };
 
-/** Joined to `students`, one row for the student's account and one for each parent. */
-const family = sql`lateral (
-  select ${students.userId}
-  union all select parent_user_id from parent_links where student_id = ${students.id}
-) as family`;
-
-const isFamilyUser = eq(users.id, sql`family.user_id`);
-const hasAccount = isNotNull(users.passwordHash);
 const search = sql.placeholder('search');
 
 const matchesSearch = or(
@@ -110,30 +89,6 @@ const teacherRecipientQuery = prepareQuery('teacherRecipientPage', (db) =>
     .limit(sql.placeholder('rowLimit')),
 );
 
-const readerQuery = prepareQuery('announcementReaderPage', (db) =>
-  db
-    .select({
-      ...personColumns,
-      studentNames: sql<string[]>`array_agg(
-        ${students.displayName} order by ${collateTurkish(students.displayName)}
-      )`,
-      readSequence: sql<number>`coalesce(max(${threadReadStates.readSequence}), 0)`,
-    })
-    .from(threads)
-    .innerJoin(students, eq(students.classId, threads.classId))
-    .crossJoin(family)
-    .innerJoin(users, isFamilyUser)
-    .leftJoin(
-      threadReadStates,
-      and(eq(threadReadStates.threadId, threads.id), eq(threadReadStates.userId, users.id)),
-    )
-    .where(and(eq(threads.id, sql.placeholder('threadId')), students.isActive, hasAccount))
-    .groupBy(users.id)
-    .orderBy(collateTurkish(users.displayName), users.id)
-    .offset(sql.placeholder('offset'))
-    .limit(sql.placeholder('rowLimit')),
-);
-
 /** The registered people whom the caller may message, ordered by student. */
 export async function listRecipients(
   context: CallerContext,
@@ -146,23 +101,7 @@ export async function listRecipients(
     userId: caller.userId,
     classId: query.classId ?? null,
     search: query.search,
-    offset: query.cursor,
-    rowLimit: query.limit + 1,
-  });
-  return toOffsetPage(rows, query);
-}
-
-/** The registered students and parents of a group thread's class, with how far each has read. */
-export async function listAnnouncementReaders(
-  context: CallerContext,
-  threadId: string,
-  query: OffsetPageQuery,
-): Promise<Page<z.infer<typeof announcementReaderSchema>>> {
-  await requireThreadAccess(context, threadId);
-  const rows = await readerQuery(context.db).execute({
-    threadId,
-    offset: query.cursor,
-    rowLimit: query.limit + 1,
+    ...toOffsetPageParameters(query),
   });
   return toOffsetPage(rows, query);
 }

@@ -1,5 +1,6 @@
 import { and, countDistinct, eq, gt, sql } from 'drizzle-orm';
 import type { CallerContext, TenantContext } from '../../context.js';
+import { acquireAdvisoryLock } from '../../db/advisoryLock.js';
 import { prepareQuery } from '../../db/database.js';
 import { messages, threadReadStates, threads } from '../../db/schema/messages.js';
 import { isAnyId, requireRow } from '../../db/sqlHelpers.js';
@@ -39,8 +40,7 @@ export async function listStoredMessages(
 
 /** The lock makes the count exact across concurrent requests and processes. */
 async function enforceRateLimit({ db, caller, now }: CallerContext): Promise<void> {
-  const lockName = `messageSender:${caller.userId}`;
-  await db.execute(sql`select pg_advisory_xact_lock(hashtextextended(${lockName}, 0))`);
+  await acquireAdvisoryLock(db, `messageSender:${caller.userId}`);
   const windowStart = new Date(now.getTime() - RATE_WINDOW_MS);
   const { sendCount } = requireRow(
     await recentSendQuery(db).execute({ senderId: caller.userId, windowStart }),

@@ -6,7 +6,12 @@ import { classes, students } from '../../db/schema/classes.js';
 import { registrationPins } from '../../db/schema/pins.js';
 import { isCurrentStaff, users, type Role } from '../../db/schema/users.js';
 import { collateTurkish, isAnyId, requireRow } from '../../db/sqlHelpers.js';
-import { toOffsetPage, type OffsetPageQuery, type Page } from '../../utils/paging.js';
+import {
+  toOffsetPage,
+  toOffsetPageParameters,
+  type OffsetPageQuery,
+  type Page,
+} from '../../utils/paging.js';
 import { roleSchema } from '../sessions/currentUser.js';
 import { pinHolderId } from './findPins.js';
 import { pinStateSchema, selectPinState } from './pinState.js';
@@ -116,7 +121,7 @@ const staffMemberQuery = prepareStaffQuery('staffHolder', eq(users.id, sql.place
 
 /** One page and the row that follows it, or without `page` every row. */
 function toRangeParameters(page?: OffsetPageQuery): { offset: number; rowLimit: number | null } {
-  return page ? { offset: page.cursor, rowLimit: page.limit + 1 } : { offset: 0, rowLimit: null };
+  return page ? toOffsetPageParameters(page) : { offset: 0, rowLimit: null };
 }
 
 async function attachPins(

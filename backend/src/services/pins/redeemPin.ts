@@ -1,10 +1,11 @@
-import { and, eq, ne } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { TenantContext } from '../../context.js';
 import { registrationPins } from '../../db/schema/pins.js';
 import { users } from '../../db/schema/users.js';
 import { emitToUsers } from '../../realtime/emit.js';
 import { lockStudents } from '../access/studentAccess.js';
 import { sendNotifications } from '../notifications/sendNotifications.js';
+import { listAdminUserIds } from '../roster/publishRosterChange.js';
 import { findPins, isStaffRole, type StoredPin } from './findPins.js';
 import { PinRefusedError } from './pinGuard.js';
 
@@ -37,11 +38,7 @@ async function lockActivePin(context: TenantContext, pin: StoredPin): Promise<vo
 }
 
 async function notifyAdmins(context: TenantContext, pin: StoredPin, userId: string): Promise<void> {
-  const admins = await context.db
-    .select({ id: users.id })
-    .from(users)
-    .where(and(eq(users.role, 'admin'), ne(users.id, userId)));
-  const adminIds = admins.map((admin) => admin.id);
+  const adminIds = (await listAdminUserIds(context)).filter((adminId) => adminId !== userId);
   emitToUsers(context, adminIds, 'data:changed', {});
   if (!isStaffRole(pin.role)) return;
 

@@ -5,7 +5,12 @@ import { prepareQuery } from '../../db/database.js';
 import { classes, studentCounts } from '../../db/schema/classes.js';
 import { isCurrentStaff } from '../../db/schema/users.js';
 import { collateTurkish, requireRow } from '../../db/sqlHelpers.js';
-import { toOffsetPage, type OffsetPageQuery, type Page } from '../../utils/paging.js';
+import {
+  toOffsetPage,
+  toOffsetPageParameters,
+  type OffsetPageQuery,
+  type Page,
+} from '../../utils/paging.js';
 import { studentTotals } from '../admin/studentTotals.js';
 import { findPins, pinHolderId } from './findPins.js';
 import { isPinActive, isPinLocked } from './pinState.js';
@@ -101,10 +106,6 @@ export async function listClassRegistrations(
   { db, now }: TenantContext,
   page: OffsetPageQuery,
 ): Promise<Page<ClassRegistration>> {
-  const rows = await classPageQuery(db).execute({
-    now,
-    offset: page.cursor,
-    rowLimit: page.limit + 1,
-  });
+  const rows = await classPageQuery(db).execute({ now, ...toOffsetPageParameters(page) });
   return toOffsetPage(rows, page);
 }

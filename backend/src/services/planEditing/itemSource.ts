@@ -7,7 +7,7 @@ import { estimateDurationSec, MAX_ITEM_DURATION_SEC } from '../../catalog/recita
 import { getSurah } from '../../catalog/surahs.js';
 import { findTypedPrayerProblem } from '../../catalog/typedPrayer.js';
 import { ApiError } from '../../errors/apiError.js';
-import { createLineSchema } from '../admin/inputSchemas.js';
+import { createLineSchema } from '../../utils/textSchemas.js';
 
 const MAX_TITLE_LENGTH = 80;
 const MAX_TEXT_LENGTH = 3000;

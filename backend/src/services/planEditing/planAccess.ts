@@ -1,5 +1,6 @@
 import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { CallerContext, TenantContext } from '../../context.js';
+import { acquireAdvisoryLock } from '../../db/advisoryLock.js';
 import { planItems } from '../../db/schema/plans.js';
 import { requireRow } from '../../db/sqlHelpers.js';
 
@@ -33,7 +34,6 @@ export async function lockGradePlan(
   { db, institutionId }: TenantContext,
   grade: number,
 ): Promise<PlanItem[]> {
-  const lockKey = `plan:${institutionId}:${grade}`;
-  await db.execute(sql`select pg_advisory_xact_lock(hashtextextended(${lockKey}, 0))`);
+  await acquireAdvisoryLock(db, `plan:${institutionId}:${grade}`);
   return db.select().from(planItems).where(eq(planItems.grade, grade)).orderBy(planItems.sortOrder);
 }

@@ -5,7 +5,7 @@ import type { CallerContext } from '../../context.js';
 import { prepareQuery } from '../../db/database.js';
 import { alignmentStatusEnum, planItems, referenceRecordings } from '../../db/schema/plans.js';
 import { storedFiles } from '../../db/schema/storedFiles.js';
-import { users } from '../../db/schema/users.js';
+import { userNameUnlessDeleted, users } from '../../db/schema/users.js';
 import { requireRow } from '../../db/sqlHelpers.js';
 import { ApiError } from '../../errors/apiError.js';
 import type { Download } from '../../storage/fileStorage.js';
@@ -46,7 +46,7 @@ const planItemQuery = prepareQuery('planItemDetail', (db) =>
       item: planItems,
       recording: referenceRecordings,
       file: storedFileColumns,
-      reciterName: sql<string | null>`nullif(${users.displayName}, '')`,
+      reciterName: userNameUnlessDeleted,
     })
     .from(planItems)
     .leftJoin(referenceRecordings, eq(referenceRecordings.planItemId, planItems.id))

@@ -39,7 +39,8 @@ const profileQuery = prepareQuery('profile', (db) =>
       isLastAdmin: sql<boolean>`users.role = 'admin' and not exists (
         select from users as other_admins
         where other_admins.role = 'admin'
-          and other_admins.password_hash is not null
+          and other_admins.registered_at is not null
+          and other_admins.deleted_at is null
           and other_admins.id <> users.id
       )`,
     })

@@ -3,12 +3,18 @@ import { z } from 'zod';
 import type { CallerContext } from '../../context.js';
 import { prepareQuery } from '../../db/database.js';
 import { radarAlerts } from '../../db/schema/radar.js';
+import { userNameUnlessDeleted } from '../../db/schema/users.js';
 import { requireRow } from '../../db/sqlHelpers.js';
 import { composeReason, STUDENT_PLACEHOLDER } from '../../radar/composeReason.js';
 import { RADAR_ALERT_TYPES } from '../../radar/evidence.js';
 import { radarReasonSchema, type RadarReason } from '../../radar/reasonGenerator.js';
 import type { CalendarDate } from '../../utils/calendar.js';
-import { offsetPageQuerySchema, toOffsetPage, type Page } from '../../utils/paging.js';
+import {
+  offsetPageQuerySchema,
+  toOffsetPage,
+  toOffsetPageParameters,
+  type Page,
+} from '../../utils/paging.js';
 import { isTaughtBy, requireTaughtClass } from '../access/classAccess.js';
 import { flaggedStudents, flaggedStudentSchema, type FlaggedStudent } from './currentFlags.js';
 import { emitRadarChange } from './notifyTeachers.js';
@@ -59,7 +65,7 @@ const alertPageQuery = prepareQuery('radarAlertPage', (db) => {
       handledAt: radarAlerts.handledAt,
       students: sql<FlaggedStudent[]>`card.students`,
       handledByName: sql<string | null>`(
-        select nullif(display_name, '') from users where users.id = radar_alerts.handled_by_user_id
+        select ${userNameUnlessDeleted} from users where users.id = radar_alerts.handled_by_user_id
       )`,
     })
     .from(keys)
@@ -99,8 +105,7 @@ export async function listRadarAlerts(
     classId: query.classId ?? null,
     timeZone: context.timeZone,
     isOpen: query.status === 'open',
-    offset: query.cursor,
-    rowLimit: query.limit + 1,
+    ...toOffsetPageParameters(query),
   });
   const alerts = rows.map((alert) => ({
     ...alert,

@@ -15,7 +15,7 @@ import {
   recitationStatusEnum,
 } from '../../db/schema/recitations.js';
 import { storedFiles } from '../../db/schema/storedFiles.js';
-import { users } from '../../db/schema/users.js';
+import { userNameUnlessDeleted, users } from '../../db/schema/users.js';
 import { requireRow } from '../../db/sqlHelpers.js';
 import { ApiError } from '../../errors/apiError.js';
 import type { Download } from '../../storage/fileStorage.js';
@@ -108,7 +108,7 @@ const visibleRecitationQuery = prepareQuery('visibleRecitation', (db) =>
       appliedPassingGrade: recitations.appliedPassingGrade,
       classPassingGrade: classes.passingGrade,
       passOverride: recitations.passOverride,
-      teacherName: sql<string | null>`nullif(${users.displayName}, '')`,
+      teacherName: userNameUnlessDeleted,
       audioFile: storedFileColumns,
       aiFeedback: recitations.aiFeedback,
     })

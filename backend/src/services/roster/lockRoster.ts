@@ -1,11 +1,10 @@
-import { sql } from 'drizzle-orm';
 import type { TenantContext } from '../../context.js';
+import { acquireAdvisoryLock } from '../../db/advisoryLock.js';
 
 /**
  * Serializes changes to the institution's classes, students and staff until the transaction ends.
  * Take it before `lockStudents`.
  */
 export async function lockRoster({ db, institutionId }: TenantContext): Promise<void> {
-  const lockName = `roster:${institutionId}`;
-  await db.execute(sql`select pg_advisory_xact_lock(hashtextextended(${lockName}, 0))`);
+  await acquireAdvisoryLock(db, `roster:${institutionId}`);
 }

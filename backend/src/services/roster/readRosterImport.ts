@@ -4,7 +4,12 @@ import type { TenantContext } from '../../context.js';
 import { prepareQuery } from '../../db/database.js';
 import { rosterImports, rosterPreviewRows, rosterSourceEnum } from '../../db/schema/rosters.js';
 import { requireRow } from '../../db/sqlHelpers.js';
-import { offsetPageQuerySchema, toOffsetPage, type Page } from '../../utils/paging.js';
+import {
+  offsetPageQuerySchema,
+  toOffsetPage,
+  toOffsetPageParameters,
+  type Page,
+} from '../../utils/paging.js';
 import {
   importResultSchema,
   previewCountsSchema,
@@ -49,7 +54,7 @@ const previewRowsQuery = prepareQuery('rosterPreviewRows', (db) =>
       and(
         eq(rosterPreviewRows.rosterImportId, sql.placeholder('rosterImportId')),
         eq(rosterPreviewRows.section, sql.placeholder('section')),
-        gte(rosterPreviewRows.rowIndex, sql.placeholder('cursor')),
+        gte(rosterPreviewRows.rowIndex, sql.placeholder('offset')),
       ),
     )
     .orderBy(rosterPreviewRows.rowIndex)
@@ -72,7 +77,7 @@ export async function listPreviewRows(
   const rows = await previewRowsQuery(context.db).execute({
     ...query,
     rosterImportId,
-    rowLimit: query.limit + 1,
+    ...toOffsetPageParameters(query),
   });
   return toOffsetPage(
     rows.map(({ content }) => content),

@@ -6,13 +6,10 @@ import { isAnyId } from '../../db/sqlHelpers.js';
 import type { RosterChanges } from '../../roster/diff/planChanges.js';
 import type { ClassPair } from '../../roster/diff/storedRoster.js';
 import type { RosterStudent } from '../../roster/roster.js';
+import { listClassFollowerIds, listStudentFollowerIds } from '../access/audiences.js';
 import { lockStudents } from '../access/studentAccess.js';
 import type { ImportResult } from './importSchemas.js';
-import {
-  listClassFollowerIds,
-  listStudentFollowerIds,
-  publishRosterChange,
-} from './publishRosterChange.js';
+import { publishRosterChange } from './publishRosterChange.js';
 import {
   activateStudents,
   deactivateStudents,
