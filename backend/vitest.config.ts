@@ -6,7 +6,7 @@ export default defineConfig({
     include: ['test/**/*.test.ts'],
     testTimeout: 60_000,
     hookTimeout: 120_000,
-    // A test server opens up to 20 connections, and PostgreSQL allows 100 by default.
+    // A test server opens up to 21 connections, and PostgreSQL allows 100 by default.
     maxWorkers: Math.min(availableParallelism(), 3),
   },
 });
