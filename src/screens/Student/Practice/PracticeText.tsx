@@ -6,7 +6,7 @@ import { AppText } from '../../../components/AppText';
 import { ArabicText, type TextVisibility } from '../../../components/ArabicText';
 import { AttachedMaterials } from '../../../components/AttachedMaterials';
 import { Card } from '../../../components/Card';
-import { usePreferences } from '../../../context/PreferencesContext';
+import { useLanguage } from '../../../i18n/useLanguage';
 import { spacing } from '../../../theme';
 import { useTextAutoScroll } from './useTextAutoScroll';
 
@@ -21,7 +21,7 @@ interface PracticeTextProps {
 /** The item's text, which scrolls to follow the active verse. */
 export function PracticeText({ item, ...textProps }: PracticeTextProps): ReactElement {
   const { t } = useTranslation('practice');
-  const { language } = usePreferences();
+  const language = useLanguage();
   const autoScroll = useTextAutoScroll(item.passage.verses, textProps);
 
   return (

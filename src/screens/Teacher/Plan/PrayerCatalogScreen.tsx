@@ -13,7 +13,7 @@ import { QueryList } from '../../../components/QueryList';
 import { Screen } from '../../../components/Screen';
 import { SearchField } from '../../../components/SearchField';
 import { Sheet } from '../../../components/Sheet';
-import { usePreferences } from '../../../context/PreferencesContext';
+import { useLanguage } from '../../../i18n/useLanguage';
 import { useToast } from '../../../context/ToastContext';
 import { useCatalogPrayers } from '../../../hooks/useCatalog';
 import { useAddPlanItems, useClassSettings } from '../../../hooks/usePlanEditing';
@@ -93,7 +93,7 @@ interface PrayerSheetProps {
 
 function PrayerSheet({ classId, prayer, canAdd, onClose }: PrayerSheetProps): ReactElement {
   const { t } = useTranslation('plan');
-  const { language } = usePreferences();
+  const language = useLanguage();
   const toast = useToast();
   const addition = useAddPlanItems();
 

@@ -12,7 +12,7 @@ import { Divider } from '../../../components/Divider';
 import { Icon, type IconName } from '../../../components/Icon';
 import { IconTile } from '../../../components/IconTile';
 import { Row } from '../../../components/Row';
-import { DEFAULT_LANGUAGE, isLanguage } from '../../../i18n';
+import { useLanguage } from '../../../i18n/useLanguage';
 import { spacing, type Tone } from '../../../theme';
 import { abbreviateName } from '../../../utils/text';
 import { useFormatters } from '../../../utils/useFormatters';
@@ -35,8 +35,8 @@ interface AlertCardProps {
 }
 
 export function AlertCard({ alert, isSaving, onMarkHandled }: AlertCardProps): ReactElement {
-  const { t, i18n } = useTranslation('radar');
-  const language = isLanguage(i18n.language) ? i18n.language : DEFAULT_LANGUAGE;
+  const { t } = useTranslation('radar');
+  const language = useLanguage();
   const navigation = useNavigation();
   const { formatDate } = useFormatters();
   const [isExpanded, setIsExpanded] = useRecyclingState(false, [alert.id]);
