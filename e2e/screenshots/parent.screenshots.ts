@@ -1,5 +1,5 @@
 import { expect, test, type Person, type School } from '../support/fixtures';
-import { getButton, goBack } from '../support/locators';
+import { getButton } from '../support/locators';
 import { createRecord } from '../support/schoolData';
 import { signIn } from '../support/signIn';
 import { captureQueryStates } from './captureQueryStates';
@@ -59,37 +59,46 @@ test('co-study limit', async ({ school, openApp, runDevAction, callApi }) => {
   await captureScreen(page, 'co-study-history');
 });
 
-test('empty lists', async ({ school, openApp, callApi }) => {
-  const { parent, student, planItemId } = school;
-  for (let index = 0; index < DAILY_CO_STUDY_LIMIT; index += 1) {
-    const data = { studentId: student.studentId, planItemId, minutes: 20 };
-    await createRecord(callApi, parent, '/costudy', data);
-  }
-  const page = await openApp(parent);
+const EMPTIED_LISTS = [
+  {
+    name: 'timeline',
+    entryCount: 1,
+    buttonNames: ['Tümü'],
+    title: 'Bütün gelişmeler',
+    emptyTitle: 'Henüz bir gelişme yok',
+  },
+  {
+    name: 'co-study-history',
+    entryCount: DAILY_CO_STUDY_LIMIT,
+    buttonNames: ['Birlikte çalıştık', 'Kayıtları gör'],
+    title: 'Birlikte çalışmalar',
+    emptyTitle: 'Henüz kayıt yok',
+  },
+];
 
-  // The home links to the timeline only while it has events, so the response is replaced.
-  await page.route(/\/timeline/, (route) =>
-    route.fulfill({ json: { items: [], nextCursor: null } }),
-  );
-  await getButton(page, 'Tümü').click();
-  await expect(page.getByText('Henüz bir gelişme yok')).toBeVisible();
-  await captureScreen(page, 'timeline-empty');
-  await goBack(page);
+// The home links to these lists only while they have entries.
+for (const { name, entryCount, buttonNames, title, emptyTitle } of EMPTIED_LISTS) {
+  test(`${name} after voiding every entry`, async ({ school, openApp, callApi }) => {
+    const data = { studentId: school.student.studentId, planItemId: school.planItemId };
+    for (let index = 0; index < entryCount; index += 1) {
+      await createRecord(callApi, school.parent, '/costudy', { ...data, minutes: 20 });
+    }
+    const page = await openApp(school.parent);
+    for (const buttonName of buttonNames) await getButton(page, buttonName).click();
+    await expect(page.getByRole('heading', { name: title })).toBeVisible();
 
-  await getButton(page, 'Birlikte çalıştık').click();
-  await getButton(page, 'Kayıtları gör').click();
-  const voidButtons = getButton(page, /kaydını geri al/);
-  await expect(page.getByRole('heading', { name: 'Birlikte çalışmalar' })).toBeVisible();
-  await captureScreen(page, 'co-study-void', { trigger: voidButtons.first() });
-  await getButton(page, 'Vazgeç').click();
-  for (let entryCount = DAILY_CO_STUDY_LIMIT; entryCount > 0; entryCount -= 1) {
-    await expect(voidButtons).toHaveCount(entryCount);
-    await voidButtons.first().click();
-    await getButton(page, 'Geri al').click();
-  }
-  await expect(page.getByText('Henüz kayıt yok')).toBeVisible();
-  await captureScreen(page, 'co-study-history-empty');
-});
+    const voidButtons = getButton(page, /kaydını geri al/);
+    await captureScreen(page, `${name}-void`, { trigger: voidButtons.first() });
+    await getButton(page, 'Vazgeç').click();
+    for (let remainingCount = entryCount; remainingCount > 0; remainingCount -= 1) {
+      await expect(voidButtons).toHaveCount(remainingCount);
+      await voidButtons.first().click();
+      await getButton(page, 'Geri al').click();
+    }
+    await expect(page.getByRole('heading', { name: emptyTitle })).toBeVisible();
+    await captureScreen(page, `${name}-empty`);
+  });
+}
 
 test('parent home states', async ({ school, openApp }) => {
   const page = await openApp();

@@ -64,8 +64,7 @@ test('password and deletion', async ({ school, openApp }) => {
   await getButton(page, /Şifre değiştir/).click();
   await getField(page, 'Şimdiki şifre').fill(school.student.password);
   await getField(page, 'Yeni şifre').fill('yeni şifrem 42');
-  await getButton(page, 'Şifreyi değiştir').click();
-  await captureScreen(page, 'change-password');
+  await captureScreen(page, 'change-password', { trigger: getButton(page, 'Şifreyi değiştir') });
 });
 
 test("adults' settings", async ({ school, openApp, callApi, request }) => {
@@ -130,6 +129,6 @@ test('app lock and accounts', async ({ school, openApp, runDevAction }) => {
 test('sign-out', async ({ school, openApp }) => {
   const page = await openApp(school.student);
   await queueRecordingOffline(page);
-  await openSettings(page);
-  await captureScreen(page, 'sign-out-unsent', { trigger: getButton(page, /Çıkış yap/) });
+  await openSettings(page, /Çıkış yap/);
+  await captureScreen(page, 'sign-out-unsent');
 });
