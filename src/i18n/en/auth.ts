@@ -18,7 +18,7 @@ export const auth: typeof turkish = {
   signIn: {
     title: 'Welcome',
     addAccountTitle: 'Add another account',
-    subtitle: 'The school code is on the slip from your school.',
+    subtitle: 'The school code is on your slip.',
     submit: 'Sign in',
     register: 'Register with a PIN',
     forgotPassword: 'Forgot password',
@@ -30,7 +30,7 @@ export const auth: typeof turkish = {
   register: {
     institution: {
       title: 'Enter the school code',
-      subtitle: `The ${INSTITUTION_CODE_LENGTH} characters on the slip from your school.`,
+      subtitle: `The ${INSTITUTION_CODE_LENGTH} characters on your slip.`,
     },
     name: {
       title: 'Enter the name on the slip',
@@ -38,7 +38,7 @@ export const auth: typeof turkish = {
     },
     pin: {
       title: 'Enter your PIN',
-      subtitle: `The ${PIN_LENGTH} digits on the slip from your school.`,
+      subtitle: `The ${PIN_LENGTH} digits on your slip.`,
     },
     childAccount: { title: 'Create your account', subtitle: "You'll use these to sign in." },
     adultAccount: { title: 'Create your account', subtitle: 'You will use these to sign in.' },

@@ -16,7 +16,7 @@ export const auth = {
     pin: "Kayıt PIN'i",
   },
   signIn: {
-    title: 'Hesaba giriş',
+    title: 'Merhaba!',
     addAccountTitle: 'Başka bir hesap ekle',
     subtitle: 'Okul kodu, okulun verdiği kâğıtta yazar.',
     submit: 'Giriş yap',
