@@ -1,7 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
-import { getForegroundColor, maxFontScale, type ForegroundColor, type TextVariant } from '../theme';
+import {
+  getForegroundColor,
+  getMaxFontScale,
+  maxFontScale,
+  type ForegroundColor,
+  type TextVariant,
+} from '../theme';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -23,7 +29,7 @@ export function AppText({
 
   return (
     <Text
-      maxFontSizeMultiplier={compact ? maxFontScale.compact : maxFontScale.text}
+      maxFontSizeMultiplier={compact ? maxFontScale.compact : getMaxFontScale(variant)}
       style={[
         theme.typography[variant],
         { color: getForegroundColor(theme, color), textAlign: align },

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
 import { makeStyles, useTheme } from '../context/ThemeContext';
-import { getForegroundColor, type ForegroundColor, type Tone } from '../theme';
+import { getForegroundColor, maxFontScale, type ForegroundColor, type Tone } from '../theme';
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -63,6 +63,7 @@ export function Button({
         variant={size === 'small' ? 'label' : 'button'}
         color={color}
         align="center"
+        maxFontSizeMultiplier={maxFontScale.control}
         style={styles.label}
       >
         {label}

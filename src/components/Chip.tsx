@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { makeStyles, useTheme } from '../context/ThemeContext';
-import type { Theme } from '../theme';
+import { maxFontScale, type Theme } from '../theme';
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 import { useIsOnGradient } from './BrandGradient';
@@ -97,7 +97,7 @@ export function Chip({
         {!iconOnly && (
           <AppText
             variant="label"
-            compact={fill}
+            maxFontSizeMultiplier={fill ? maxFontScale.compact : maxFontScale.control}
             numberOfLines={1}
             style={[styles.label, { color }]}
           >

@@ -1,8 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { makeStyles } from '../context/ThemeContext';
+import { typography } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { useFontScale } from './useFontScale';
 import { useScreenReaderAnnouncement } from './useScreenReaderAnnouncement';
 
 /** The props that all form fields share. */
@@ -41,6 +43,7 @@ export function FieldFrame({
 }: FieldFrameProps): ReactElement {
   const styles = useStyles();
   const message = error || hint;
+  const labelHeight = typography.body.lineHeight * useFontScale();
   useScreenReaderAnnouncement(error);
 
   return (
@@ -55,7 +58,9 @@ export function FieldFrame({
         ]}
       >
         {icon && (
-          <Icon name={icon} size={20} color={getFieldColor(isActive, error)} style={styles.icon} />
+          <View style={[styles.icon, { height: labelHeight }]}>
+            <Icon name={icon} size={20} color={getFieldColor(isActive, error)} />
+          </View>
         )}
         {children}
       </View>
@@ -97,7 +102,12 @@ const useStyles = makeStyles(({ colors, radii, sizes, spacing, tones }) => ({
   invalid: { borderColor: tones.red.foreground },
   activeInvalid: { boxShadow: `0 0 0 3px ${tones.red.tint}` },
   disabled: { backgroundColor: colors.surfaceMuted },
-  icon: { alignSelf: 'flex-start', marginTop: spacing.lg, marginRight: 10 },
+  icon: {
+    alignSelf: 'flex-start',
+    justifyContent: 'center',
+    marginTop: spacing.lg,
+    marginRight: 10,
+  },
   footer: {
     flexDirection: 'row',
     gap: spacing.sm,

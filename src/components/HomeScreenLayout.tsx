@@ -65,10 +65,10 @@ export function HomeScreenLayout({
               <Avatar name={name} size={sizes.touchTarget} />
             </AppPressable>
             <View style={styles.greeting}>
-              <AppText variant="caption" color="onPrimary">
+              <AppText compact variant="caption" color="onPrimary">
                 {greeting}
               </AppText>
-              <AppText role="heading" variant="heading" color="onPrimary" numberOfLines={2}>
+              <AppText compact role="heading" variant="heading" color="onPrimary" numberOfLines={2}>
                 {abbreviateName(name)}
               </AppText>
             </View>

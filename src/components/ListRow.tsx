@@ -57,7 +57,9 @@ export function ListRow({
   ...accessibilityProps
 }: ListRowProps): ReactElement {
   const styles = useStyles();
-  const isStatusBelow = useIsLargeText();
+  const isLargeText = useIsLargeText();
+  // Large text has no room between an icon and a control.
+  const isIconHidden = isLargeText && Boolean(action);
   const bodyStyle = [
     styles.body,
     card && styles.cardBody,
@@ -69,7 +71,7 @@ export function ListRow({
     <>
       <Row gap="md">
         {leading}
-        {icon && <IconTile icon={icon} tone={destructive ? 'red' : tone} />}
+        {icon && !isIconHidden && <IconTile icon={icon} tone={destructive ? 'red' : tone} />}
         <View style={styles.texts}>
           <AppText variant="bodyStrong" color={destructive ? 'red' : 'text'}>
             {title}
@@ -79,9 +81,9 @@ export function ListRow({
               {insertNoBreakSpaces(subtitle)}
             </AppText>
           ) : null}
-          {status && isStatusBelow ? <Row style={styles.statusBelow}>{status}</Row> : null}
+          {status && isLargeText ? <Row style={styles.statusBelow}>{status}</Row> : null}
         </View>
-        {status && !isStatusBelow ? <Row style={styles.trailing}>{status}</Row> : null}
+        {status && !isLargeText ? <Row style={styles.trailing}>{status}</Row> : null}
         {trailing ? <Row style={styles.trailing}>{trailing}</Row> : null}
         {chevron && <Icon name="chevron-forward" size={18} color="textMuted" />}
       </Row>

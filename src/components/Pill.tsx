@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
-import { radii, spacing, type Tone } from '../theme';
+import { maxFontScale, radii, spacing, type Tone } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Row';
@@ -21,7 +21,13 @@ export function Pill({ label, tone = 'neutral', icon, style }: PillProps): React
     <Row style={[styles.shrinkable, style]}>
       <Row gap="xs" style={[styles.pill, styles.shrinkable, { backgroundColor }]}>
         {icon && <Icon name={icon} size={13} color={tone} />}
-        <AppText variant="smallStrong" color={tone} align="center" style={styles.shrinkable}>
+        <AppText
+          variant="smallStrong"
+          color={tone}
+          align="center"
+          maxFontSizeMultiplier={maxFontScale.control}
+          style={styles.shrinkable}
+        >
           {label}
         </AppText>
       </Row>

@@ -27,12 +27,12 @@ export function RankSummary({ progress }: { progress: Schemas['RankProgress'] })
       <View style={styles.details}>
         <AppText variant="display" color={color} style={styles.total}>
           {formatNumber(points)}
-          <AppText variant="bodyStrong" color={color} style={styles.unit}>
+          <AppText compact variant="bodyStrong" color={color} style={styles.unit}>
             {` ${t('showcase.pointsAndRank', { count: points, rank: t(`ranks.${rank.key}`) })}`}
           </AppText>
         </AppText>
         <ProgressBar progress={fraction} label={t('rank.progress')} />
-        <AppText variant="caption" color={isOnGradient ? 'onPrimary' : 'textSecondary'}>
+        <AppText compact variant="caption" color={isOnGradient ? 'onPrimary' : 'textSecondary'}>
           {nextRank
             ? t('rank.remaining', {
                 context,

@@ -46,7 +46,7 @@ export function SearchField({ label, ...inputProps }: SearchFieldProps): ReactEl
   );
 }
 
-const useStyles = makeStyles(({ colors, radii, sizes }) => ({
+const useStyles = makeStyles(({ colors, radii, sizes, spacing }) => ({
   field: {
     paddingLeft: sizes.cardPadding,
     borderWidth: 1,
@@ -54,5 +54,5 @@ const useStyles = makeStyles(({ colors, radii, sizes }) => ({
     borderRadius: radii.lg,
     backgroundColor: colors.surface,
   },
-  input: { flex: 1, minWidth: 0, minHeight: sizes.iconTile },
+  input: { flex: 1, minWidth: 0, minHeight: sizes.iconTile, paddingVertical: spacing.sm },
 }));

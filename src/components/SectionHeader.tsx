@@ -29,6 +29,6 @@ const styles = StyleSheet.create({
     marginTop: -spacing.xs,
     marginBottom: -spacing.md + spacing.xxs,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.sm },
   action: { minWidth: sizes.touchTarget, justifyContent: 'flex-end', paddingHorizontal: 0 },
 });

@@ -47,6 +47,8 @@ export function SegmentedControl<Value extends string | number | boolean>({
                 compact
                 variant="label"
                 align="center"
+                numberOfLines={1}
+                adjustsFontSizeToFit
                 color={isSelected ? (option.tone ?? 'accent') : 'textSecondary'}
                 style={!isSelected && styles.unselectedLabel}
               >

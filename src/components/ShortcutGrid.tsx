@@ -8,6 +8,7 @@ import { Card } from './Card';
 import { CountBadge } from './CountBadge';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
+import { useFontScale } from './useFontScale';
 
 const MIN_COLUMN_WIDTH = 62;
 const HORIZONTAL_PADDING = 2 * (spacing.lg + spacing.sm);
@@ -23,8 +24,8 @@ export interface Shortcut {
 /** A feature card of round shortcuts. They wrap into even rows when one row is too narrow. */
 export function ShortcutGrid({ shortcuts }: { shortcuts: readonly Shortcut[] }): ReactElement {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
-  const minColumnWidth = MIN_COLUMN_WIDTH * Math.min(fontScale, maxFontScale.compact);
+  const { width } = useWindowDimensions();
+  const minColumnWidth = MIN_COLUMN_WIDTH * useFontScale(maxFontScale.compact);
   const maxColumnCount = Math.floor((width - HORIZONTAL_PADDING) / minColumnWidth);
   const rowCount = Math.ceil(shortcuts.length / maxColumnCount);
   const columnPercent = Math.floor(1000 / Math.ceil(shortcuts.length / rowCount)) / 10;

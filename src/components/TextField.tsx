@@ -1,11 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { maxFontScale, sizes, spacing, typography } from '../theme';
+import { StyleSheet, View } from 'react-native';
+import { sizes, spacing, typography } from '../theme';
 import { AppText } from './AppText';
 import { AppTextInput, type AppTextInputProps } from './AppTextInput';
 import { FieldFrame, getFieldColor, type FieldProps } from './FieldFrame';
 import { IconButton } from './IconButton';
+import { useFontScale } from './useFontScale';
 
 export interface TextFieldProps extends FieldProps, Omit<AppTextInputProps, 'style'> {
   value: string;
@@ -33,12 +34,12 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
   const { value, maxLength, multiline } = inputProps;
   const isLabelFloating = isFocused || value !== '';
-  const floatingLabelHeight = typography.small.lineHeight * Math.min(fontScale, maxFontScale.text);
+  const floatingLabelHeight = typography.small.lineHeight * fontScale;
 
   return (
     <FieldFrame
@@ -55,7 +56,7 @@ export function TextField({
           <AppText
             variant={isLabelFloating ? 'small' : 'body'}
             color={getFieldColor(isFocused, error)}
-            numberOfLines={1}
+            numberOfLines={multiline && !isLabelFloating ? 2 : 1}
           >
             {label}
           </AppText>

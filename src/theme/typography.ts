@@ -37,4 +37,11 @@ export const arabicTypography = {
 export type ArabicTextSize = keyof typeof arabicTypography;
 
 /** Limits for the system font scale; `compact` applies to text inside a fixed-size shape. */
-export const maxFontScale = { text: 2, compact: 1.2 } as const;
+export const maxFontScale = { text: 2, heading: 1.7, control: 1.5, compact: 1.2 } as const;
+
+/** Text that is already large grows less, as it does in the phone's own apps. */
+export function getMaxFontScale(variant: TextVariant): number {
+  const { fontSize } = typography[variant];
+  if (fontSize >= typography.display.fontSize) return maxFontScale.compact;
+  return fontSize >= typography.heading.fontSize ? maxFontScale.heading : maxFontScale.text;
+}

@@ -37,7 +37,7 @@ export function ChallengeOverview({
         <AppText role="heading" variant="title" align="center">
           {challenge.title}
         </AppText>
-        <AppText variant="caption" color="textSecondary">
+        <AppText variant="caption" color="textSecondary" align="center">
           {formatDate(challenge.startDate)} – {formatDate(challenge.endDate)}
         </AppText>
       </View>

@@ -11,6 +11,7 @@ import { ListGroup } from '../../components/ListGroup';
 import { Pill } from '../../components/Pill';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Row } from '../../components/Row';
+import { useIsLargeText } from '../../components/useIsLargeText';
 import { useReaderContext } from '../../i18n/useReaderContext';
 import { spacing } from '../../theme';
 import { abbreviateName } from '../../utils/text';
@@ -63,6 +64,7 @@ function LeaderboardRow({
 }): ReactElement {
   const { t } = useTranslation('challenges');
   const { displayName, value, position, medal } = row;
+  const isLargeText = useIsLargeText();
   const isOwnRow = row.studentId === challenge.ownRow?.studentId;
   const isCompleted = value >= challenge.target;
   const isLeading = value > 0 && position <= MEDAL_POSITION_COUNT;
@@ -80,11 +82,12 @@ function LeaderboardRow({
         />
       )}
       <View style={styles.details}>
-        <Row>
+        <Row wrap={isLargeText}>
           <AppText variant="bodyStrong" color={isOwnRow ? 'accent' : 'text'} style={styles.name}>
             {isOwnRow ? t('leaderboard.you') : abbreviateName(displayName)}
           </AppText>
           <Pill
+            style={styles.value}
             tone={isCompleted ? 'green' : 'neutral'}
             icon={isCompleted ? 'checkmark' : undefined}
             label={`${value} ${t(`metricUnits.${challenge.metric}`, { count: value })}`}
@@ -102,6 +105,7 @@ function LeaderboardRow({
 
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.md },
+  value: { flexShrink: 0 },
   details: { flex: 1, gap: spacing.sm },
-  name: { flex: 1 },
+  name: { flexGrow: 1, flexShrink: 1 },
 });

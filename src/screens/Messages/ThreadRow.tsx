@@ -37,7 +37,7 @@ export function ThreadRow({ thread }: ThreadProps): ReactElement {
         <ThreadAvatar member={thread.counterpart} />
         <View style={styles.fill}>
           <Row>
-            <AppText variant="bodyStrong" numberOfLines={1} style={styles.fill}>
+            <AppText variant="bodyStrong" numberOfLines={2} style={styles.fill}>
               {getThreadTitle(thread)}
             </AppText>
             {lastMessage && (

@@ -96,7 +96,7 @@ function WaitingCount({ count, onPress }: { count: number; onPress: () => void }
             {count}
           </AppText>
         )}
-        <AppText variant="bodyStrong" color="onPrimary" style={styles.waitingLabel}>
+        <AppText compact variant="bodyStrong" color="onPrimary" style={styles.waitingLabel}>
           {count > 0 ? t('home.waiting', { count }) : t('pendingReviews', { count })}
         </AppText>
       </Row>
