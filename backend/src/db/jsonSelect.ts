@@ -1,12 +1,20 @@
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
-function reviveTimestamp(key: string, value: unknown): unknown {
-  return key.endsWith('At') && typeof value === 'string' ? new Date(value) : value;
+/** Replaces the timestamps within `node`. A reviver would make `JSON.parse` several times slower. */
+function reviveTimestamps(node: unknown): void {
+  if (typeof node !== 'object' || node === null) return;
+  const properties = node as Record<string, unknown>;
+  for (const key of Object.keys(properties)) {
+    const value = properties[key];
+    if (typeof value !== 'string') reviveTimestamps(value);
+    else if (key.endsWith('At')) properties[key] = new Date(value);
+  }
 }
 
-/** A reviver makes parsing several times slower, so JSON without a timestamp gets none. */
 function parseJson(json: string): unknown {
-  return JSON.parse(json, json.includes('At"') ? reviveTimestamp : undefined);
+  const value: unknown = JSON.parse(json);
+  if (json.includes('At"')) reviveTimestamps(value);
+  return value;
 }
 
 /** A JSON object with one property per entry of `columns`, whose keys are constants. */
