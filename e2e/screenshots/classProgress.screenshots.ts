@@ -68,8 +68,9 @@ test('one-tap grades', async ({ school, openApp, runDevAction, callApi }) => {
   await getButton(page, /^Muhammed Mustafa Karahisarlıoğlu, Kureyş/).click();
   await captureScreen(page, 'progress-grid-undo');
   await page.evaluate('endUndoPeriod()');
-  await getButton(page, /95 gönderilecek/).click();
-  await captureScreen(page, 'progress-grid-undo-dialog');
+  await captureScreen(page, 'progress-grid-undo-dialog', {
+    trigger: getButton(page, /95 gönderilecek/),
+  });
   await getButton(page, 'Vazgeç').click();
 
   await page.route('**/in-class-recitations', (route) =>

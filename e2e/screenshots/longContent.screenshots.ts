@@ -59,11 +59,11 @@ test('a class of 40 with e-Okul names', async ({ school, openApp, runDevAction }
   for (const displayName of names.slice(0, CLASS_SIZE - 2)) {
     await runDevAction('insertRosterStudent', { institutionId, classId, displayName });
   }
-  await submitIhlasAudio(runDevAction, { ...school, student }, { score: 84 });
 
   const studentPage = await openApp(student);
   await expect(studentPage.getByText('Bugün nasılsın?')).toBeVisible();
   await captureScreen(studentPage, 'showcase-long-name');
+  await submitIhlasAudio(runDevAction, { ...school, student }, { score: 84 });
 
   const page = await openApp(school.teacher);
   await getButton(page, 'Öğrenciler').click();
