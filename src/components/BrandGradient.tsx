@@ -45,5 +45,6 @@ const useStyles = makeStyles(({ header, radii }) => ({
     pointerEvents: 'none',
   },
   largeCircle: { width: 224, height: 224, top: -96, right: -116 },
-  smallCircle: { width: 140, height: 140, top: '36%', right: -92 },
+  // It starts below the header's icons, which would lack 3:1 contrast where the circles overlap.
+  smallCircle: { width: 140, height: 140, top: 92, right: -92 },
 }));
