@@ -9,10 +9,11 @@ import {
 } from 'react-native';
 import { AppPressable } from '../../../components/AppPressable';
 import { AppText } from '../../../components/AppText';
+import { useFontScale } from '../../../components/useFontScale';
 import { useRefreshControl } from '../../../components/useRefreshControl';
 import { makeStyles } from '../../../context/ThemeContext';
 import type { QueuedGrade } from '../../../services/queues/inClassGradeQueue';
-import { sizes } from '../../../theme';
+import { maxFontScale, sizes } from '../../../theme';
 import { abbreviateName } from '../../../utils/text';
 import { CellButton, type CellHandlers } from './CellButton';
 import { GridLegend } from './CellTile';
@@ -53,7 +54,8 @@ export function GridTable({
   const windowSize = useWindowDimensions();
   const [scrollX] = useState(() => new Animated.Value(0));
 
-  const viewportWidth = windowSize.width - NAME_COLUMN_WIDTH;
+  const nameColumnWidth = NAME_COLUMN_WIDTH * useFontScale(maxFontScale.compact);
+  const viewportWidth = windowSize.width - nameColumnWidth;
   const columnWidth = Math.max(sizes.touchTarget, (viewportWidth - END_PADDING) / items.length);
   const width = items.length * columnWidth + END_PADDING;
   const [rowRange, setScrollTop] = useRenderedRange(ROW_HEIGHT, windowSize.height);
@@ -99,7 +101,7 @@ export function GridTable({
   return (
     <>
       <View style={styles.header}>
-        <View style={styles.corner}>
+        <View style={[styles.corner, { width: nameColumnWidth }]}>
           <AppText compact variant="small" color="textSecondary">
             {t('grid.hint')}
           </AppText>
@@ -131,7 +133,7 @@ export function GridTable({
         onScroll={({ nativeEvent }) => setScrollTop(nativeEvent.contentOffset.y)}
       >
         <View style={styles.body}>
-          <View style={[styles.names, rowsStyle]}>
+          <View style={[rowsStyle, { width: nameColumnWidth }]}>
             {renderedStudents.map(({ id, displayName }) => (
               <AppPressable
                 key={id}
@@ -175,7 +177,6 @@ const useStyles = makeStyles(({ colors, spacing }) => ({
     borderBottomColor: colors.border,
   },
   corner: {
-    width: NAME_COLUMN_WIDTH,
     justifyContent: 'flex-end',
     paddingLeft: spacing.lg,
     paddingRight: spacing.sm,
@@ -189,7 +190,6 @@ const useStyles = makeStyles(({ colors, spacing }) => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.divider,
   },
-  names: { width: NAME_COLUMN_WIDTH },
   nameCell: { alignItems: 'center', paddingLeft: spacing.lg },
   name: { flex: 1 },
 }));
