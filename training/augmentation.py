@@ -3,8 +3,9 @@
 import numpy as np
 import scipy.fft
 import torch
-from scipy.ndimage import minimum_filter1d
+from scipy.ndimage import gaussian_filter, minimum_filter1d, uniform_filter1d
 from scipy.signal import lfilter
+from scipy.special import expit
 
 from dataset import SILENCE_STATE
 from features import BIN_COUNT, MEL_COUNT, MEL_FILTERS, normalize_mel_power
@@ -85,7 +86,7 @@ def add_noise(
     spectrum *= convert_decibels(5 * draw_curve(generator, MEL_COUNT, 6))
     noise_power = noise_power / (noise_power.mean(axis=0) + 1e-12) * spectrum / spectrum.sum()
     levels = generator.uniform(0, 3) * draw_curve(generator, len(mel_power), 10)
-    gains = convert_decibels(levels - generator.uniform(6, 65))
+    gains = convert_decibels(levels - generator.uniform(3, 58))
     if generator.random() < 0.2:
         is_click = generator.random(len(gains)) < draw_log_uniform(generator, 0.005, 0.12)
         impulses = is_click * draw_log_uniform(generator, 0.01, 1.5)
@@ -104,10 +105,22 @@ def suppress_noise(mel_power: np.ndarray, generator: np.random.Generator) -> np.
     return mel_power * np.maximum(gains, draw_log_uniform(generator, 0.003, 0.1))
 
 
+def gate_spectrum(mel_power: np.ndarray, generator: np.random.Generator) -> np.ndarray:
+    """Imitates a spectral gate, which keeps only what rises above its band's recent mean."""
+    magnitudes = np.sqrt(mel_power)
+    ratios = magnitudes / (uniform_filter1d(magnitudes, 200, axis=0) + 1e-12)
+    ratios *= generator.lognormal(0, 0.25, ratios.shape)
+    gains = expit(generator.uniform(3, 9) * (ratios - generator.uniform(0.8, 2.6)))
+    gains = gaussian_filter(gains, (generator.uniform(1, 2.5), generator.uniform(1, 3)))
+    return mel_power * (gains + draw_log_uniform(generator, 0.002, 0.05)) ** 2
+
+
 def apply_phone_processing(mel_power: np.ndarray, generator: np.random.Generator) -> np.ndarray:
     """Imitates noise suppression, automatic gain control, a lossy codec and a narrow band."""
-    if generator.random() < 0.3:
+    if generator.random() < 0.2:
         mel_power = suppress_noise(mel_power, generator)
+    elif generator.random() < 0.17:
+        mel_power = gate_spectrum(mel_power, generator)
     if generator.random() < 0.15:
         level = compute_reverb_tail(mel_power.sum(axis=1, keepdims=True), 0.85, delay=0)
         mel_power = mel_power / (level / level.mean() + 0.01) ** generator.uniform(0.2, 0.7)

@@ -29,11 +29,13 @@ class SourceSettings:
 
 
 SOURCE_SETTINGS = {
-    "professional": SourceSettings(0.66, 0.06, 1.42, studio_removal_probability=0.7),
-    "amateur": SourceSettings(0.07, 0.55, 1.25),
-    "commands": SourceSettings(0.10, 0.08, 1.3),
-    "speechocean": SourceSettings(0.14, 0.25, 1.12),
-    "synthetic": SourceSettings(0.03, 0.1, 1.15),
+    "professional": SourceSettings(0.53, 0.06, 1.42, studio_removal_probability=0.7),
+    "amateur": SourceSettings(0.05, 0.55, 1.25),
+    "learners": SourceSettings(0.06, 0.25, 1.3),
+    "commands": SourceSettings(0.08, 0.08, 1.3),
+    "speechocean": SourceSettings(0.08, 0.25, 1.12),
+    "other_languages": SourceSettings(0.18, 0.15, 1.3),
+    "synthetic": SourceSettings(0.02, 0.1, 1.15),
 }
 NOISE_ONLY_PROBABILITY = 0.02
 BABBLE_PROBABILITY = 0.15

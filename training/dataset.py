@@ -22,9 +22,9 @@ STATES_PER_PHONEME = 2
 # Silence is phoneme 0 and uses only its first state.
 SILENCE_STATE = 0
 NOISE_KEY = "noise"
-# English sounds without an Arabic counterpart. They follow the server's phonemes in the
-# network's output and are dropped on export.
-TRAINING_ONLY_PHONEMES = ["p", "g", "ch", "english_r", "er", "o"]
+# Sounds of other languages without an Arabic counterpart. They follow the server's phonemes in
+# the network's output and are dropped on export.
+TRAINING_ONLY_PHONEMES = ["p", "g", "ch", "english_r", "er", "o", "e"]
 
 
 @dataclass

@@ -33,4 +33,4 @@ class Muon(torch.optim.Optimizer):
                 momentum = self.state[weight].setdefault("momentum", torch.zeros_like(weight))
                 momentum.lerp_(weight.grad, 1 - MOMENTUM)
                 update = orthogonalize_matrix(weight.grad.lerp(momentum, MOMENTUM).flatten(1))
-                weight.sub_(update.view_as(weight) + WEIGHT_DECAY * weight, alpha=group["lr"])
+                weight.sub_(update.reshape_as(weight) + WEIGHT_DECAY * weight, alpha=group["lr"])

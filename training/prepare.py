@@ -10,6 +10,7 @@ from sources.recitations import prepare_recitations, read_training_rows
 from sources.speech_commands import prepare_noise, prepare_speech_commands
 from sources.speechocean import prepare_speechocean
 from sources.synthetic import prepare_synthetic_speech
+from sources.transcribed import prepare_transcribed_audio
 
 
 def main() -> None:
@@ -17,6 +18,7 @@ def main() -> None:
     parser.add_argument("corpus_directory", type=Path)
     parser.add_argument("speech_commands_directory", type=Path)
     parser.add_argument("speechocean_directory", type=Path)
+    parser.add_argument("transcribed_directories", type=Path, nargs="+")
     arguments = parser.parse_args()
 
     verses = [row["text"] for row in read_training_rows(arguments.corpus_directory)]
@@ -26,6 +28,8 @@ def main() -> None:
         *prepare_speechocean(arguments.speechocean_directory),
         *prepare_synthetic_speech(verses),
     ]
+    for directory in arguments.transcribed_directories:
+        utterances += prepare_transcribed_audio(directory)
     prepare_noise(arguments.speech_commands_directory)
     PHONEMES_PATH.write_text(json.dumps(query_server("phonemes")))
     UTTERANCES_PATH.write_text(json.dumps([vars(utterance) for utterance in utterances]))

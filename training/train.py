@@ -27,7 +27,11 @@ def run_worker(
     torch.set_num_threads(1)
     torch.set_flush_denormal(True)
     sampler = BatchSampler()
-    hidden_weights = [layer[0].weight for layer in [network.projection, *network.layers]]
+    hidden_weights = [
+        module.weight
+        for module in network.modules()
+        if isinstance(module, torch.nn.Conv2d) and module.bias is None
+    ]
     other_weights = [item for item in network.parameters() if item not in set(hidden_weights)]
     optimizers = [
         Muon(hidden_weights, MUON_LEARNING_RATE),
