@@ -36,28 +36,30 @@ function computeEnergy(samples: Float32Array): number {
 
 export const UNCHANGED: Condition = { title: 'As recorded', loadSamples: decodeAudio };
 
-export const DEGRADED_CONDITIONS: Condition[] = [
-  {
-    title: 'Pitch and formants raised four semitones',
-    loadSamples: (audioPath) =>
-      transcode(audioPath, 'raised.wav', [
-        '-af',
-        `aresample=${SAMPLE_RATE},asetrate=${Math.round(SAMPLE_RATE * PITCH_RATIO)},atempo=${1 / PITCH_RATIO}`,
-      ]),
+export const RAISED_PITCH: Condition = {
+  title: 'Pitch and formants raised four semitones',
+  loadSamples: (audioPath) =>
+    transcode(audioPath, 'raised.wav', [
+      '-af',
+      `aresample=${SAMPLE_RATE},asetrate=${Math.round(SAMPLE_RATE * PITCH_RATIO)},atempo=${1 / PITCH_RATIO}`,
+    ]),
+};
+
+export const PINK_NOISE: Condition = {
+  title: `Pink noise at ${SIGNAL_TO_NOISE_DB} dB`,
+  async loadSamples(audioPath: string): Promise<Float32Array> {
+    const samples = await decodeAudio(audioPath);
+    const noise = generatePinkNoise(samples.length, createRandom(path.basename(audioPath)));
+    const energyRatio = computeEnergy(samples) / computeEnergy(noise);
+    const gain = Math.sqrt(energyRatio / 10 ** (SIGNAL_TO_NOISE_DB / 10));
+    return samples.map((sample, index) => sample + gain * noise[index]!);
   },
-  {
-    title: `Pink noise at ${SIGNAL_TO_NOISE_DB} dB`,
-    async loadSamples(audioPath: string): Promise<Float32Array> {
-      const samples = await decodeAudio(audioPath);
-      const noise = generatePinkNoise(samples.length, createRandom(path.basename(audioPath)));
-      const energyRatio = computeEnergy(samples) / computeEnergy(noise);
-      const gain = Math.sqrt(energyRatio / 10 ** (SIGNAL_TO_NOISE_DB / 10));
-      return samples.map((sample, index) => sample + gain * noise[index]!);
-    },
-  },
-  {
-    title: 'AAC as the app records it (44.1 kHz, 64 kbit/s)',
-    loadSamples: (audioPath) =>
-      transcode(audioPath, 'phone.m4a', ['-ar', '44100', '-b:a', '64k', '-aac_coder', 'fast']),
-  },
-];
+};
+
+const PHONE_ENCODING: Condition = {
+  title: 'AAC as the app records it (44.1 kHz, 64 kbit/s)',
+  loadSamples: (audioPath) =>
+    transcode(audioPath, 'phone.m4a', ['-ar', '44100', '-b:a', '64k', '-aac_coder', 'fast']),
+};
+
+export const DEGRADED_CONDITIONS = [RAISED_PITCH, PINK_NOISE, PHONE_ENCODING];

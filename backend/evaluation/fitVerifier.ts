@@ -4,21 +4,60 @@
  */
 import path from 'node:path';
 import { loadAcousticModel } from '../src/analysis/acoustics/acousticModel.js';
+import type { Observations } from '../src/analysis/acoustics/buildObservations.js';
+import { extractFeatures, type WordFeatures } from '../src/analysis/alignment/extractFeatures.js';
 import { findReadings } from '../src/analysis/alignment/findReadings.js';
-import { extractFeatures, type WordFeatures } from '../src/analysis/alignment/verifyWords.js';
 import { scoreAudio } from '../src/analysis/analyzeRecording.js';
-import { decodeAudio } from '../src/analysis/audio/decodeAudio.js';
 import { phonemizeText } from '../src/analysis/phonetics/phonemizeText.js';
+import { PINK_NOISE, RAISED_PITCH, UNCHANGED } from './conditions.js';
 import { readManifest } from './corpus.js';
+import { fitLogisticRegression } from './fitLogisticRegression.js';
 import { createRandom } from './random.js';
-import { drawTextEdits } from './textTrials.js';
+import { drawTextEdits, listWords, type TextEdits } from './textTrials.js';
 
-const L2_PENALTY = 1.5;
-const SWEEP_COUNT = 2000;
+/** How often the edits of a recording are drawn, per condition. */
+const EDIT_ROUND_COUNT = 2;
 
 interface Example {
   features: WordFeatures;
   isOtherWord: boolean;
+}
+
+function listExamples(observations: Observations, text: string, trials: TextEdits[]): Example[] {
+  /** `getLabel` returns whether a word is another one, or null to leave it out. */
+  function labelWords(
+    editedText: string,
+    getLabel: (wordIndex: number) => boolean | null,
+  ): Example[] {
+    const candidates = findReadings(phonemizeText(editedText), observations);
+    return extractFeatures(candidates).flatMap((features, index) => {
+      const isOtherWord = getLabel(candidates.readings[index]!.wordIndex);
+      return isOtherWord === null ? [] : { features, isOtherWord };
+    });
+  }
+
+  // The words around a mistake are correct, though a gap or unmatched speech adjoins them.
+  function labelEdits({ wordIndex, ...edits }: TextEdits): Example[] {
+    const labelForeignWord = (index: number): boolean | null =>
+      Math.abs(index - wordIndex) <= 1 ? index === wordIndex : null;
+    return [
+      ...labelWords(edits.withInsertedWord, labelForeignWord),
+      ...labelWords(edits.withReplacedWord, labelForeignWord),
+      ...labelWords(edits.withRemovedWord, (index) =>
+        index === wordIndex - 1 || index === wordIndex ? false : null,
+      ),
+    ];
+  }
+
+  const { otherText } = trials[0]!;
+  const wordCount = listWords(text).length;
+  return [
+    ...labelWords(text, () => false),
+    ...labelWords(otherText, () => true),
+    // The reciter stops early.
+    ...labelWords(`${text}\n${otherText}`, (index) => index >= wordCount),
+    ...trials.flatMap(labelEdits),
+  ];
 }
 
 async function collectExamples(corpusDirectory: string): Promise<Example[]> {
@@ -27,50 +66,27 @@ async function collectExamples(corpusDirectory: string): Promise<Example[]> {
   const texts = [...new Set(recordings.map(({ text }) => text))];
   const examples: Example[] = [];
   for (const recording of recordings) {
-    const samples = await decodeAudio(path.join(corpusDirectory, recording.path));
-    const { observations } = await scoreAudio(model, samples);
-    const addExamples = (text: string, isOtherWord: boolean, wordIndexes?: number[]): void => {
-      const candidates = findReadings(phonemizeText(text), observations);
-      for (const [index, features] of extractFeatures(candidates).entries()) {
-        const { wordIndex } = candidates.readings[index]!;
-        if (wordIndexes?.includes(wordIndex) ?? true) examples.push({ features, isOtherWord });
-      }
-    };
-    addExamples(recording.text, false);
-    const trials = drawTextEdits(recording.text, texts, createRandom(recording.path));
-    addExamples(trials[0]!.otherText, true);
-    for (const edits of trials) {
-      addExamples(edits.withInsertedWord, true, [edits.wordIndex]);
-      addExamples(edits.withReplacedWord, true, [edits.wordIndex]);
-      // The words around an added word are correct, though unmatched speech adjoins them.
-      addExamples(edits.withRemovedWord, false, [edits.wordIndex - 1, edits.wordIndex]);
+    const random = createRandom(recording.path);
+    for (const condition of [UNCHANGED, RAISED_PITCH, PINK_NOISE]) {
+      const samples = await condition.loadSamples(path.join(corpusDirectory, recording.path));
+      const { observations } = await scoreAudio(model, samples);
+      const trials = Array.from({ length: EDIT_ROUND_COUNT }, () =>
+        drawTextEdits(recording.text, texts, random),
+      ).flat();
+      examples.push(...listExamples(observations, recording.text, trials));
     }
   }
   return examples;
 }
 
-/** Coordinate descent. Each step uses the bound of 1/4 on the logistic function's slope. */
-function fitLogisticRegression(examples: Example[]): Record<string, number> {
-  const names = Object.keys(examples[0]!.features) as (keyof WordFeatures)[];
-  const columns = names.map((name) => examples.map(({ features }) => features[name]));
-  const weights = names.map(() => 0);
-  const logOdds = examples.map(() => 0);
-  for (let sweep = 0; sweep < SWEEP_COUNT; sweep++) {
-    for (const [columnIndex, column] of columns.entries()) {
-      const penalty = names[columnIndex] === 'bias' ? 0 : L2_PENALTY;
-      let gradient = penalty * weights[columnIndex]!;
-      let curvature = penalty;
-      column.forEach((value, index) => {
-        const probability = 1 / (1 + Math.exp(-logOdds[index]!));
-        gradient += (probability - Number(examples[index]!.isOtherWord)) * value;
-        curvature += (value * value) / 4;
-      });
-      const change = -gradient / curvature;
-      weights[columnIndex]! += change;
-      column.forEach((value, index) => (logOdds[index]! += change * value));
-    }
-  }
-  return Object.fromEntries(names.map((name, index) => [name, Number(weights[index]!.toFixed(2))]));
-}
-
-console.log(fitLogisticRegression(await collectExamples(process.argv[2] ?? '')));
+const examples = await collectExamples(process.argv[2] ?? '');
+const names = Object.keys(examples[0]!.features) as (keyof WordFeatures)[];
+const weights = fitLogisticRegression(
+  examples.map(({ features, isOtherWord }) => ({
+    values: names.map((name) => features[name]),
+    isPositive: isOtherWord,
+  })),
+);
+console.log(
+  Object.fromEntries(names.map((name, index) => [name, Number(weights[index]!.toFixed(3))])),
+);

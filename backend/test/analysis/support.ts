@@ -66,8 +66,9 @@ export function buildReading(text: string, options: ReadingOptions = {}): HeardW
       startFrame,
       endFrame,
       phones,
-
       pauseFrameCount: frame - endFrame,
+      chanceScore: -8,
+      garbageScore: -2,
     };
   });
 }

@@ -6,7 +6,7 @@ const MODEL_PATH = path.join(import.meta.dirname, '../../../models/acoustic.onnx
 /** Inference runs on blocks of at most 20 s, which bounds memory and follows changes in level. */
 const MAX_BLOCK_FRAME_COUNT = 1000;
 /** Covers the network's context on each side of a frame. */
-const OVERLAP_FRAME_COUNT = 18;
+const OVERLAP_FRAME_COUNT = 24;
 
 export interface AcousticModel {
   /** Returns `STATE_COUNT` log scores per frame, row by row. */

@@ -4,7 +4,7 @@ import { writeGarbageScores } from './writeGarbageScores.js';
 
 /** In nats, tuned on the validation split. */
 const OBSERVATION_COSTS = {
-  maxMismatch: 10,
+  maxMismatch: 12,
   similarPhoneme: 2.8,
   /** Any phoneme during silence, for quiet speech and a hesitation inside a word. */
   silencedPhoneme: 7,
@@ -28,7 +28,10 @@ const SIMILAR_PHONEMES: Phoneme[][] = [
   ['h', 'H', 'kh'],
   ['hamza', 'ayn'],
 ];
-const SIMILAR_STATES = SIMILAR_PHONEMES.map((phonemes) => phonemes.flatMap(getStates));
+/** Per group, the first states and the second states, so that a stand-in keeps their order. */
+const SIMILAR_STATES = SIMILAR_PHONEMES.flatMap((phonemes) =>
+  [0, 1].map((stateIndex) => phonemes.map((phoneme) => getStates(phoneme)[stateIndex]!)),
+);
 
 /**
  * The recording as a sequence of steps. A step averages the frames of a steady sound, so a held

@@ -1,5 +1,5 @@
 import { measurePeaks } from '../audio/samples.js';
-import { LONG_VOWELS, PHONEMES, SHORT_VOWELS } from '../phonetics/phonemes.js';
+import { isVowel, PHONEMES } from '../phonetics/phonemes.js';
 import { computeMean, computeQuantile } from '../statistics.js';
 import { findBestState, type Observations } from './buildObservations.js';
 import { FRAME_SAMPLE_COUNT, SILENCE_STATE, STATE_COUNT, STATES_PER_PHONEME } from './frames.js';
@@ -13,7 +13,7 @@ const MIN_LEVEL_RATIO = 1.2;
 const LIKELY_MARGIN = 3;
 const CERTAIN_MARGIN = 8;
 const MIN_WORD_MEAN_MARGIN = 5;
-const MIN_RECORDING_MEAN_MARGIN = 3.3;
+const MIN_RECORDING_MEAN_MARGIN = 3.9;
 const MIN_CERTAIN_STEP_COUNT = 10;
 
 function hasVaryingLevel(samples: Float32Array): boolean {
@@ -29,9 +29,8 @@ function countSyllables({ scores }: Observations, startStep: number, endStep: nu
   for (let step = startStep; step < endStep; step++) {
     const isLikely = scores[step * STATE_COUNT + SILENCE_STATE]! < -LIKELY_MARGIN;
     const phoneme = PHONEMES[Math.floor(findBestState(scores, step) / STATES_PER_PHONEME)]!;
-    const isVowel = SHORT_VOWELS.has(phoneme) || LONG_VOWELS.has(phoneme);
-    if (isLikely && isVowel && followsConsonant) syllableCount++;
-    followsConsonant = isLikely && !isVowel;
+    if (isLikely && isVowel(phoneme) && followsConsonant) syllableCount++;
+    followsConsonant = isLikely && !isVowel(phoneme);
   }
   return syllableCount;
 }

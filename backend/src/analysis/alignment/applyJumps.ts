@@ -5,7 +5,7 @@ const JUMP_COSTS = {
   /** Costs by phone, so that garbage does not replace a long word that is merely unclear. */
   shortSkip: { direction: 1, base: 0, perWord: 0, perPhone: 2 },
   longSkip: { direction: 1, base: 25, perWord: 2, perPhone: 0 },
-  repeat: { direction: -1, base: 16, perWord: 1.5, perPhone: 0 },
+  repeat: { direction: -1, base: 20, perWord: 1.5, perPhone: 0 },
   /** Added for each end of a skip or repeat that lies inside a verse. */
   midVerse: 2,
   /** To the start of any verse, however far. */

@@ -3,7 +3,7 @@ import type { Pronunciation } from '../phonetics/phonemes.js';
 import { phonemizeText, type TextWord } from '../phonetics/phonemizeText.js';
 
 /** In nats, tuned on the validation split. */
-const ARC_COSTS = { pause: 2, insertion: 10, formulaWord: 3 };
+const ARC_COSTS = { pause: 2, insertion: 11, formulaWord: 3 };
 /** The length of the chain sets the least duration of an added word. */
 const GARBAGE_STATES = Array<number>(14).fill(GARBAGE_STATE);
 

@@ -1,9 +1,10 @@
 import type { Observations } from '../acoustics/buildObservations.js';
 import { isWordLike } from '../acoustics/detectSpeech.js';
+import { GARBAGE_STATE, STATE_COUNT } from '../acoustics/frames.js';
 import type { TextWord } from '../phonetics/phonemizeText.js';
 import { alignPhones, type AlignedPhone } from './alignPhones.js';
 import { buildGraph } from './buildGraph.js';
-import { searchGraph } from './searchGraph.js';
+import { searchGraph, type PathSegment } from './searchGraph.js';
 
 export interface FrameRange {
   startFrame: number;
@@ -16,6 +17,9 @@ export interface HeardWord extends FrameRange {
   phones: AlignedPhone[];
   /** The length of the silence right after the word. */
   pauseFrameCount: number;
+  /** The mean step scores of an arbitrary state and of garbage, as baselines for the word's own. */
+  chanceScore: number;
+  garbageScore: number;
 }
 
 export interface Readings {
@@ -27,6 +31,23 @@ export interface Readings {
 
 export function countFrames(range: FrameRange): number {
   return range.endFrame - range.startFrame;
+}
+
+function measureBaselines(
+  { startStep, endStep }: PathSegment,
+  observations: Observations,
+): Pick<HeardWord, 'chanceScore' | 'garbageScore'> {
+  const scores = observations.scores.subarray(startStep * STATE_COUNT, endStep * STATE_COUNT);
+  let scoreSum = 0;
+  let garbageSum = 0;
+  for (let index = 0; index < scores.length; index++) {
+    scoreSum += scores[index]!;
+    if (index % STATE_COUNT === GARBAGE_STATE) garbageSum += scores[index]!;
+  }
+  return {
+    chanceScore: scoreSum / scores.length,
+    garbageScore: garbageSum / (endStep - startStep),
+  };
 }
 
 export function findReadings(words: TextWord[], observations: Observations): Readings {
@@ -49,6 +70,7 @@ export function findReadings(words: TextWord[], observations: Observations): Rea
       endFrame,
       phones: alignPhones(label.pronunciation, segment, observations),
       pauseFrameCount: next?.label.kind === 'pause' ? stepFrames[next.endStep]! - endFrame : 0,
+      ...measureBaselines(segment, observations),
     });
   }
   return { readings, unmatchedSpeech };

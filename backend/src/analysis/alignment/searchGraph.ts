@@ -6,7 +6,7 @@ import type { ArcLabel, Graph } from './buildGraph.js';
 /** Tokens further than this many nats below the best are dropped. */
 const BEAM_WIDTH = 60;
 /** Skipping a state lets a phoneme of fast speech take a single step. */
-export const STATE_SKIP_COST = 6;
+export const STATE_SKIP_COST = 8;
 const NO_TRACE = -1;
 
 /** An arc of the best path and the steps that it covers. `endStep` is exclusive. */

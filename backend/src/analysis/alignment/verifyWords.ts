@@ -1,60 +1,25 @@
-import { computeMean, computeMedian, computeSum } from '../statistics.js';
-import { countFrames, type HeardWord, type Readings } from './findReadings.js';
+import { computeSum } from '../statistics.js';
+import { extractFeatures, type WordFeatures } from './extractFeatures.js';
+import type { HeardWord, Readings } from './findReadings.js';
 
 /** A logistic regression for "this is another word". evaluation/fitVerifier.ts prints it. */
-const WEIGHTS = {
-  bias: -4.75,
-  phoneMismatch: 1.2,
-  stepMismatch: 0.39,
-  logPhoneCount: -1.18,
-  logDurationRatio: -0.81,
-  meanInverseStepCount: 1.03,
-  adjacentUnmatchedCount: 0.66,
-  recordingMismatch: 1.08,
-  unmatchedShare: 5.13,
-  inverseWordCount: 1.07,
+const WEIGHTS: Record<keyof WordFeatures, number> = {
+  bias: 0.694,
+  mismatchToChanceRatio: 7.702,
+  mismatchBeyondGarbage: 0.242,
+  totalAbsence: 0.134,
+  absentPhoneShare: -2.096,
+  logPhoneCount: -3.217,
+  inversePhoneCount: -5.391,
+  logDurationRatio: -1.192,
+  durationDeviation: 0.92,
+  adjacentUnmatchedLength: 0.149,
+  recordingAbsence: 0.637,
+  unmatchedShare: 7.207,
 };
 
 /** Above 0, because calling a correct word wrong is the worse error. Tuned on validation. */
-const REJECTION_LOG_ODDS = 0.7;
-
-export type WordFeatures = typeof WEIGHTS;
-
-function listPhoneMismatches(word: HeardWord): number[] {
-  return word.phones.map((phone) => -computeMean(phone.stepScores));
-}
-
-/** Describes how well each reading fits, by itself and beside the rest of the recording. */
-export function extractFeatures({ readings, unmatchedSpeech }: Readings): WordFeatures[] {
-  const phoneMismatches = readings.map(listPhoneMismatches);
-  const recordingMismatch = computeMedian(phoneMismatches.map(computeMean));
-  const logDurations = readings.map(({ phones }) =>
-    computeMean(phones.map((phone) => Math.log(countFrames(phone)))),
-  );
-  const medianLogDuration = computeMedian(logDurations);
-  const unmatchedFrameCount = computeSum(unmatchedSpeech.map(countFrames));
-  const speechFrameCount = unmatchedFrameCount + computeSum(readings.map(countFrames));
-  const unmatchedEdges = new Set(
-    unmatchedSpeech.flatMap((range) => [range.startFrame, range.endFrame]),
-  );
-
-  return readings.map(({ phones, startFrame, endFrame }, index) => {
-    const mismatches = phoneMismatches[index]!;
-    return {
-      bias: 1,
-      phoneMismatch: computeMean(mismatches),
-      stepMismatch: -computeMean(phones.flatMap((phone) => phone.stepScores)),
-      logPhoneCount: Math.log(phones.length),
-      logDurationRatio: logDurations[index]! - medianLogDuration,
-      meanInverseStepCount: computeMean(phones.map((phone) => 1 / phone.stepScores.length)),
-      adjacentUnmatchedCount:
-        Number(unmatchedEdges.has(startFrame)) + Number(unmatchedEdges.has(endFrame)),
-      recordingMismatch,
-      unmatchedShare: unmatchedFrameCount / speechFrameCount,
-      inverseWordCount: 1 / readings.length,
-    };
-  });
-}
+const REJECTION_LOG_ODDS = 0.2;
 
 function computeLogOdds(features: WordFeatures): number {
   const names = Object.keys(WEIGHTS) as (keyof WordFeatures)[];

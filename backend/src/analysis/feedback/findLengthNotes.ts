@@ -7,19 +7,19 @@ import { listShortSyllableDurations } from './measureTempo.js';
 
 type CheckedRule = Exclude<LengthRule, 'tabii'>;
 
-/** Tuned on the validation split. They lie below the least lengths that a teacher accepts. */
+/** The least lengths that a teacher accepts. The gunne's is tuned on the validation split. */
 const LENGTH_CHECKS: Record<CheckedRule, Omit<FeedbackError, 'wordIndex'> & { minElifs: number }> =
   {
-    lazim: { type: 'tajweed', note: 'shortMeddLazim', minElifs: 2.5 },
-    muttasil: { type: 'tajweed', note: 'shortMeddMuttasil', minElifs: 1.9 },
-    gunne: { type: 'tajweed', note: 'shortGunne', minElifs: 1.1 },
+    lazim: { type: 'tajweed', note: 'shortMeddLazim', minElifs: 3 },
+    muttasil: { type: 'tajweed', note: 'shortMeddMuttasil', minElifs: 2 },
+    gunne: { type: 'tajweed', note: 'shortGunne', minElifs: 1.2 },
     munfasil: { type: 'style', note: 'shortMeddMunfasil', minElifs: 1.5 },
   };
 
 /** The typical length of a medd-i tabiî's vowel, in short syllables. */
 const ELIF_PER_SHORT_SYLLABLE = 1.2;
 const MIN_ELIF_SAMPLE_COUNT = 2;
-const SHORT_VOWEL_ELIFS = 0.5;
+const SHORT_PHONE_ELIFS = 0.5;
 /** The consonants into which a gunne continues. */
 const IDGAM_CONSONANTS = new Set<Phoneme>(['n', 'm', 'w', 'y']);
 
@@ -63,12 +63,10 @@ function estimateElifFrameCount(heardWords: HeardWord[], heldSounds: HeldSound[]
   return estimates.length < MIN_ELIF_SAMPLE_COUNT ? null : computeMedian(estimates);
 }
 
-/** A gunne often starts as a nasalized vowel, so that vowel's extra length counts toward it. */
+/** A held sound often begins inside the phone before it, so that phone's extra length counts too. */
 function measureElifs(sound: HeldSound, elifFrameCount: number): number {
-  const vowelExcess = sound.previousPhoneFrameCount / elifFrameCount - SHORT_VOWEL_ELIFS;
-  return (
-    countFrames(sound) / elifFrameCount + (sound.rule === 'gunne' ? Math.max(0, vowelExcess) : 0)
-  );
+  const excessElifs = sound.previousPhoneFrameCount / elifFrameCount - SHORT_PHONE_ELIFS;
+  return countFrames(sound) / elifFrameCount + Math.max(0, excessElifs);
 }
 
 /** Returns a note per word and rule that was held too briefly, the shortest first. */

@@ -17,6 +17,10 @@ export type Phoneme = (typeof PHONEMES)[number];
 export const SHORT_VOWELS: ReadonlySet<Phoneme> = new Set(['a', 'A', 'i', 'u']);
 export const LONG_VOWELS: ReadonlySet<Phoneme> = new Set(['aa', 'AA', 'ii', 'uu']);
 
+export function isVowel(phoneme: Phoneme): boolean {
+  return SHORT_VOWELS.has(phoneme) || LONG_VOWELS.has(phoneme);
+}
+
 /** The tajweed rule that prescribes a phone's duration. */
 export type LengthRule = 'tabii' | 'muttasil' | 'lazim' | 'munfasil' | 'gunne';
 
