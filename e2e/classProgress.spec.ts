@@ -3,7 +3,7 @@ import { expect, test } from './support/fixtures';
 import { submitIhlasAudio } from './support/ihlasAudio';
 import { getButton } from './support/locators';
 import { setOffline } from './support/network';
-import { scrollGridToEnd, serveLargeGrid } from './support/progressGrid';
+import { openProgressGrid, scrollGridToEnd, serveLargeGrid } from './support/progressGrid';
 import { openClassHome } from './support/review';
 import { createRecord } from './support/schoolData';
 
@@ -13,8 +13,7 @@ test('the grade form of a cell records a recitation heard in class', async ({
   callApi,
 }) => {
   const page = await openApp(school.teacher);
-  await openClassHome(page);
-  await getButton(page, /Ezber çizelgesi/).click();
+  await openProgressGrid(page);
 
   await getButton(page, 'Zeynep Demir, Kevser Suresi: Başlamadı').click();
   await page.getByRole('dialog').getByRole('radio', { name: '95' }).click();
@@ -34,8 +33,7 @@ test('one tap records the preset grade, also offline and across a relaunch', asy
   callApi,
 }) => {
   const page = await openApp(school.teacher);
-  await openClassHome(page);
-  await getButton(page, /Ezber çizelgesi/).click();
+  await openProgressGrid(page);
   await page.getByRole('radio', { name: '95' }).click();
   await setOffline(page, true);
 
@@ -55,8 +53,7 @@ test('the last cell of a large grid is under its title and beside its name', asy
 }) => {
   const page = await openApp(school.teacher);
   await serveLargeGrid(page);
-  await openClassHome(page);
-  await getButton(page, /Ezber çizelgesi/).click();
+  await openProgressGrid(page);
 
   await scrollGridToEnd(page);
 
@@ -75,8 +72,7 @@ test("an item's title stays above its column when the grid scrolls sideways", as
   openApp,
 }) => {
   const page = await openApp(school.teacher, { viewport: { width: 320, height: 693 } });
-  await openClassHome(page);
-  await getButton(page, /Ezber çizelgesi/).click();
+  await openProgressGrid(page);
   const lastTitle = page.getByRole('group', { name: /^Rabbenâ Âtinâ/ });
   const lastCell = getButton(page, /^Zeynep Demir, Rabbenâ Âtinâ/);
 

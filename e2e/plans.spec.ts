@@ -1,4 +1,9 @@
-import { openClassSettings, openPlanItemSettings, selectSurah } from './support/classSettings';
+import {
+  openClassSettings,
+  openPlanItemSettings,
+  openSurahList,
+  selectSurah,
+} from './support/classSettings';
 import { pickFile } from './support/device';
 import { expect, test } from './support/fixtures';
 import { IHLAS_AUDIO_PATH } from './support/ihlasAudio';
@@ -114,11 +119,7 @@ test('class settings and the order of the plan are saved', async ({ school, open
 
 test('the last surah is reached by scrolling the list', async ({ school, openApp }) => {
   const page = await openApp(school.teacher);
-  await openClassSettings(page);
-  await getButton(page, 'Ezber ekle').click();
-  await getButton(page, /Sure ya da ayet/).click();
-  await getButton(page, /^Sure(?! ya da)/).click();
-  await page.getByRole('radio', { name: '2. Bakara' }).hover();
+  await openSurahList(page);
   const lastSurah = page.getByRole('radio', { name: '114. Nâs' });
 
   await expect(async () => {

@@ -1,10 +1,10 @@
 import { UNDO_PERIOD_MS } from '../../src/services/queues/inClassGradeQueue';
-import { openClassSettings } from '../support/classSettings';
+import { openSurahList } from '../support/classSettings';
 import { readSharedFile } from '../support/device';
 import { expect, test } from '../support/fixtures';
 import { getButton, goBack } from '../support/locators';
 import { setOffline } from '../support/network';
-import { scrollGridToEnd, serveLargeGrid } from '../support/progressGrid';
+import { openProgressGrid, scrollGridToEnd, serveLargeGrid } from '../support/progressGrid';
 import { openClassHome } from '../support/review';
 import { captureQueryStates } from './captureQueryStates';
 import { captureScreen } from './captureScreen';
@@ -51,8 +51,7 @@ test('grid, missed words and term report', async ({
 test('one-tap grades', async ({ school, openApp, runDevAction, callApi }) => {
   await populateReviewClass(school, runDevAction, callApi);
   const page = await openApp(school.teacher);
-  await openClassHome(page);
-  await getButton(page, /Ezber çizelgesi/).click();
+  await openProgressGrid(page);
   await page.getByRole('radio', { name: '95' }).click();
   await captureScreen(page, 'progress-grid-preset');
 
@@ -84,19 +83,14 @@ test('one-tap grades', async ({ school, openApp, runDevAction, callApi }) => {
 test('a large grid', async ({ school, openApp }) => {
   const page = await openApp(school.teacher);
   await serveLargeGrid(page);
-  await openClassHome(page);
-  await getButton(page, /Ezber çizelgesi/).click();
+  await openProgressGrid(page);
   await scrollGridToEnd(page);
   await captureScreen(page, 'progress-grid-many-items');
 });
 
 test('a long option list', async ({ school, openApp }) => {
   const page = await openApp(school.teacher);
-  await openClassSettings(page);
-  await getButton(page, 'Ezber ekle').click();
-  await getButton(page, /Sure ya da ayet/).click();
-  await getButton(page, /^Sure(?! ya da)/).click();
-  await page.getByRole('radio', { name: '2. Bakara' }).hover();
+  await openSurahList(page);
   await captureScreen(page, 'select-sheet');
   await page.getByRole('searchbox').fill('zzz');
   await captureScreen(page, 'select-sheet-no-results');

@@ -19,3 +19,12 @@ export async function selectSurah(page: Page, label: string): Promise<void> {
   await page.getByRole('searchbox').fill(label);
   await page.getByRole('radio', { name: label }).click();
 }
+
+/** Opens the list of surahs to add, and rests the pointer on it once the sheet has stopped moving. */
+export async function openSurahList(page: Page): Promise<void> {
+  await openClassSettings(page);
+  await getButton(page, 'Ezber ekle').click();
+  await getButton(page, /Sure ya da ayet/).click();
+  await getButton(page, /^Sure(?! ya da)/).click();
+  await page.getByRole('radio', { name: '2. Bakara' }).hover();
+}

@@ -2,6 +2,9 @@ import type { Page } from '@playwright/test';
 
 import type { Schemas } from '../../src/api/types';
 
+import { getButton } from './locators';
+import { openClassHome } from './review';
+
 const STUDENT_COUNT = 40;
 const ITEM_COUNT = 120;
 
@@ -35,4 +38,9 @@ export async function scrollGridToEnd(page: Page): Promise<void> {
       element.scrollLeft = element.scrollWidth;
     });
   }
+}
+
+export async function openProgressGrid(page: Page): Promise<void> {
+  await openClassHome(page);
+  await getButton(page, /Ezber çizelgesi/).click();
 }
