@@ -2,7 +2,7 @@ import { FRAME_MS, FRAME_SAMPLE_COUNT } from '../acoustics/frames.js';
 import { countFrames, type HeardWord } from '../alignment/findReadings.js';
 import type { Prosody } from '../analyzer.js';
 import { estimatePitch } from '../audio/estimatePitch.js';
-import { LONG_VOWELS, SHORT_VOWELS } from '../phonetics/phonemes.js';
+import { isVowel } from '../phonetics/phonemes.js';
 import { computeMedian } from '../statistics.js';
 
 const MEASURED_VOWEL_COUNT = 3;
@@ -12,7 +12,7 @@ const MAX_PITCH_OFFSET = 10;
 /** Returns the median pitch in semitones at the centers of the word's longest vowels. */
 function measureWordPitch(word: HeardWord, samples: Float32Array): number | null {
   const frequencies = word.phones
-    .filter(({ phoneme }) => SHORT_VOWELS.has(phoneme) || LONG_VOWELS.has(phoneme))
+    .filter(({ phoneme }) => isVowel(phoneme))
     .sort((first, second) => countFrames(second) - countFrames(first))
     .slice(0, MEASURED_VOWEL_COUNT)
     .map((vowel) =>
